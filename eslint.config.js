@@ -1,0 +1,65 @@
+import js from '@eslint/js';
+import reactNative from '@react-native/eslint-config/flat';
+import globals from 'globals';
+
+const PHONE_CODE = ['app/index.js', 'app/App.js', 'app/src/**/*.js', 'core/**/*.js'];
+const TESTS = ['**/*.test.js', 'app/test/**'];
+const notOnHermes = name => `Hermes has no ${name}; Node and Chromium would hide that.`;
+
+export default [
+  {ignores: ['app/android', 'app/ios', 'app/preview/dist', '.cache']},
+  js.configs.recommended,
+  {
+    files: ['**/*.{js,mjs}'],
+    ignores: ['app/**/*.js'],
+    languageOptions: {globals: globals.node},
+    rules: {
+      eqeqeq: ['error', 'always', {null: 'ignore'}],
+      'no-unused-vars': ['error', {ignoreRestSiblings: true, argsIgnorePattern: '^_'}],
+      'no-var': 'error',
+      'prefer-const': 'error',
+    },
+  },
+  {files: ['test/e2e/**', 'bench/**', 'scripts/**'], languageOptions: {globals: globals.browser}},
+  ...reactNative.map(config => ({...config, basePath: 'app', ignores: ['**/*.mjs']})),
+  {
+    files: ['app/**/*.js'],
+    rules: {
+      // These two call an API that ESLint 9 removed, and the app has no Flow types.
+      'ft-flow/define-flow-type': 'off',
+      'ft-flow/use-flow-type': 'off',
+      curly: 'off',
+      eqeqeq: ['error', 'always', {null: 'ignore'}],
+    },
+  },
+  {files: ['app/**/*.web.js', 'app/preview/**'], languageOptions: {globals: globals.browser}},
+  {files: ['app/**/*.test.js', 'app/test/**'], languageOptions: {globals: globals.jest}},
+  {
+    files: PHONE_CODE,
+    ignores: [...TESTS, '**/*.web.js'],
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        ...['TextDecoder', 'structuredClone', 'crypto', 'Iterator', 'Buffer'].map(name => ({
+          name,
+          message: notOnHermes(name),
+        })),
+      ],
+      'no-restricted-properties': [
+        'error',
+        {property: 'toSorted', message: notOnHermes('toSorted')},
+        ...[
+          ['Object', 'groupBy'],
+          ['Map', 'groupBy'],
+          ['Intl', 'RelativeTimeFormat'],
+          ['Intl', 'ListFormat'],
+          ['Intl', 'DisplayNames'],
+          ['Intl', 'Segmenter'],
+          ['AbortSignal', 'timeout'],
+          ['AbortSignal', 'any'],
+        ].map(([object, property]) => ({object, property, message: notOnHermes(property)})),
+      ],
+      'no-restricted-imports': ['error', {patterns: ['node:*', '**/server/**']}],
+    },
+  },
+];
