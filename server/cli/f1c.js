@@ -1,0 +1,33 @@
+#!/usr/bin/env node
+import {createRequire} from 'node:module';
+import {Command} from 'commander';
+import {addContentCommands} from '../content/commands.js';
+import {addDemoCommand} from '../demo/command.js';
+import {addFeedCommands} from '../feed/commands.js';
+import {addLiveCommands} from '../live/commands.js';
+import {addSeasonCommands} from '../season/commands.js';
+import {addServeCommand} from './serve.js';
+
+const {version} = createRequire(import.meta.url)('../../package.json');
+const report = message =>
+  process.stderr.write(`f1c: ${message.trim().replace(/\s*\n\s*/g, ' ')}\n`);
+
+const program = new Command('f1c')
+  .description('The backend and operator tools of Formula One Companion')
+  .version(version)
+  .configureOutput({outputError: text => report(text.replace(/^error: /, ''))});
+
+addServeCommand(program);
+addDemoCommand(program);
+addFeedCommands(program);
+addLiveCommands(program);
+addSeasonCommands(program);
+addContentCommands(program);
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  report(error.message);
+  if (process.env.F1C_DEBUG) console.error(error);
+  process.exit(1);
+}

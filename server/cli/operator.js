@@ -1,0 +1,94 @@
+import {readFile} from 'node:fs/promises';
+import {homedir} from 'node:os';
+import {join, resolve} from 'node:path';
+import {decode, encode} from '@msgpack/msgpack';
+import {Option} from 'commander';
+import {Refusal} from '../errors.js';
+import {LIMITS} from '../limits.js';
+import {isStoreLocked} from '../db/lock.js';
+
+export const defaultStore = name => join(homedir(), '.f1c', name);
+
+/** Where a running backend leaves its address and token for the operator's commands. */
+export const addressFileOf = store => join(store, 'backend.json');
+
+export const storeOption = (name = 'store') =>
+  new Option('--store <dir>', 'the store folder')
+    .default(defaultStore(name), `~/.f1c/${name}`)
+    .argParser(path => resolve(path));
+
+/** A subcommand with the options that `withOperator` reads. */
+export const storeCommand = (parent, name, description) =>
+  parent
+    .command(name)
+    .description(description)
+    .addOption(storeOption())
+    .option('--server <url>', "a backend's address, with its token in F1C_TOKEN");
+
+const unreachable = (message, cause) =>
+  new Refusal(message, {code: 'backend_unreachable', status: 503, cause});
+
+/** A stopped store may hold an old address; only one that is locked has a backend behind it. */
+const findBackend = async ({store, server}) => {
+  if (server) {
+    if (!URL.canParse(server)) throw new Refusal(`--server ${server} is not a URL`);
+    if (!process.env.F1C_TOKEN) throw new Refusal('--server needs the token in F1C_TOKEN');
+    return {url: server.replace(/\/$/, ''), token: process.env.F1C_TOKEN};
+  }
+  if (!isStoreLocked(store)) return null;
+  return readFile(addressFileOf(store), 'utf8').then(JSON.parse, () => null);
+};
+
+const callBackend = async (options, name, input) => {
+  const backend = await findBackend(options);
+  if (!backend) throw unreachable(`No backend is running on the store ${options.store}`);
+  const body = encode(input, {ignoreUndefined: true});
+  if (body.length > LIMITS.operatorBodyBytes) {
+    throw new Refusal(`Too much to send at once: the limit is ${LIMITS.operatorBodyBytes} bytes`);
+  }
+  let response;
+  let answer;
+  try {
+    response = await fetch(`${backend.url}/operator/${name}`, {
+      method: 'POST',
+      redirect: 'error',
+      headers: {Authorization: `Bearer ${backend.token}`, 'Content-Type': 'application/msgpack'},
+      body,
+    });
+    answer = response.ok ? decode(await response.arrayBuffer()) : await response.json();
+  } catch (cause) {
+    throw unreachable(`No answer from a backend at ${backend.url}`, cause);
+  }
+  if (!response.ok) throw new Refusal(answer.message, {code: answer.code, status: response.status});
+  return answer;
+};
+
+/**
+ * Calls `work(operate)`, where `operate(name, input)` runs an operation on the running backend.
+ * The backend is looked up for each call, so a long command outlives its restart; a failure worth
+ * retrying has a `status` of 500 or more. With `offline`, a store with no backend is opened here.
+ */
+export const withOperator = async (options, work, {offline = false} = {}) => {
+  if (!offline || (await findBackend(options))) {
+    return work((name, input) => callBackend(options, name, input));
+  }
+  const [{openStore}, {createContext, runOperation}] = await Promise.all([
+    import('../db/store.js'),
+    import('../features.js'),
+  ]);
+  let opening;
+  const open = async () => {
+    const store = await openStore(options.store, {url: process.env.DATABASE_URL});
+    return {store, context: createContext(store)};
+  };
+  try {
+    return await work(async (name, input) =>
+      runOperation((await (opening ??= open())).context, name, input),
+    );
+  } finally {
+    await opening?.then(
+      ({store}) => store.close(),
+      () => {},
+    );
+  }
+};

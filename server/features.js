@@ -1,0 +1,49 @@
+import {z} from 'zod';
+import {contentOperations} from './content/operations.js';
+import {contentRoutes} from './content/routes.js';
+import {notFound} from './errors.js';
+import {feedOperations} from './feed/operations.js';
+import {timingRoutes} from './feed/routes.js';
+import {createCache} from './http/cache.js';
+import {createOnAir} from './live/onAir.js';
+import {liveOperations} from './live/operations.js';
+import {liveRoutes} from './live/routes.js';
+import {pushRoutes} from './push/routes.js';
+import {seasonOperations} from './season/operations.js';
+import {seasonRoutes} from './season/routes.js';
+
+export const routes = [
+  {
+    path: '/health',
+    summary: 'Answers once the backend serves',
+    response: z.object({ok: z.literal(true)}),
+    cacheMs: 0,
+    handler: () => ({ok: true}),
+  },
+  ...seasonRoutes,
+  ...timingRoutes,
+  ...liveRoutes,
+  ...contentRoutes,
+  ...pushRoutes,
+];
+
+/** What an operator can do to a store, by name: each is `(context, input) => result`. */
+export const operations = {
+  ...seasonOperations,
+  ...feedOperations,
+  ...liveOperations,
+  ...contentOperations,
+};
+
+/** What routes and operations are handed. */
+export const createContext = ({db, demo}) => ({
+  db,
+  demo,
+  onAir: createOnAir(db),
+  remember: createCache(db),
+});
+
+export const runOperation = async (context, name, input) => {
+  if (!Object.hasOwn(operations, name)) throw notFound('such operation');
+  return (await operations[name](context, input ?? {})) ?? null;
+};

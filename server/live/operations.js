@@ -1,0 +1,18 @@
+import {z} from 'zod';
+import {Airing} from '../../core/schemas/live.js';
+import {parseOrRefuse} from '../errors.js';
+import {LIMITS} from '../limits.js';
+
+const AirInput = Airing.extend({
+  frame: z.instanceof(Uint8Array).refine(bytes => bytes.length <= LIMITS.frameBytes, 'Too large'),
+});
+
+export const liveOperations = {
+  /** Sends one encoded frame to phones. It waits for no table, so an import cannot hold it up. */
+  'live.air': ({onAir}, input) => {
+    const {frame, ...airing} = parseOrRefuse(AirInput, input);
+    return onAir.air(airing, frame);
+  },
+  'feed.pause': ({onAir}) => onAir.setPaused(true),
+  'feed.resume': ({onAir}) => onAir.setPaused(false),
+};

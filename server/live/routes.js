@@ -1,0 +1,166 @@
+import {z} from 'zod';
+import {decodeFrame} from '../../core/frameCodec.js';
+import {EpochMs, Id} from '../../core/schemas/common.js';
+import {Airing, Frame, FrameCar, Status, Timeline, Track} from '../../core/schemas/live.js';
+import {pointAt} from '../../core/track.js';
+import {readMeta} from '../db/meta.js';
+import {notFound, Refusal} from '../errors.js';
+import {LIMITS} from '../limits.js';
+import {layoutTrack, sessionEntries, sessionExists} from '../season/recordings.js';
+import {readFrames, readTimeline} from './timelines.js';
+
+const BYTES = 'application/octet-stream';
+const ById = z.object({id: Id});
+const Moment = z
+  .string()
+  .transform(text => (/^\d+$/.test(text) ? Number(text) : Date.parse(text)))
+  .pipe(EpochMs)
+  .describe('Epoch milliseconds, or an ISO 8601 instant');
+const Span = z.object({from: Moment.optional(), to: Moment.optional()});
+
+const NamedFrame = Frame.extend({
+  sessionId: Id,
+  cars: z.array(
+    FrameCar.extend({
+      driverId: Id.nullable(),
+      position: z.int(),
+      x: z.number().nullable(),
+      y: z.number().nullable(),
+    }),
+  ),
+});
+
+const requireTimeline = async (db, id) => {
+  const timeline = await readTimeline(db, id);
+  if (!timeline) throw notFound(`frames are stored for ${id}`);
+  return timeline;
+};
+
+/** The header, with drivers as the season names them now: F1DB may have come after the feed. */
+const describeTimeline = async (db, id) => {
+  const {layoutId, ...timeline} = await requireTimeline(db, id);
+  const entries = await sessionEntries(db, timeline.sessionId);
+  const roster = timeline.roster.map(car => ({
+    ...car,
+    ...entries.find(entry => entry.number === car.number),
+  }));
+  return {...timeline, roster};
+};
+
+const trackOf = async (db, id) => {
+  const [row] = await db.query('select track, layout_id from timelines where id = $1', [id]);
+  if (!row) throw notFound(`frames are stored for ${id}`);
+  return row.track ?? (await layoutTrack(db, row.layoutId));
+};
+
+const frameNamer = async (db, id) => {
+  const {sessionId, roster} = await describeTimeline(db, id);
+  const track = await trackOf(db, id);
+  const driverIds = new Map(roster.map(car => [car.number, car.driverId]));
+  const tenths = metres => Math.round(metres * 10) / 10;
+  const nameCar = (car, index) => {
+    const point = track && car.place !== null ? pointAt(track, car.place, car.path) : null;
+    return {
+      driverId: driverIds.get(car.number) ?? null,
+      position: index + 1,
+      ...car,
+      x: point && tenths(point.x),
+      y: point && tenths(point.y),
+    };
+  };
+  return bytes => {
+    const frame = decodeFrame(bytes);
+    return {sessionId, ...frame, cars: frame.cars.map(nameCar)};
+  };
+};
+
+const framesIn = async (db, id, query) => {
+  const longestMs = LIMITS.framesPerRequest * 1000;
+  const {fromT} = await requireTimeline(db, id);
+  const from = query.from ?? (query.to === undefined ? (fromT ?? 0) : query.to - 59_000);
+  const to = query.to ?? from + 59_000;
+  if (to < from || to - from > longestMs) {
+    throw new Refusal(`from and to must be in order, and at most ${longestMs / 1000} s apart`);
+  }
+  return readFrames(db, id, {from, to});
+};
+
+export const liveRoutes = [
+  {
+    path: '/status',
+    summary: "The backend's clock, and whether anything has changed or is on air",
+    response: Status,
+    cacheMs: 0,
+    handler: async ({db, demo, onAir, remember}) => {
+      const head = onAir.latest()?.head;
+      return {
+        serverTime: new Date().toISOString(),
+        demo,
+        revision: await remember('revision', () => readMeta(db, 'revision')),
+        live: head && !head.ended ? {sessionId: head.sessionId, kind: head.kind} : null,
+      };
+    },
+  },
+  {
+    path: '/live',
+    summary: 'The newest frame. A WebSocket at this address sends each one as a binary packet',
+    response: z.union([
+      NamedFrame.extend(Airing.shape).extend({sentAt: EpochMs}),
+      z.object({sessionId: z.null(), cars: z.array(z.never())}),
+    ]),
+    cacheMs: 0,
+    handler: async ({db, onAir, remember}) => {
+      const latest = onAir.latest();
+      if (!latest) return {sessionId: null, cars: []};
+      const {timelineId} = latest.head;
+      const name = await remember(`namer ${timelineId}`, () => frameNamer(db, timelineId));
+      return {...name(latest.bytes), ...latest.head};
+    },
+  },
+  {
+    path: '/live/packet',
+    summary: "The socket's newest packet, for phones that must poll; empty when nothing is on air",
+    contentType: BYTES,
+    cacheMs: 0,
+    handler: ({onAir}) => onAir.packet(),
+  },
+  {
+    path: '/timelines/:id',
+    summary: 'The drivers, messages and flag periods that go with a run of frames',
+    params: ById,
+    response: Timeline,
+    cacheMs: 1000,
+    handler: ({db, params}) => describeTimeline(db, params.id),
+  },
+  {
+    path: '/timelines/:id/track',
+    summary: 'The track to draw those frames on; null while no outline is known',
+    params: ById,
+    response: Track.nullable(),
+    handler: ({db, params}) => trackOf(db, params.id),
+  },
+  {
+    path: '/timelines/:id/frames',
+    summary: 'Stored frames in the binary format, end to end; a minute of them by default',
+    params: ById,
+    query: Span,
+    contentType: BYTES,
+    cacheMs: 1000,
+    handler: async ({db, params, query}) =>
+      Buffer.concat((await framesIn(db, params.id, query)).map(frame => frame.bytes)),
+  },
+  {
+    path: '/sessions/:id/frames',
+    summary: 'Stored frames as JSON; a minute of them by default',
+    params: ById,
+    query: Span,
+    response: z.array(NamedFrame),
+    cacheMs: 1000,
+    handler: async ({db, params, query, remember}) => {
+      if (!(await sessionExists(db, params.id))) throw notFound(`session ${params.id}`);
+      if (!(await readTimeline(db, params.id))) return [];
+      const name = await remember(`namer ${params.id}`, () => frameNamer(db, params.id));
+      return (await framesIn(db, params.id, query)).map(frame => name(frame.bytes));
+    },
+  },
+];
