@@ -1,0 +1,109 @@
+/* The timing archive's layout: a file for each topic, whose lines are an offset and then JSON. */
+import {existsSync, statSync} from 'node:fs';
+import {join} from 'node:path';
+import {parseDuration} from '../../../core/times.js';
+import {drain, openLines, RESTARTED} from './lines.js';
+import {FEED_TOPICS, messageOf, parseUtc, SPARE_TIMING} from './payloads.js';
+
+export const ARCHIVE_SUFFIX = '.jsonStream';
+
+const OFFSET = /^\d+:\d\d:\d\d\.\d{3}/;
+// Best first. Race control gives whole seconds, and the heartbeat runs up to 2 s ahead.
+const CLOCK_TOPICS = [
+  'Position.z',
+  'CarData.z',
+  'SessionData',
+  'ExtrapolatedClock',
+  'RaceControlMessages',
+  'Heartbeat',
+];
+const STAMP = /"(?:Utc|Timestamp)":"([^"]+)"/g;
+const CLOCK_SAMPLES = 40;
+
+const fileOf = (folder, topic) => join(folder, topic + ARCHIVE_SUFFIX);
+const hasLines = path => statSync(path, {throwIfNoEntry: false})?.size > 0;
+
+const openTopic = (folder, topic, {origin = 0, growing, onSkip}) => {
+  const path = fileOf(folder, topic);
+  if (!growing && !existsSync(path)) return () => null;
+  const nextLine = openLines(path, {growing});
+  return () => {
+    for (let line = nextLine(); line !== null; line = nextLine()) {
+      if (line === RESTARTED) return line;
+      try {
+        const [offset] = OFFSET.exec(line);
+        const payload = JSON.parse(line.slice(offset.length));
+        return messageOf(topic, payload, origin + parseDuration(offset));
+      } catch {
+        onSkip?.();
+      }
+    }
+    return null;
+  };
+};
+
+export const messagesOf = (folder, topic) => drain(openTopic(folder, topic, {}));
+
+/** A stamp is no later than its line, so a high one is right; the highest may be a corrupt one. */
+const originFromStamps = (folder, topic) => {
+  const origins = [];
+  for (const {data, time: offset} of messagesOf(folder, topic)) {
+    // The line at offset 0 is the state so far, with stamps from before the recording.
+    if (!offset) continue;
+    const stamp = parseUtc([...JSON.stringify(data).matchAll(STAMP)].at(-1)?.[1]);
+    if (stamp > 0) origins.push(stamp - offset);
+    if (origins.length === CLOCK_SAMPLES) break;
+  }
+  return origins.sort((a, b) => a - b)[Math.floor(0.9 * (origins.length - 1))];
+};
+
+/** With no stamp anywhere, the session is taken to have begun on time. */
+const originFromSchedule = folder => {
+  const [info] = messagesOf(folder, 'SessionInfo');
+  const [, minus, zone] = /^(-?)(.*)/.exec(info?.data.GmtOffset ?? '');
+  const start = parseUtc(info?.data.StartDate) - (minus ? -1 : 1) * parseDuration(zone);
+  const statuses = [...messagesOf(folder, 'SessionStatus')];
+  return start - (statuses.find(({data}) => data?.Status === 'Started')?.time ?? 0) || 0;
+};
+
+/** The instant of offset 0, in epoch milliseconds. */
+export const archiveOrigin = folder => {
+  for (const topic of CLOCK_TOPICS) {
+    const origin = originFromStamps(folder, topic);
+    if (origin !== undefined) return origin;
+  }
+  return originFromSchedule(folder);
+};
+
+/** The topic that holds the timing, or undefined while there is none. */
+export const timingTopicOf = folder =>
+  ['TimingData', SPARE_TIMING].find(topic => hasLines(fileOf(folder, topic)));
+
+/**
+ * Returns `next()`, which gives the earliest unread message of any topic, null when there is none
+ * for now, or RESTARTED when a file has begun again.
+ */
+export const openArchive = (folder, options) => {
+  const timing = timingTopicOf(folder);
+  const readers = FEED_TOPICS.map(topic =>
+    openTopic(folder, topic === 'TimingData' ? timing : topic, options),
+  );
+  let heads = [];
+
+  return () => {
+    // A topic that has run dry is looked at again only when all have.
+    if (heads.length === 0) {
+      heads = readers.map(next => ({next, message: next()})).filter(head => head.message);
+    }
+    let first = heads[0];
+    for (const head of heads) {
+      if (head.message === RESTARTED) return RESTARTED;
+      if (head.message.time < first.message.time) first = head;
+    }
+    if (!first) return null;
+    const {message} = first;
+    first.message = first.next();
+    if (!first.message) heads.splice(heads.indexOf(first), 1);
+    return message;
+  };
+};
