@@ -1,1 +1,39 @@
-export const seasonOperations = {};
+import {z} from 'zod';
+import {Event} from '../../core/schemas/season.js';
+import {parseOrRefuse} from '../errors.js';
+import {Dataset, eventsOf} from './dataset.js';
+import {importDataset} from './importDataset.js';
+import {locateRecording} from './recordings.js';
+
+const Locate = z.object({
+  info: z.looseObject({}).nullish(),
+  sessionId: z.string().nullish(),
+  pending: z
+    .object({
+      events: z.array(Event.omit({sessions: true}).extend({listed: z.boolean().default(true)})),
+      layouts: Dataset.shape.layouts,
+    })
+    .nullish(),
+});
+
+const importAndCount = async (db, dataset) => {
+  const changed = await importDataset(db, dataset);
+  const events = eventsOf(dataset);
+  const sessions = events.flatMap(event => event.sessions);
+  return {
+    changed,
+    years: dataset.seasons.map(season => season.year),
+    events: events.length,
+    classifications: sessions.filter(session => session.results?.length > 0).length,
+  };
+};
+
+const operation =
+  (schema, run) =>
+  ({db}, input) =>
+    run(db, parseOrRefuse(schema, input));
+
+export const seasonOperations = {
+  'season.import': operation(Dataset, importAndCount),
+  'season.locate': operation(Locate, locateRecording),
+};

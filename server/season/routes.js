@@ -1,1 +1,64 @@
-export const seasonRoutes = [];
+import {z} from 'zod';
+import {Id} from '../../core/schemas/common.js';
+import {Circuit, Result, Season, SeasonDetail, Standing} from '../../core/schemas/season.js';
+import {
+  describeSeason,
+  listSeasons,
+  loadSeason,
+  readCircuit,
+  readResults,
+  readStandings,
+} from './queries.js';
+
+const ById = z.object({id: Id});
+const ByYear = z.object({
+  year: z
+    .string()
+    .regex(/^\d{4}$/)
+    .transform(Number),
+});
+
+export const seasonRoutes = [
+  {
+    path: '/seasons',
+    summary: 'The seasons, newest first',
+    response: z.array(Season),
+    handler: ({db}) => listSeasons(db),
+  },
+  {
+    path: '/seasons/:year',
+    summary: "A season's events with their sessions, and its drivers and teams",
+    params: ByYear,
+    response: SeasonDetail,
+    // A session's state follows the clock, so only the stored rows are kept for longer.
+    cacheMs: 250,
+    handler: async ({db, params: {year}, remember}) =>
+      describeSeason(await remember(`season ${year}`, () => loadSeason(db, year))),
+  },
+  {
+    path: '/seasons/:year/standings',
+    summary: "The drivers' standings, then the teams'",
+    params: ByYear,
+    query: z.object({
+      after: Id.optional().describe('An event: the standings as they were after it'),
+      without: Id.optional().describe('A session: as if it had no result yet'),
+    }),
+    response: z.array(Standing),
+    handler: ({db, params, query}) => readStandings(db, params.year, query),
+  },
+  {
+    path: '/circuits/:id',
+    summary: "A circuit's outline",
+    params: ById,
+    query: z.object({layout: Id.optional().describe("An event's layoutId; the latest by default")}),
+    response: Circuit,
+    handler: ({db, params, query}) => readCircuit(db, params.id, query.layout),
+  },
+  {
+    path: '/sessions/:id/results',
+    summary: "A session's classification, in order; empty until there is one",
+    params: ById,
+    response: z.array(Result),
+    handler: ({db, params}) => readResults(db, params.id),
+  },
+];

@@ -1,0 +1,64 @@
+/* F1DB's rows of results as ours. */
+import {parseDuration} from '../../../core/times.js';
+
+// Any other code (DNQ, DNPQ, DNP) is a car that did not take the start.
+const STATUSES = {DNF: 'DNF', NC: 'NC', DSQ: 'DSQ', EX: 'DSQ'};
+
+const placeOf = text => (/^\d+$/.test(text) ? Number(text) : null);
+
+/** A driver listed twice was reclassified, and the later row stands. */
+const withoutRepeats = rows =>
+  rows.filter(row => rows.findLast(other => other.driverId === row.driverId) === row);
+
+const resultOf = row => ({
+  driverId: row.driverId,
+  number: row.driverNumber,
+  teamId: row.constructorId,
+  position: placeOf(row.position),
+  time: row.q3 ?? row.q2 ?? row.q1 ?? row.time,
+  gapMs: null,
+  lapsDown: 0,
+  points: row.points ?? 0,
+  status: placeOf(row.position) ? 'Finished' : (STATUSES[row.position] ?? 'DNS'),
+  reason: row.reasonRetired,
+  laps: row.laps ?? 0,
+});
+
+/** A lap from an earlier, drier part of qualifying can beat pole; it then has no gap. */
+const withLapGaps = results =>
+  results.map((result, index) => {
+    const best = results[0].time;
+    const hasGap = index > 0 && result.position && best && result.time >= best;
+    return hasGap ? {...result, gapMs: result.time - best} : result;
+  });
+
+export const practiceResults = rows => withLapGaps(withoutRepeats(rows).map(resultOf));
+
+export const qualifyingResults = rows =>
+  withLapGaps(
+    withoutRepeats(rows).map(row => ({...resultOf(row), q1Ms: row.q1, q2Ms: row.q2, q3Ms: row.q3})),
+  );
+
+const listedGapOf = row => parseDuration(row.gap?.replace('+', ''));
+
+/** F1DB's gaps count from the first car home, even if it was then disqualified. */
+const raceGapOf = (row, winner) => {
+  if (row.time && winner.time) return row.time - winner.time;
+  return listedGapOf(row) === null ? null : listedGapOf(row) - (listedGapOf(winner) ?? 0);
+};
+
+export const raceResults = (rows, {grid, fastestLaps}) =>
+  withoutRepeats(rows).map((row, index, [winner]) => {
+    const result = resultOf(row);
+    const isOwn = other => other.driverId === row.driverId;
+    const ranToEnd = result.position !== null || result.status === 'NC';
+    const lapsDown = ranToEnd ? Math.max(0, winner.laps - result.laps) : 0;
+    return {
+      ...result,
+      gapMs: index > 0 && result.position && lapsDown === 0 ? raceGapOf(row, winner) : null,
+      lapsDown,
+      gridPosition: placeOf(row.gridPosition ?? grid.find(isOwn)?.position),
+      bestLapMs: fastestLaps.find(isOwn)?.time ?? null,
+      fastestLap: fastestLaps[0]?.driverId === row.driverId,
+    };
+  });

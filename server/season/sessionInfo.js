@@ -1,0 +1,69 @@
+/* Reads the feed's SessionInfo, any part of which may be missing. */
+import {z} from 'zod';
+import {parseDuration} from '../../core/times.js';
+import {eventIdFor} from './dataset.js';
+import {circuitNamed, grandPrixIdOf, grandPrixNameOf, slugOf} from './names.js';
+import {addDays} from './sessionState.js';
+
+const LocalTime = z.iso.datetime({local: true});
+const textOf = value => (typeof value === 'string' && value.trim()) || null;
+
+/** One of SESSION_TYPES, or null for a test day or anything else. */
+export const sessionTypeOf = info => {
+  const name = slugOf(info?.Name ?? info?.Type);
+  if (/\btest/.test(slugOf(info?.Meeting?.Name))) return null;
+  if (name.startsWith('sprint')) {
+    // In 2021 the sprint itself was called "Sprint Qualifying".
+    return /qualifying|shootout/.test(name) && info.Type !== 'Race' ? 'SQ' : 'Sprint';
+  }
+  if (name === 'qualifying') return 'Q';
+  if (name === 'race') return 'Race';
+  const practice = /practice-([123])\b/.exec(`${name}-${info?.Number}`);
+  return practice && `FP${practice[1]}`;
+};
+
+const localStartOf = info => LocalTime.safeParse(textOf(info?.StartDate)?.slice(0, 19)).data;
+
+/** The session's date at the circuit, or null. */
+export const localDateOf = info => localStartOf(info)?.slice(0, 10) ?? null;
+
+/** The scheduled start as an instant, or null. The feed gives local time and its offset. */
+export const startUtcOf = info => {
+  const offset = textOf(info?.GmtOffset) ?? '';
+  const offsetMs = parseDuration(offset.replace(/^[+-]/, ''));
+  if (!localStartOf(info) || offsetMs === null) return null;
+  const sign = offset.startsWith('-') ? -1 : 1;
+  return new Date(Date.parse(`${localStartOf(info)}Z`) - sign * offsetMs).toISOString();
+};
+
+/** The archive's path holds the race's date; without it, the race is on the coming Sunday. */
+const raceDateOf = (info, date) => {
+  const inPath = /^\d{4}\/([\d-]{10})_/.exec(info?.Path)?.[1];
+  const daysToSunday = (7 - new Date(date).getUTCDay()) % 7;
+  const isPlausible = inPath >= date && inPath <= addDays(date, 3);
+  return isPlausible ? inPath : addDays(date, daysToSunday);
+};
+
+/**
+ * The event of a session held on `date`, as the feed alone describes it. `season` and
+ * `grandPrixId` replace what the feed says.
+ */
+export const eventFromFeed = (info, date, named = {}) => {
+  const meeting = info?.Meeting ?? {};
+  const {season = Number(date.slice(0, 4)), grandPrixId = grandPrixIdOf(meeting.Name)} = named;
+  const places = [meeting.Circuit?.ShortName, meeting.Location].filter(textOf);
+  const name = textOf(meeting.Name) ?? grandPrixNameOf(grandPrixId);
+  const raceDate = raceDateOf(info, date);
+  return {
+    id: eventIdFor(season, grandPrixId),
+    season,
+    round: z.int().min(1).max(99).safeParse(meeting.Number).data ?? null,
+    name,
+    grandPrixId,
+    ...circuitNamed(places.length ? places : [grandPrixId], season),
+    circuitName: places[0] ?? name,
+    country: textOf(meeting.Country?.Name) ?? '',
+    startDate: [date, addDays(raceDate, -2)].sort()[0],
+    raceDate,
+  };
+};
