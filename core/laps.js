@@ -1,0 +1,74 @@
+/* Rules on a session's Lap[]. A deleted lap never counts, and neither do its sectors. */
+
+export const SECTOR_FIELDS = ['s1Ms', 's2Ms', 's3Ms'];
+export const Q_SEGMENTS = ['Q1', 'Q2', 'Q3'];
+
+const least = values => {
+  const known = values.filter(value => value !== null);
+  return known.length > 0 ? Math.min(...known) : null;
+};
+
+const byTime = (a, b) => a.timeMs - b.timeMs || a.endedAt - b.endedAt || a.lap - b.lap;
+
+export const isCounting = lap => lap.timeMs !== null && !lap.deleted;
+
+/** The laps of 'Q1', 'Q2' or 'Q3'; all of them for null. */
+export const inSegment = (laps, segment) =>
+  segment ? laps.filter(lap => lap.qSegment === segment) : laps;
+
+/** One driver's laps, in order. */
+export const lapsOf = (laps, driverId) =>
+  laps.filter(lap => lap.driverId === driverId).sort((a, b) => a.lap - b.lap);
+
+const perDriver = (laps, summarise) =>
+  [...new Set(laps.map(lap => lap.driverId))].map(driverId => ({
+    driverId,
+    ...summarise(lapsOf(laps, driverId), driverId),
+  }));
+
+/** The quickest counting lap, or null. Of equal times, the one set first ranks ahead. */
+export const bestLap = laps => laps.filter(isCounting).sort(byTime)[0] ?? null;
+
+/** The best lap, the best [S1, S2, S3] and their sum, the ideal lap, of any laps. */
+export const bestsOf = laps => {
+  const standing = laps.filter(lap => !lap.deleted);
+  // A pit lane can be a short cut to the line, and an out-lap may be timed from its exit.
+  const onTrack = [
+    standing.filter(lap => !lap.pitOut),
+    standing,
+    standing.filter(lap => !lap.pitIn),
+  ];
+  const best = bestLap(laps);
+  const sectorsMs = SECTOR_FIELDS.map((field, index) =>
+    least([best ? best[field] : null, ...onTrack[index].map(lap => lap[field])]),
+  );
+  const idealMs = sectorsMs.includes(null) ? null : sectorsMs[0] + sectorsMs[1] + sectorsMs[2];
+  return {best, sectorsMs, idealMs};
+};
+
+/** `bestsOf` for each driver, with `driverId`, quickest first and those without a time last. */
+export const driverBests = laps =>
+  perDriver(laps, bestsOf).sort((a, b) =>
+    a.best && b.best ? byTime(a.best, b.best) : Number(!a.best) - Number(!b.best),
+  );
+
+/**
+ * The lap chart of a race: [{driverId, points: [{lap, position}]}]. `grid` is any list with
+ * `driverId` and `gridPosition`, such as the results, and gives lap 0.
+ */
+export const positionSeries = (laps, grid = []) =>
+  perDriver(laps, (own, driverId) => {
+    const start = {lap: 0, position: grid.find(row => row.driverId === driverId)?.gridPosition};
+    const points = [start, ...own].map(({lap, position}) => ({lap, position}));
+    return {points: points.filter(point => point.position)};
+  });
+
+/**
+ * Lap times over a session: [{driverId, points: Lap[]}]. It holds the counting laps within `within`
+ * times the session's best, since cool-down laps would flatten the chart.
+ */
+export const lapTimeSeries = (laps, within = 1.15) => {
+  const limitMs = bestLap(laps)?.timeMs * within;
+  const quick = laps.filter(lap => isCounting(lap) && lap.timeMs <= limitMs);
+  return perDriver(quick, points => ({points}));
+};

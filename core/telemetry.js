@@ -1,0 +1,139 @@
+/* Rules on a lap's TelemetrySample[], which is ordered by distance and by time. */
+
+// What an error of one unit in each trace is worth in km/h, so braking points are kept first.
+const WEIGHTS = {throttle: 0.3, brake: 500, gear: 8};
+
+/** The index of the first item whose rising `field` is at least `value`, or the list's length. */
+export const firstIndexAtLeast = (items, field, value) => {
+  let [low, high] = [0, items.length];
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2);
+    if (items[middle][field] < value) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+};
+
+const mix = (from, to, share) => from + (to - from) * share;
+
+/** The items on either side of a value of `field`, and how far between them it lies. */
+const locate = (items, field, value) => {
+  const index = firstIndexAtLeast(items, field, value);
+  const from = items[Math.max(0, index - 1)];
+  const to = items[Math.min(index, items.length - 1)];
+  return {from, to, share: from === to ? 0 : (value - from[field]) / (to[field] - from[field])};
+};
+
+const interpolate = (items, field, value, wanted) => {
+  const {from, to, share} = locate(items, field, value);
+  return mix(from[wanted], to[wanted], share);
+};
+
+/** The car's state at a distance, or null where the lap has no data, as before a pit exit. */
+export const sampleAt = (samples, distanceM) => {
+  const last = samples[samples.length - 1];
+  if (!last || distanceM < samples[0].distanceM || distanceM > last.distanceM) return null;
+  const {from, to, share} = locate(samples, 'distanceM', distanceM);
+  const {brake, gear} = share < 1 ? from : to;
+  const between = field => Math.round(mix(from[field], to[field], share));
+  return {
+    distanceM,
+    timeMs: between('timeMs'),
+    speedKph: between('speedKph'),
+    throttle: between('throttle'),
+    brake,
+    gear,
+  };
+};
+
+/** The stretch between two kept samples, with the sample that a straight line misses most. */
+const stretchOf = (samples, first, last) => {
+  const [from, to] = [samples[first], samples[last]];
+  const stretch = {first, last, worst: null, error: -1};
+  for (let index = first + 1; index < last; index++) {
+    const sample = samples[index];
+    const share = (sample.distanceM - from.distanceM) / (to.distanceM - from.distanceM || 1);
+    const error =
+      Math.abs(sample.speedKph - mix(from.speedKph, to.speedKph, share)) +
+      Math.abs(sample.throttle - mix(from.throttle, to.throttle, share)) * WEIGHTS.throttle +
+      Math.abs(sample.brake - mix(Number(from.brake), Number(to.brake), share)) * WEIGHTS.brake +
+      Math.abs(sample.gear - mix(from.gear, to.gear, share)) * WEIGHTS.gear;
+    if (error > stretch.error) {
+      stretch.worst = index;
+      stretch.error = error;
+    }
+  }
+  return stretch;
+};
+
+/**
+ * At most `count` (4 or more) of the samples: the ends, the top and lowest speeds, and then
+ * whichever a line through those kept so far misses most.
+ */
+export const thinSamples = (samples, count = 200) => {
+  if (samples.length <= count) return samples;
+  const speeds = samples.map(sample => sample.speedKph);
+  const extremes = [Math.max(...speeds), Math.min(...speeds)].map(speed => speeds.indexOf(speed));
+  const kept = new Set([0, ...extremes.sort((a, b) => a - b), samples.length - 1]);
+  const seeds = [...kept];
+  const stretches = [];
+  const queue = (first, last) => {
+    const stretch = stretchOf(samples, first, last);
+    stretches.splice(firstIndexAtLeast(stretches, 'error', stretch.error), 0, stretch);
+  };
+  seeds.slice(1).forEach((last, index) => queue(seeds[index], last));
+  while (kept.size < count) {
+    const {first, worst, last} = stretches.pop();
+    kept.add(worst);
+    queue(first, worst);
+    queue(worst, last);
+  }
+  return samples.filter((_, index) => kept.has(index));
+};
+
+/** A lap's official times at the ends of its first two sectors; null where one is unknown. */
+const splitsOf = ({s1Ms, s2Ms}) => [s1Ms, s1Ms && s2Ms ? s1Ms + s2Ms : null];
+
+/** Where on the lap its first two sectors end, in metres; null where that is unknown. */
+export const sectorDistances = ({lap, samples}) =>
+  splitsOf(lap).map(split => (split ? interpolate(samples, 'timeMs', split, 'distanceM') : null));
+
+/** The places at which the gap between two laps is known officially. */
+const officialGaps = (a, b, lengthM) => {
+  const [splitsA, splitsB] = [splitsOf(a.lap), splitsOf(b.lap)];
+  const [endsA, endsB] = [sectorDistances(a), sectorDistances(b)];
+  const atSectors = [0, 1]
+    .filter(index => splitsA[index] && splitsB[index])
+    .map(index => ({
+      distanceM: (endsA[index] + endsB[index]) / 2,
+      deltaMs: splitsA[index] - splitsB[index],
+    }));
+  const atLine = {distanceM: lengthM, deltaMs: a.lap.timeMs - b.lap.timeMs};
+  return [{distanceM: 0, deltaMs: 0}, ...atSectors, atLine];
+};
+
+/**
+ * Lap A's time minus lap B's along the lap, as [{distanceM, deltaMs}]; each is {lap, samples}.
+ * Distance from speed drifts, so the curve is bent to pass through the official gap at each sector
+ * line. It is empty unless both laps have a time.
+ */
+export const deltaCurve = (a, b, count = 200) => {
+  if ([a, b].some(({lap, samples}) => !lap.timeMs || samples.length < 2)) return [];
+  const lengthOf = ({samples}) => samples[samples.length - 1].distanceM;
+  const lengthM = lengthOf(a);
+  const timeAt = (run, distanceM) =>
+    interpolate(run.samples, 'distanceM', (distanceM / lengthM) * lengthOf(run), 'timeMs');
+  const measuredAt = distanceM => timeAt(a, distanceM) - timeAt(b, distanceM);
+
+  const pins = officialGaps(a, b, lengthM).map(({distanceM, deltaMs}) => ({
+    distanceM,
+    driftMs: measuredAt(distanceM) - deltaMs,
+  }));
+  const steps = Array.from({length: count}, (_, index) => (index / (count - 1)) * lengthM);
+  return [...new Set([...steps, ...pins.map(pin => pin.distanceM)])]
+    .sort((x, y) => x - y)
+    .map(distanceM => {
+      const driftMs = interpolate(pins, 'distanceM', distanceM, 'driftMs');
+      return {distanceM, deltaMs: Math.round(measuredAt(distanceM) - driftMs) || 0};
+    });
+};

@@ -1,0 +1,91 @@
+import {parseUtc} from '../../feed/formats/payloads.js';
+import {createHistory} from './history.js';
+import {countOf, itemsOf, textOf} from './values.js';
+
+const TRACK_STATUSES = [
+  {code: 1, name: 'AllClear', flag: 'green'},
+  {code: 2, name: 'Yellow', flag: 'yellow'},
+  {code: 4, name: 'SCDeployed', flag: 'sc'},
+  {code: 5, name: 'Red', flag: 'red'},
+  {code: 6, name: 'VSCDeployed', flag: 'vsc'},
+  {code: 7, name: 'VSCEnding', flag: 'vscEnding'},
+];
+
+const flagBy = (field, value) => TRACK_STATUSES.find(status => status[field] === value)?.flag;
+
+/** A series' items that have `field`. One dated after its successor has a wrong date. */
+const datedValues = (series, field) =>
+  itemsOf(series)
+    .filter(item => item?.[field])
+    .map(item => ({t: parseUtc(item.Utc), value: item[field]}))
+    .filter(({t}, index, all) => !(t > all[index + 1]?.t));
+
+/**
+ * The course of a session: its status, flags and the leader's lap over time. Each has a topic of
+ * its own and a series in SessionData, and a recording may have either or both.
+ */
+export const createCourse = () => {
+  const statuses = createHistory();
+  const flags = createHistory();
+  const leaderLaps = createHistory();
+  let finalised = false;
+
+  const noteStatus = (t, status) => {
+    statuses.note(t, textOf(status));
+    finalised ||= status === 'Finalised';
+  };
+  const noteLap = (t, lap) => leaderLaps.note(t, countOf(lap) || null);
+
+  const noteSeries = ({StatusSeries, Series}) => {
+    for (const {t, value} of datedValues(StatusSeries, 'SessionStatus')) noteStatus(t, value);
+    for (const {t, value} of datedValues(Series, 'Lap')) noteLap(t, value);
+    for (const {t, value} of datedValues(StatusSeries, 'TrackStatus')) {
+      flags.note(t, flagBy('name', value));
+    }
+  };
+
+  const push = ({topic, data, time}) => {
+    if (topic === 'SessionStatus') noteStatus(time, data.Status);
+    if (topic === 'TrackStatus') flags.note(time, flagBy('code', countOf(data.Status)));
+    if (topic === 'LapCount') noteLap(time, data.CurrentLap);
+    if (topic === 'SessionData') noteSeries(data);
+  };
+
+  const lapAt = time => {
+    const [first] = leaderLaps.list();
+    return first ? (leaderLaps.at(time) ?? Math.max(1, first.value - 1)) : null;
+  };
+
+  /** Null when the only start seen is a restart, as in a race joined under a red flag. */
+  const startT = () => {
+    const start = statuses.list().find(({value}) => value === 'Started');
+    return start && (lapAt(start.t) ?? 1) === 1 ? start.t : null;
+  };
+
+  const isBeforeStart = time =>
+    startT() === null ? statuses.at(time) === 'Inactive' && !(lapAt(time) > 1) : time < startT();
+
+  const flagPeriod = ({t: from, value: flag}, next, now) => {
+    const until = next?.t ?? now;
+    const [fromLap, toLap] = isBeforeStart(until) ? [null, null] : [lapAt(from), lapAt(until)];
+    return {flag, from, to: next?.t ?? null, fromLap, toLap: next ? toLap : null};
+  };
+
+  const isOver = () => ['Finalised', 'Ends'].includes(statuses.at(Infinity));
+
+  return {
+    push,
+    startT,
+    isBeforeStart,
+    isOver,
+    isFinal: () => finalised && isOver(),
+    finishT: () => statuses.list().findLast(({value}) => value === 'Finished')?.t ?? null,
+    statusAt: statuses.at,
+    flagAt: flags.at,
+    flagPeriods: now =>
+      flags
+        .list()
+        .map((change, index, all) => flagPeriod(change, all[index + 1], now))
+        .filter(({flag}) => flag !== 'green'),
+  };
+};

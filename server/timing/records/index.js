@@ -1,0 +1,95 @@
+import {isRace} from '../../../core/sessions.js';
+import {officialBests} from './bestLaps.js';
+import {carLaps} from './carLaps.js';
+import {LATE_MS} from './carLog.js';
+import {classifyByTime} from './classification.js';
+import {createCourse} from './course.js';
+import {createPitStops} from './pitStops.js';
+import {classifyRace} from './raceClassification.js';
+import {createRaceControl} from './raceControl.js';
+import {rosterOf} from './roster.js';
+import {stintsOf} from './stints.js';
+import {createTelemetry} from './telemetry.js';
+import {createTimingLog} from './timingLog.js';
+
+/**
+ * Keeps a session's records: laps, stints, stops, telemetry and its classification. `state` holds
+ * the merged topics, and each message is pushed after it was merged. Every reader but
+ * `takeTelemetry` may be called at any time and changes nothing.
+ */
+export const createRecords = ({type, state}) => {
+  const race = isRace(type);
+  const course = createCourse();
+  const control = createRaceControl();
+  const timing = createTimingLog({type, state, course});
+  const pits = createPitStops({race, state, course});
+  const telemetry = createTelemetry();
+  const keepers = [course, control, timing, pits, telemetry];
+  let now = 0;
+
+  const push = message => {
+    if (!message.data) return;
+    now = message.time;
+    for (const keeper of keepers) keeper.push(message);
+  };
+
+  const carOf = ({number, gridPosition}) => {
+    const line = state.TimingData?.Lines?.[number] ?? {};
+    const bests = officialBests(type, line);
+    const laps = carLaps(timing.logOf(number), {
+      type,
+      bests,
+      rulings: control.rulingsFor(number),
+      firstPart: timing.firstPart(),
+      startT: course.startT(),
+      isOver: course.isOver(),
+      settledAt: now - LATE_MS,
+    });
+    const stints = stintsOf(state.TimingAppData?.Lines?.[number]?.Stints, laps, {race});
+    return {number, gridPosition, line, bests, laps, stints};
+  };
+
+  const roster = () => rosterOf({state, timing, race});
+  const cars = () => (timing.numbers().length > 0 ? roster().map(carOf) : []);
+  const hasLaps = () => cars().some(car => car.laps.length > 0);
+
+  const classification = () => {
+    if (!course.isFinal() || !hasLaps()) return null;
+    return race ? classifyRace(cars(), course) : classifyByTime(cars(), type);
+  };
+
+  const isCancelled = () => {
+    if (course.statusAt(now) === 'Cancelled') return true;
+    return (control.isCalledOff() || course.isOver()) && course.startT() === null && !hasLaps();
+  };
+
+  return {
+    push,
+    finish: () => {
+      now = Infinity;
+    },
+    header: () => ({
+      startT: course.startT(),
+      roster: roster(),
+      messages: control.messages(),
+      flags: course.flagPeriods(now),
+    }),
+    laps: () =>
+      cars().flatMap(({number, laps}) =>
+        laps.map(({crossedAt, leftPitAt, visit, ...lap}) => ({number, ...lap})),
+      ),
+    stints: () => cars().flatMap(({number, stints}) => stints.map(stint => ({number, ...stint}))),
+    pitStops: () => {
+      const messages = control.messages();
+      return cars().flatMap(car => pits.stopsOf({...car, messages}));
+    },
+    takeTelemetry: lengthM =>
+      telemetry.take(cars(), {
+        lengthM,
+        now: course.isOver() ? Infinity : now,
+        startT: course.startT(),
+      }),
+    classification,
+    isCancelled,
+  };
+};

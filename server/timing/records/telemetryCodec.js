@@ -1,0 +1,52 @@
+/*
+ * A lap's telemetry as stored: a version, then five varints for each sample. They are the changes
+ * in distance (decimetres), time and speed, the throttle, and the gear with the brake as its lowest bit.
+ */
+import Pbf from 'pbf';
+
+const VERSION = 1;
+
+export const encodeTelemetry = samples => {
+  const pbf = new Pbf();
+  pbf.writeVarint(VERSION);
+  let before = {decimetres: 0, timeMs: 0, speedKph: 0};
+  for (const sample of samples) {
+    const whole = {
+      decimetres: Math.round(sample.distanceM * 10),
+      timeMs: Math.round(sample.timeMs),
+      speedKph: Math.round(sample.speedKph),
+    };
+    pbf.writeSVarint(whole.decimetres - before.decimetres);
+    pbf.writeSVarint(whole.timeMs - before.timeMs);
+    pbf.writeSVarint(whole.speedKph - before.speedKph);
+    pbf.writeVarint(Math.round(sample.throttle));
+    pbf.writeVarint(Math.round(sample.gear) * 2 + Number(sample.brake));
+    before = whole;
+  }
+  return pbf.finish().slice();
+};
+
+/** The TelemetrySample[] that `encodeTelemetry` stored. */
+export const decodeTelemetry = bytes => {
+  const pbf = new Pbf(bytes);
+  const version = pbf.readVarint();
+  if (version !== VERSION) throw new Error(`Telemetry format ${version} needs a newer release`);
+  const samples = [];
+  let [decimetres, timeMs, speedKph] = [0, 0, 0];
+  while (pbf.pos < pbf.length) {
+    decimetres += pbf.readSVarint();
+    timeMs += pbf.readSVarint();
+    speedKph += pbf.readSVarint();
+    const throttle = pbf.readVarint();
+    const gearAndBrake = pbf.readVarint();
+    samples.push({
+      distanceM: decimetres / 10,
+      timeMs,
+      speedKph,
+      throttle,
+      brake: gearAndBrake % 2 === 1,
+      gear: Math.floor(gearAndBrake / 2),
+    });
+  }
+  return samples;
+};

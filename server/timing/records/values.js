@@ -1,0 +1,27 @@
+/* Readers for the feed's loosely typed values. Each gives null, or nothing, for the wrong shape. */
+import {parseDuration} from '../../../core/times.js';
+
+const DAY_MS = 86_400_000;
+const SMALL_COUNT = /^\d{1,3}$/;
+const CAR_NUMBER = /^\d{1,2}$/;
+
+export const textOf = value => (typeof value === 'string' && value.trim()) || null;
+
+/** A lap, position or age, which the feed sends as a number or as text. */
+export const countOf = value =>
+  typeof value !== 'object' && SMALL_COUNT.test(value) ? Number(value) : null;
+
+export const durationOf = value => {
+  const ms = textOf(value) && parseDuration(value);
+  return ms > 0 && ms < DAY_MS ? ms : null;
+};
+
+export const entriesOf = value => (typeof value === 'object' && value ? Object.entries(value) : []);
+
+export const itemsOf = value => entriesOf(value).map(([, item]) => item);
+
+/** [number, value] pairs of an object keyed by car. Course cars have three digits. */
+export const byCar = value =>
+  entriesOf(value)
+    .filter(([key, item]) => item && CAR_NUMBER.test(key))
+    .map(([key, item]) => [Number(key), item]);
