@@ -1,5 +1,6 @@
 const KB = 1024;
 const MB = 1024 * KB;
+const HOUR_MS = 3_600_000;
 
 /** Every limit on what the backend takes in, each well above real use. */
 export const LIMITS = {
@@ -18,6 +19,13 @@ export const LIMITS = {
   feedLineBytes: 4 * MB,
   feedNesting: 32,
   inflatedBytes: 4 * MB,
+  // So many unreadable lines before a readable one mean that a file is something else.
+  foreignLines: 1000,
+  // Kept while a feed has not said which session it is; a whole sprint has 33,000.
+  namelessMessages: 100_000,
+  // A longer silence ends a session.
+  sessionGapMs: 2 * HOUR_MS,
+  recordingMs: 30 * HOUR_MS,
   csvBytes: 5 * MB,
   videoBytes: 200 * MB,
 };

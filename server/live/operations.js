@@ -3,9 +3,11 @@ import {Airing} from '../../core/schemas/live.js';
 import {parseOrRefuse} from '../errors.js';
 import {LIMITS} from '../limits.js';
 
-const AirInput = Airing.extend({
-  frame: z.instanceof(Uint8Array).refine(bytes => bytes.length <= LIMITS.frameBytes, 'Too large'),
-});
+export const FrameBytes = z
+  .instanceof(Uint8Array)
+  .refine(bytes => bytes.length <= LIMITS.frameBytes, 'Too large');
+
+const AirInput = Airing.extend({frame: FrameBytes});
 
 export const liveOperations = {
   /** Sends one encoded frame to phones. It waits for no table, so an import cannot hold it up. */
@@ -13,6 +15,8 @@ export const liveOperations = {
     const {frame, ...airing} = parseOrRefuse(AirInput, input);
     return onAir.air(airing, frame);
   },
+  /** Does nothing, so that a command can learn whether the backend is there and takes its token. */
+  'live.check': () => null,
   'feed.pause': ({onAir}) => onAir.setPaused(true),
   'feed.resume': ({onAir}) => onAir.setPaused(false),
 };

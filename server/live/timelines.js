@@ -27,22 +27,29 @@ export const saveTimeline = async (
   return revision;
 };
 
-/** Stores frames, each `{t, bytes}` from `encodeFrame`, over any with the same time. */
-export const saveFrames = async (tx, timelineId, frames) => {
-  let end = 1;
-  const slices = frames.map(({t, bytes}) => [
-    t,
-    (end += bytes.length) - bytes.length,
-    bytes.length,
-  ]);
-  await tx.query(
-    `insert into frames
-     select $1, (slice->>0)::bigint, substring($2::bytea from (slice->>1)::int for (slice->>2)::int)
-     from jsonb_array_elements($3::jsonb) as slice
-     on conflict (timeline_id, t) do update set data = excluded.data`,
-    [timelineId, Buffer.concat(frames.map(frame => frame.bytes)), JSON.stringify(slices)],
-  );
+/**
+ * Query parameters for inserting many rows that have `bytes`: all the bytes end to end, then JSON
+ * of the rows with the `start` and `length` of their own.
+ */
+export const sliceParams = rows => {
+  let next = 1;
+  const slices = rows.map(({bytes, ...row}) => {
+    const start = next;
+    next += bytes.length;
+    return {...row, start, length: bytes.length};
+  });
+  return [Buffer.concat(rows.map(row => row.bytes)), JSON.stringify(slices)];
 };
+
+/** Stores frames, each `{t, bytes}` from `encodeFrame`. One that phones may have seen stays. */
+export const saveFrames = (tx, timelineId, frames) =>
+  tx.query(
+    `insert into frames
+     select $1, t, substring($2::bytea from start for length)
+     from json_to_recordset($3::json) as slice (t bigint, start int, length int)
+     on conflict do nothing`,
+    [timelineId, ...sliceParams(frames)],
+  );
 
 export const deleteFrames = (tx, timelineId) =>
   tx.query('delete from frames where timeline_id = $1', [timelineId]);
@@ -51,6 +58,10 @@ export const deleteTimeline = async (tx, id) => {
   await tx.query('delete from timelines where id = $1', [id]);
   await markStale(tx, id);
 };
+
+/** Null if there is no such timeline. */
+export const readRevision = async (db, id) =>
+  (await db.query('select revision from timelines where id = $1', [id]))[0]?.revision ?? null;
 
 /** The stored row with its header's fields and the span of its frames, or null. */
 export const readTimeline = async (db, id) => {

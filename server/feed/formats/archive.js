@@ -2,8 +2,10 @@
 import {existsSync, statSync} from 'node:fs';
 import {join} from 'node:path';
 import {parseDuration} from '../../../core/times.js';
-import {drain, openLines, RESTARTED} from './lines.js';
-import {FEED_TOPICS, messageOf, parseUtc, SPARE_TIMING} from './payloads.js';
+import {startUtcOf} from '../../season/sessionInfo.js';
+import {createStrayFilter} from '../sequence.js';
+import {drain, oneByOne, openLines, RESTARTED} from './lines.js';
+import {FEED_TOPICS, parseUtc, SPARE_TIMING, unpack} from './payloads.js';
 
 export const ARCHIVE_SUFFIX = '.jsonStream';
 
@@ -23,23 +25,25 @@ const CLOCK_SAMPLES = 40;
 const fileOf = (folder, topic) => join(folder, topic + ARCHIVE_SUFFIX);
 const hasLines = path => statSync(path, {throwIfNoEntry: false})?.size > 0;
 
-const openTopic = (folder, topic, {origin = 0, growing, onSkip}) => {
+const openTopic = (folder, topic, {origin = 0, growing, onSkip = () => {}}) => {
   const path = fileOf(folder, topic);
   if (!growing && !existsSync(path)) return () => null;
   const nextLine = openLines(path, {growing});
-  return () => {
-    for (let line = nextLine(); line !== null; line = nextLine()) {
-      if (line === RESTARTED) return line;
-      try {
-        const [offset] = OFFSET.exec(line);
-        const payload = JSON.parse(line.slice(offset.length));
-        return messageOf(topic, payload, origin + parseDuration(offset));
-      } catch {
-        onSkip?.();
-      }
+  const strays = createStrayFilter(onSkip);
+
+  return oneByOne(() => {
+    const line = nextLine();
+    if (line === RESTARTED) return [line];
+    if (line === null) return strays.isHolding() ? strays.flush() : null;
+    try {
+      const [offset] = OFFSET.exec(line);
+      const data = JSON.parse(line.slice(offset.length));
+      return strays.push(unpack({topic, data, time: origin + parseDuration(offset)}));
+    } catch {
+      onSkip();
+      return [];
     }
-    return null;
-  };
+  });
 };
 
 export const messagesOf = (folder, topic) => drain(openTopic(folder, topic, {}));
@@ -60,8 +64,7 @@ const originFromStamps = (folder, topic) => {
 /** With no stamp anywhere, the session is taken to have begun on time. */
 const originFromSchedule = folder => {
   const [info] = messagesOf(folder, 'SessionInfo');
-  const [, minus, zone] = /^(-?)(.*)/.exec(info?.data.GmtOffset ?? '');
-  const start = parseUtc(info?.data.StartDate) - (minus ? -1 : 1) * parseDuration(zone);
+  const start = Date.parse(startUtcOf(info?.data));
   const statuses = [...messagesOf(folder, 'SessionStatus')];
   return start - (statuses.find(({data}) => data?.Status === 'Started')?.time ?? 0) || 0;
 };
@@ -85,7 +88,7 @@ export const timingTopicOf = folder =>
  */
 export const openArchive = (folder, options) => {
   const timing = timingTopicOf(folder);
-  const readers = FEED_TOPICS.map(topic =>
+  const readers = FEED_TOPICS.filter(topic => topic !== options.leftOut).map(topic =>
     openTopic(folder, topic === 'TimingData' ? timing : topic, options),
   );
   let heads = [];

@@ -39,6 +39,20 @@ export const createLineSplitter = () => {
   return {push, flush};
 };
 
+/** Turns `nextBatch()`, which gives a list or null, into `next()`, which gives an item or null. */
+export const oneByOne = nextBatch => {
+  let batch = [];
+  let index = 0;
+  return () => {
+    while (index === batch.length) {
+      const more = nextBatch();
+      if (!more) return null;
+      [batch, index] = [more, 0];
+    }
+    return batch[index++];
+  };
+};
+
 export const unreadable = (path, cause) =>
   new Refusal(
     cause.code === 'ENOENT' ? `${path} does not exist` : `Cannot read ${path}: ${cause.code}`,
@@ -65,7 +79,6 @@ export const openLines = (path, {growing = false} = {}) => {
   let splitter = createLineSplitter();
   let position = 0;
   let lastRead = Buffer.alloc(0);
-  let lines = [].values();
 
   const readOverlapping = () => {
     try {
@@ -90,15 +103,11 @@ export const openLines = (path, {growing = false} = {}) => {
     return splitter.push(fresh);
   };
 
-  return () => {
-    for (;;) {
-      const {done, value} = lines.next();
-      if (!done) return value;
-      const more = readLines();
-      if (!more) return growing ? null : (splitter.flush()[0] ?? null);
-      lines = more.values();
-    }
+  const lastLine = () => {
+    const rest = growing ? [] : splitter.flush();
+    return rest.length > 0 ? rest : null;
   };
+  return oneByOne(() => readLines() ?? lastLine());
 };
 
 /** Everything that `next()` gives before its first null. */

@@ -12,6 +12,7 @@ const MERGED_TOPICS = [
   'TimingData',
   'TimingAppData',
   'PitLaneTimeCollection',
+  'PitStopSeries',
   'RaceControlMessages',
   'Heartbeat',
 ];
@@ -21,18 +22,23 @@ export const FEED_TOPICS = [...MERGED_TOPICS, 'Position.z', 'CarData.z'];
 /** The same as `TimingData` but with gaps once a lap, so it serves only where that is absent. */
 export const SPARE_TIMING = 'TimingDataF1';
 
-export const isContainer = value => typeof value === 'object' && value !== null;
+const isContainer = value => typeof value === 'object' && value !== null;
 
-const isDeeperThan = (value, levels) => {
-  if (levels === 0) return true;
+/** Whether it is shallow enough to merge, with only text that PostgreSQL can hold. */
+const isSound = (value, levels) => {
+  if (typeof value === 'string') return value.isWellFormed() && !value.includes('\0');
+  if (!isContainer(value)) return true;
+  if (levels === 0) return false;
   for (const key in value) {
-    if (isContainer(value[key]) && isDeeperThan(value[key], levels - 1)) return true;
+    if (!isSound(value[key], levels - 1)) return false;
   }
-  return false;
+  return true;
 };
 
-const inflate = base64 =>
-  inflateRawSync(Buffer.from(base64, 'base64'), {maxOutputLength: LIMITS.inflatedBytes}).toString();
+const inflate = base64 => {
+  const bytes = Buffer.from(String(base64), 'base64');
+  return inflateRawSync(bytes, {maxOutputLength: LIMITS.inflatedBytes}).toString();
+};
 
 /** Epoch milliseconds, or NaN. Race control leaves the zone out, and means UTC. */
 export const parseUtc = text =>
@@ -40,13 +46,25 @@ export const parseUtc = text =>
     ? Date.parse(/(Z|[+-]\d\d:\d\d)$/.test(text) ? text : `${text}Z`)
     : NaN;
 
-/** A message from a topic's payload as the feed sends it. Throws if it is corrupt or past a limit. */
-export const messageOf = (feedTopic, payload, time) => {
-  const packed = feedTopic.endsWith('.z');
-  const data = packed && typeof payload === 'string' ? JSON.parse(inflate(payload)) : payload;
-  if (!isContainer(data)) throw new TypeError(`${feedTopic} holds no object`);
-  if (packed) return {topic: feedTopic.slice(0, -2), data, time};
-  // Only these topics are merged, which goes as deep as the data does.
-  if (isDeeperThan(data, LIMITS.feedNesting)) throw new RangeError(`${feedTopic} is too deep`);
-  return {topic: feedTopic === SPARE_TIMING ? 'TimingData' : feedTopic, data, time};
+/** Turns a message as the feed sends it into one for the engine. Throws if it is corrupt. */
+export const unpack = message => {
+  const {topic} = message;
+  const packed = topic.endsWith('.z');
+  const data = packed ? JSON.parse(inflate(message.data)) : message.data;
+  if (!isContainer(data)) throw new TypeError(`${topic} holds no object`);
+  // Only numbers at known depths are taken from positions and car data, so they need no check.
+  if (packed) return {...message, topic: topic.slice(0, -2), data};
+  if (!isSound(data, LIMITS.feedNesting)) throw new RangeError(`${topic} is too deep or corrupt`);
+  return topic === SPARE_TIMING ? {...message, topic: 'TimingData'} : message;
 };
+
+/** Unpacks each message, and calls `onSkip` for one that is corrupt. */
+export function* unpackAll(messages, onSkip) {
+  for (const message of messages) {
+    try {
+      yield unpack(message);
+    } catch {
+      onSkip();
+    }
+  }
+}

@@ -1,0 +1,103 @@
+import {Refusal} from '../errors.js';
+import {calendarOf, readF1db} from '../season/f1db/index.js';
+import {discover} from './discover.js';
+import {locate, nameless, namesItself, notThatSession} from './naming.js';
+import {processRecording} from './process.js';
+
+/** Leaves out the recordings that nothing names, unless that would leave one asked for undone. */
+const nameable = ({checkouts, recordings}, {sessionId, progress}) => {
+  const named = recordings.filter(({recording}) => namesItself(recording.info));
+  const unnamed = recordings.filter(item => !named.includes(item));
+  if (sessionId) {
+    const paths = [...new Set(unnamed.map(item => item.path))];
+    if (paths.length <= 1) return recordings;
+    throw new Refusal(`--session names one recording, but ${paths.join(' and ')} each need it`);
+  }
+  for (const {path, asked} of unnamed) {
+    const isAllAskedFor = asked && !named.some(item => item.path === path);
+    if (isAllAskedFor || named.length + checkouts.length === 0) throw nameless(path);
+    progress(`Skipped: ${nameless(path).message}`);
+  }
+  return named;
+};
+
+const locateAll = async (recordings, {operate, sessionId, pending}) => {
+  const items = [];
+  for (const {path, recording} of recordings) {
+    const located = await locate(operate, {name: path, info: recording.info, sessionId, pending});
+    items.push({path, recording, located});
+  }
+  const found = items.map(item => item.located);
+  if (sessionId && items.length > 0 && !found.some(each => each.sessionId === sessionId)) {
+    throw notThatSession(sessionId, items[0].path, found);
+  }
+  return items;
+};
+
+/** Those with positions go first, so that the others are placed on the track learned from them. */
+const processAll = (items, progress) => {
+  const learned = new Map();
+  const ordered = items.toSorted((a, b) => b.recording.hasPositions - a.recording.hasPositions);
+  return ordered.map(({path, recording, located}, index) => {
+    progress(`Reading ${located.sessionId} (${index + 1} of ${items.length}) from ${path}`);
+    const input = processRecording({
+      name: path,
+      info: located.info,
+      messages: recording.messages,
+      located: {...located, track: learned.get(located.layoutId) ?? located.track},
+    });
+    if (input.frames.length === 0) throw new Refusal(`${path} holds no timing data`);
+    if (input.head.track) learned.set(located.layoutId, input.head.track);
+    return {path, input, skipped: recording.skipped()};
+  });
+};
+
+const describeCheckout = ({changed, years, events, classifications, skippedYears}) => {
+  const spanOf = list => [...new Set([Math.min(...list), Math.max(...list)])].join(' to ');
+  const facts = [
+    `${events} events and ${classifications} classifications of ${spanOf(years)}`,
+    !changed && 'nothing new',
+    skippedYears.length > 0 && `${spanOf(skippedYears)} left out`,
+  ];
+  return `Imported F1DB: ${facts.filter(Boolean).join(', ')}`;
+};
+
+const describeRecording = ({sessionId, stored, laps, telemetry, frames, final, skipped}) => {
+  if (!stored) return `Kept ${sessionId}: a fuller recording of it is stored`;
+  const facts = [
+    `${laps} laps`,
+    telemetry > 0 && `${telemetry} with telemetry`,
+    `${frames} frames`,
+    !final && 'ends before the result',
+    skipped > 0 && `${skipped} unreadable ${skipped === 1 ? 'line' : 'lines'} skipped`,
+  ];
+  return `Imported ${sessionId}: ${facts.filter(Boolean).join(', ')}`;
+};
+
+/**
+ * Imports F1DB checkouts, recordings and folders of them. All are read before any is stored.
+ * `progress` is called with lines for the operator. Returns `{checkouts, recordings}`: the paths of
+ * the former, and `{path, sessionId, stored, final, laps, telemetry, frames, skipped}` for the latter.
+ */
+export const importPaths = async (paths, {operate, sessionId, progress = () => {}}) => {
+  const found = await discover(paths);
+  const wanted = nameable(found, {sessionId, progress});
+
+  const checkouts = [];
+  for (const {path} of found.checkouts) {
+    progress(`Reading F1DB from ${path}`);
+    checkouts.push({path, dataset: readF1db(path)});
+  }
+  const pending = checkouts.length > 0 ? calendarOf(checkouts.at(-1).dataset) : undefined;
+  const processed = processAll(await locateAll(wanted, {operate, sessionId, pending}), progress);
+
+  for (const {dataset} of checkouts) {
+    progress(describeCheckout({...dataset, ...(await operate('season.import', dataset))}));
+  }
+  const recordings = [];
+  for (const {path, input, skipped} of processed) {
+    recordings.push({path, skipped, ...(await operate('recording.save', input))});
+    progress(describeRecording(recordings.at(-1)));
+  }
+  return {checkouts: checkouts.map(({path}) => path), recordings};
+};

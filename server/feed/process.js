@@ -1,0 +1,42 @@
+import {Refusal} from '../errors.js';
+import {LIMITS} from '../limits.js';
+import {learnTrack} from '../timing/engine.js';
+import {carsOf} from './cars.js';
+import {openJournal} from './journal.js';
+import {startRun} from './run.js';
+
+const journalOf = messages => {
+  const journal = openJournal();
+  for (const message of messages) journal.push(message);
+  return journal.takePage();
+};
+
+/**
+ * Runs a whole recording through the engine, and returns the input of operation `recording.save`.
+ * `located` is the answer of `season.locate`, and `name` is what to call it in a refusal.
+ */
+export const processRecording = ({info, messages, located, name = 'The recording'}) => {
+  const track = learnTrack({...located, messages: messages.withoutCarData ?? messages});
+  const run = startRun({...located, track});
+  let firstTime;
+  for (const message of messages) {
+    firstTime ??= message.time;
+    if (message.time - firstTime > LIMITS.recordingMs && !run.isFinal()) {
+      throw new Refusal(`${name} has a session of over ${LIMITS.recordingMs / 3_600_000} hours`);
+    }
+    run.push(message);
+  }
+  run.finish();
+
+  const head = run.head({info, sessionId: located.sessionId});
+  if (track !== located.track) head.track ??= track;
+  return {
+    id: located.sessionId,
+    head,
+    frames: run.takeFrames(),
+    telemetry: run.takeTelemetry(),
+    cars: carsOf(run.records),
+    outcome: run.outcome(),
+    journal: run.isFinal() ? null : journalOf(messages),
+  };
+};

@@ -1,0 +1,44 @@
+import {notFound} from '../errors.js';
+import {officialPitStops, sessionEntries, sessionExists} from '../season/recordings.js';
+import {decodeTelemetry} from '../timing/records/telemetryCodec.js';
+import {readCarLists, readTelemetryBytes, readTelemetryLaps} from './storage.js';
+
+const entriesOf = async (db, sessionId) => {
+  const entries = await sessionEntries(db, sessionId);
+  if (entries.length === 0 && !(await sessionExists(db, sessionId))) {
+    throw notFound(`session ${sessionId}`);
+  }
+  return entries;
+};
+
+/** Every car's items of one list, under the driver that the season now says was in that car. */
+const readByDriver = async (db, sessionId, name, extrasOf = () => {}) => {
+  const entries = await entriesOf(db, sessionId);
+  const driverIds = new Map(entries.map(entry => [entry.number, entry.driverId]));
+  const cars = await readCarLists(db, sessionId, name);
+  return cars.flatMap(({number, list}) => {
+    const driverId = driverIds.get(number);
+    if (!driverId) return [];
+    return list.map(item => ({sessionId, driverId, ...item, ...extrasOf(number, item)}));
+  });
+};
+
+export const readLaps = async (db, sessionId) => {
+  const traced = await readTelemetryLaps(db, sessionId);
+  return readByDriver(db, sessionId, 'laps', (number, {lap}) => ({
+    hasTelemetry: traced.get(number)?.includes(lap) ?? false,
+  }));
+};
+
+export const readStints = (db, sessionId) => readByDriver(db, sessionId, 'stints');
+
+export const readPitStops = async (db, sessionId) =>
+  (await officialPitStops(db, sessionId)) ?? readByDriver(db, sessionId, 'pitStops');
+
+export const readTelemetry = async (db, sessionId, driverId, lap) => {
+  const entries = await entriesOf(db, sessionId);
+  const numbers = entries.filter(entry => entry.driverId === driverId).map(entry => entry.number);
+  const bytes = await readTelemetryBytes(db, sessionId, numbers, lap);
+  if (!bytes) throw notFound(`telemetry for lap ${lap} of ${driverId} in ${sessionId}`);
+  return decodeTelemetry(bytes);
+};

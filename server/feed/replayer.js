@@ -1,0 +1,95 @@
+import {setTimeout as sleep} from 'node:timers/promises';
+import {formatClock} from '../../core/times.js';
+import {Refusal} from '../errors.js';
+import {locate, namesItself, notThatSession} from './naming.js';
+import {patiently, unlessOutage} from './outages.js';
+import {processRecording} from './process.js';
+import {readRecordings} from './recording.js';
+
+/** Stores frames behind the airing, which must not wait for the database. */
+const createStorer = (operate, id) => {
+  const queue = [];
+  let storing = Promise.resolve();
+  let failure = null;
+  const storeQueue = async () => {
+    if (queue.length > 0) await operate('replay.append', {id, frames: queue.splice(0)});
+  };
+  return {
+    add: frames => {
+      if (failure) throw failure;
+      queue.push(...frames);
+      storing = storing.then(storeQueue).catch(error => (failure = error));
+    },
+    done: () => storing,
+  };
+};
+
+/** Gives the frames that have come due, each time there are any. Several come when we are late. */
+async function* paced(frames, {speed, signal}) {
+  const began = performance.now();
+  const waitMs = frame => began + (frame.t - frames[0].t) / speed - performance.now();
+  for (let from = 0, to = 0; from < frames.length; from = to) {
+    await sleep(Math.max(0, waitMs(frames[from])), null, {signal}).catch(() => {});
+    to = from + 1;
+    while (to < frames.length && waitMs(frames[to]) <= 0) to++;
+    const ended = to === frames.length || Boolean(signal?.aborted);
+    yield {due: frames.slice(from, to), ended};
+    if (ended) return;
+  }
+}
+
+const indexAt = (frames, {name, origin, fromMs}) => {
+  if (frames.length === 0) throw new Refusal(`${name} holds no timing data`);
+  const index = frames.findIndex(frame => frame.t >= origin + fromMs);
+  if (index >= 0) return index;
+  const end = formatClock(frames.at(-1).t - origin);
+  throw new Refusal(`${name} ends at ${end}, before ${formatClock(fromMs)}`);
+};
+
+/**
+ * Airs a recording as if it were live, from `fromMs` after its `origin` (by default its first
+ * message). It gets a timeline of its own, so nothing in the season changes.
+ */
+export const replayRecording = async options => {
+  const {messages, operate, speed = 1, fromMs = 0, name = 'The recording', notify} = options;
+  const located = await locate(operate, {...options, name});
+  const {sessionId} = located;
+  const {head, frames} = processRecording({name, info: located.info, messages, located});
+  const [first] = messages;
+  const start = indexAt(frames, {name, origin: options.origin ?? first?.time, fromMs});
+
+  const timeline = {...located, ...head, track: head.track ?? located.track};
+  const {id, revision} = await operate('replay.begin', {
+    ...timeline,
+    frames: frames.slice(0, start),
+  });
+  notify?.(`Replaying ${sessionId} at ${speed}x from ${formatClock(fromMs)}`);
+
+  const airing = {timelineId: id, sessionId, kind: 'replay', speed, revision};
+  const storer = createStorer(patiently(operate, options), id);
+  for await (const {due, ended} of paced(frames.slice(start), {...options, speed})) {
+    const {bytes, lagMs} = due.at(-1);
+    await operate('live.air', {...airing, frame: bytes, lagMs, ended}).catch(unlessOutage);
+    storer.add(due);
+  }
+  await storer.done();
+};
+
+/** Of several sessions in a file: the one that `sessionId` names, or else the first with a name. */
+const choose = async (recordings, {operate, name, sessionId}) => {
+  if (!sessionId) return recordings.find(({info}) => namesItself(info)) ?? recordings[0];
+  const found = [];
+  for (const recording of recordings.toSorted(
+    (a, b) => namesItself(b.info) - namesItself(a.info),
+  )) {
+    found.push(await locate(operate, {name, info: recording.info, sessionId}));
+    if (found.at(-1).sessionId === sessionId) return recording;
+  }
+  throw notThatSession(sessionId, name, found);
+};
+
+export const replayPath = async (path, options) => {
+  const settings = {...options, name: path};
+  const recording = await choose(await readRecordings(path), settings);
+  await replayRecording({...recording, ...settings});
+};
