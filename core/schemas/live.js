@@ -19,11 +19,18 @@ export const Track = z.object({
     .describe('Metres, y up, evenly spaced from the timing line in the direction of travel'),
   lengthM: z.number(),
   source: z.enum(['learned', 'f1db', 'schematic']),
+  lineKnown: z.boolean().optional().describe("The operator set the timing line on F1DB's outline"),
   sectorBounds: z.array(Share).length(3).describe('Where each sector ends; the last is 1'),
   miniSectorCount: z.int().describe('0 until a session has run there'),
   miniSectorEnds: z.array(Share).nullable().describe('Null until learned from positions'),
   pitLane: z
-    .object({entry: Share, exit: Share, points: z.array(Point)})
+    .object({
+      entry: Share,
+      exit: Share,
+      timedFrom: Share.optional().describe('Where timing says that a car is in the pits'),
+      timedTo: Share.optional().describe('Where timing says that it has left'),
+      points: z.array(Point),
+    })
     .nullable()
     .describe('Points at even steps of lap share, from entry to exit'),
 });

@@ -1,0 +1,68 @@
+import {clamp} from './maths.js';
+import {createPlacer} from './places/placer.js';
+import {createField} from './tower/field.js';
+import {rowsAt} from './tower/rows.js';
+import {createSession} from './tower/session.js';
+
+const LAG_WITH_POSITIONS_MS = 500;
+// Nearly every mini-sector takes less, so a car's next crossing is known when it is placed.
+const LAG_WITHOUT_POSITIONS_MS = 10_000;
+const LAG_STEP_MS = 200;
+
+/**
+ * Makes each frame in two steps. Its timing is drafted at its own second, so that all of it
+ * describes that instant. Its places are added after a lag, once the feed has said where the cars
+ * went next.
+ */
+export const createFramer = ({type, track, state}) => {
+  const session = createSession({type, state});
+  const field = createField({session, state});
+  const placer = createPlacer({session, field, track});
+  const drafts = [];
+  let frames = [];
+  let lagMs = null;
+
+  const wantedLagMs = () =>
+    placer.hasPositions() ? LAG_WITH_POSITIONS_MS : LAG_WITHOUT_POSITIONS_MS;
+  const currentLagMs = () => lagMs ?? wantedLagMs();
+
+  const complete = () => {
+    const frame = drafts.shift();
+    placer.place(frame);
+    frames.push(frame);
+    lagMs = currentLagMs() + clamp(wantedLagMs() - currentLagMs(), -LAG_STEP_MS, LAG_STEP_MS);
+  };
+
+  const isDue = ({t}, now) => now >= t + currentLagMs() && !placer.awaitsPositions(t, now);
+
+  return {
+    push: message => {
+      if (message.topic === 'Position') return placer.addPositions(message);
+      session.push(message);
+      field.push(message);
+    },
+
+    draft: t => {
+      const cars = rowsAt(t, field);
+      drafts.push({t, ...session.headAt(t, cars[0]), estimated: true, cars});
+    },
+
+    release: now => {
+      while (drafts.length > 0 && isDue(drafts[0], now)) complete();
+    },
+
+    flush: () => {
+      while (drafts.length > 0) complete();
+    },
+
+    takeFrames: () => {
+      const taken = frames;
+      frames = [];
+      return taken;
+    },
+
+    lagMs: currentLagMs,
+    learnedTrack: placer.learnedTrack,
+    isTrackConfirmed: placer.isTrackConfirmed,
+  };
+};

@@ -1,0 +1,14 @@
+/** The remainder that is never negative. */
+export const wrap = (value, size) => value - Math.floor(value / size) * size;
+
+/** The shorter way round a lap between two shares or places: positive when `to` lies ahead. */
+export const shareBetween = (from, to) => to - from - Math.round(to - from);
+
+export const clamp = (value, least, most) => Math.min(most, Math.max(least, value));
+
+export const quantile = (values, share) =>
+  values.toSorted((a, b) => a - b)[Math.min(values.length - 1, Math.floor(values.length * share))];
+
+export const median = values => quantile(values, 0.5);
+
+export const sum = values => values.reduce((total, value) => total + value, 0);

@@ -1,0 +1,93 @@
+import {isQualifying, isRace} from '../../../core/sessions.js';
+import {createCourse} from '../records/course.js';
+import {countOf, itemsOf} from '../records/values.js';
+import {createSessionClock} from './sessionClock.js';
+
+const LAST_PART = 3;
+
+const countsALap = ({topic, data}) =>
+  topic === 'TimingData' && itemsOf(data.Lines).some(line => countOf(line?.NumberOfLaps));
+
+/** The session as a whole: its phase, flag, lap, part and clock. */
+export const createSession = ({type, state}) => {
+  const clock = createSessionClock({type, state});
+  const course = createCourse();
+  let status = null;
+  let flag = 'green';
+
+  const part = () => {
+    if (!isQualifying(type)) return null;
+    const given = countOf(state.TimingData?.SessionPart);
+    return given === null ? null : Math.min(LAST_PART, given || 1);
+  };
+
+  const phaseOfStatus = () => {
+    if (status === 'Started') return 'running';
+    if (status === 'Finished') return (part() ?? LAST_PART) < LAST_PART ? 'break' : 'finished';
+    if (status === 'Finalised' || status === 'Ends') return 'final';
+    if (status === 'Aborted') return 'suspended';
+    // `Inactive` also comes before a restart or a qualifying part, where a feed may be joined.
+    const wasJoinedLate =
+      session.phase === 'notStarted' && (course.startT() !== null || part() > 1);
+    if (!wasJoinedLate) return null;
+    return isQualifying(type) ? 'break' : 'suspended';
+  };
+
+  const enter = (phase, time, {sawIt}) => {
+    if (!phase || phase === session.phase || session.phase === 'final') return;
+    if (session.phase === 'notStarted') {
+      session.runningFrom = time;
+      if (session.isRace && sawIt && phase === 'running') session.lightsOutAt = time;
+    }
+    if (phase === 'finished') session.chequeredAt = time;
+    session.phase = phase;
+    clock.enterPhase(phase, sawIt ? time : NaN);
+  };
+
+  const lapCounter = leader => {
+    if (!session.isRace) return {lap: null, totalLaps: null};
+    // The feed's counter can stay at 0 into the second lap.
+    const lap = Math.max(countOf(state.LapCount?.CurrentLap) ?? 0, leader?.lap ?? 1);
+    return {
+      lap: session.phase === 'notStarted' ? null : lap,
+      totalLaps: countOf(state.LapCount?.TotalLaps) || null,
+    };
+  };
+
+  const session = {
+    isRace: isRace(type),
+    phase: 'notStarted',
+    /** When the session was first known to be under way. */
+    runningFrom: null,
+    /** Null unless a race's start was seen as it happened. */
+    lightsOutAt: null,
+    chequeredAt: null,
+    part,
+    isNeutralised: () => flag !== 'green' && flag !== 'yellow',
+
+    push: message => {
+      course.push(message);
+      flag = course.flagAt(Infinity) ?? 'green';
+      const newStatus = course.statusAt(Infinity);
+      const namesPart = message.data.SessionPart !== undefined;
+      if (newStatus !== status || (namesPart && message.snapshot)) {
+        status = newStatus;
+        enter(phaseOfStatus(), message.time, {sawIt: !message.snapshot});
+      }
+      if (namesPart) clock.enterPart(part() ?? 1);
+      if (!status && session.phase === 'notStarted' && countsALap(message)) {
+        enter('running', message.time, {sawIt: false});
+      }
+    },
+
+    headAt: (t, leader) => ({
+      phase: session.phase === 'running' && flag === 'red' ? 'suspended' : session.phase,
+      flag,
+      ...lapCounter(leader),
+      part: part(),
+      cutoff: countOf(state.TimingData?.NoEntries?.[part()]) || null,
+      remainingMs: clock.remainingAt(t),
+    }),
+  };
+  return session;
+};

@@ -1,0 +1,62 @@
+import {lineLength, pointAt, resampleLoop} from '../../../core/track.js';
+import {median, quantile} from '../maths.js';
+import {followTrail} from './projection.js';
+import {distanceBetween, isUnbroken, roundPoint} from './trail.js';
+
+const POINT_EVERY_M = 8;
+const SHORTEST_LAP_M = 500;
+const LONGEST_LAP_M = 30_000;
+// The line is known only from when a message arrived, which is good to a fraction of a second.
+const LINE_WITHIN_M = 70;
+const ON_OUTLINE_M = 20;
+
+/** Whether a trail from line to line is a whole lap, with no positions missing. */
+export const isCleanLap = trail => {
+  const lengthM = lineLength(trail);
+  const closes = distanceBetween(trail[0], trail.at(-1)) < LINE_WITHIN_M;
+  return closes && lengthM > SHORTEST_LAP_M && lengthM < LONGEST_LAP_M && isUnbroken(trail);
+};
+
+/** A lap's trail with each point's place, or null if the lap was not run on this outline. */
+export const fitLap = ({outline, lengthM}, trail) => {
+  const fitted = followTrail(outline, trail, 0);
+  const offM = quantile(
+    fitted.map(point => point.offM),
+    0.99,
+  );
+  const startsAtLine = Math.abs(fitted[0].place) * lengthM < LINE_WITHIN_M;
+  const endsAtLine = Math.abs(fitted.at(-1).place - 1) * lengthM < LINE_WITHIN_M;
+  return offM < ON_OUTLINE_M && startsAtLine && endsAtLine ? fitted : null;
+};
+
+/** A lap may end a little past where it began, which would put a kink in the loop. */
+const loopOf = trail => {
+  const last = trail.findLastIndex(point => distanceBetween(point, trail[0]) > LINE_WITHIN_M);
+  const points = trail.slice(0, last + 1);
+  for (const point of trail.slice(last + 1, -1)) {
+    const before = points.at(-1);
+    if (before && distanceBetween(before, point) >= distanceBetween(before, trail[0])) break;
+    points.push(point);
+  }
+  const lengthM = lineLength(points, {closed: true});
+  return {outline: resampleLoop(points, Math.round(lengthM / POINT_EVERY_M)), lengthM};
+};
+
+/** The outline and length that clean laps agree on, or null if one of them went another way. */
+export const outlineOf = trails => {
+  const loops = trails.map(loopOf).sort((a, b) => a.lengthM - b.lengthM);
+  const base = loops[Math.floor(loops.length / 2)];
+  if (loops[0].lengthM < SHORTEST_LAP_M || !trails.every(trail => fitLap(base, trail))) return null;
+
+  const views = loops.map(loop =>
+    followTrail(loop.outline, base.outline, 0).map(({place}) => pointAt(loop, place)),
+  );
+  const middle = base.outline.map((_, index) => ({
+    x: median(views.map(view => view[index].x)),
+    y: median(views.map(view => view[index].y)),
+  }));
+  return {
+    outline: resampleLoop(middle, middle.length).map(roundPoint),
+    lengthM: Math.round(base.lengthM),
+  };
+};
