@@ -9,6 +9,8 @@ import {startUtcOf} from '../season/sessionInfo.js';
 // A living feed sends a heartbeat every 15 s, and no message comes more than about 4 s late.
 const IN_STEP_MS = 20_000;
 const LATEST_MS = 4000;
+// More than a race has in 20 s.
+const MOST_RECENT = 500;
 // The feed opens about an hour early, and the session before began at least three hours earlier.
 const EARLIEST_OPENING_MS = 2 * 3_600_000;
 
@@ -86,12 +88,12 @@ export const createOrderer = () => {
     recent.some(seen => seen.time === message.time && isDeepStrictEqual(seen, message));
 
   return message => {
-    if (message.time < clock && isRepeat(message)) return null;
+    if (message.time <= clock && isRepeat(message)) return null;
     // A heartbeat overtakes timing, whose own times matter more.
     const overtaking = message.topic === 'Heartbeat' && message.time - clock < LATEST_MS;
     if (!overtaking) clock = Math.max(clock, message.time);
     recent.push(message);
-    while (recent[0].time < clock - IN_STEP_MS) recent.shift();
+    while (recent.length > MOST_RECENT || !inStep(recent[0].time, clock)) recent.shift();
     return message.time === clock ? message : {...message, time: clock};
   };
 };

@@ -1,0 +1,43 @@
+import {once} from 'node:events';
+import {writeFileSync} from 'node:fs';
+import {join} from 'node:path';
+import {deflateRawSync} from 'node:zlib';
+import WebSocket from 'ws';
+import {decodePacket} from '../../core/frameCodec.js';
+import {readRecording} from '../../server/feed/recording.js';
+import {scratchFolder} from './backend.js';
+import {DATA} from './needs.js';
+
+export const recordingPath = name => join(DATA, 'recordings', name);
+export const recorderPath = name => join(DATA, 'recorder-formats', name);
+
+export const messagesAt = async path => [...(await readRecording(path)).messages];
+
+/** A message as the feed sends it: `[topic, payload, utc]`. */
+export const entryOf = ({topic, data, time}) => {
+  const utc = new Date(time).toISOString();
+  if (topic !== 'Position' && topic !== 'CarData') return [topic, data, utc];
+  return [`${topic}.z`, deflateRawSync(JSON.stringify(data)).toString('base64'), utc];
+};
+
+/** Messages as a recorder writes them. */
+export const linesOf = messages =>
+  messages.map(message => `${JSON.stringify({A: entryOf(message)})}\n`).join('');
+
+/** The path of a new file with this text. */
+export const fileWith = (text, name = 'feed.txt', folder = scratchFolder()) => {
+  writeFileSync(join(folder, name), text);
+  return join(folder, name);
+};
+
+/** A phone on the socket. Each of its `packets` also has its `size` and the time it `arrivedAt`. */
+export const connectPhone = async url => {
+  const socket = new WebSocket(`${url.replace('http', 'ws')}/live`);
+  const packets = [];
+  socket.on('message', bytes => {
+    const packet = decodePacket(bytes);
+    if (packet) packets.push({...packet, size: bytes.length, arrivedAt: performance.now()});
+  });
+  await once(socket, 'open');
+  return {packets, close: () => socket.terminate()};
+};
