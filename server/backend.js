@@ -45,6 +45,7 @@ export const startBackend = async ({
   store: directory,
   databaseUrl,
   demo = false,
+  simulated,
   host = '127.0.0.1',
   port,
   proxies = 0,
@@ -66,7 +67,7 @@ export const startBackend = async ({
   };
 
   try {
-    store = await openStore(directory, {url: databaseUrl, demo});
+    store = await openStore(directory, {url: databaseUrl, demo, simulated});
     const context = createContext(store);
     const token = await secretNamed(store.db, 'operator');
     const operate = (name, input) => runOperation(context, name, input);

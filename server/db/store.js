@@ -1,18 +1,22 @@
-import {readdir, rename, rm} from 'node:fs/promises';
+import {readdir, rename, rm, writeFile} from 'node:fs/promises';
 import {join} from 'node:path';
 import {Refusal} from '../errors.js';
 import {openDatabase} from './database.js';
 import {lockStore} from './lock.js';
 import {settleMeta} from './meta.js';
 
+const MAIN = 'database';
+const DEMO_REPLAYS = 'database-replays';
+const DEMO_MARK = 'demo-store';
+
 /**
  * A new database is set up beside its place and then moved in, so that a kill cannot leave half of
  * one. Closing it also frees the half gigabyte that setting up takes.
  */
-const ensureEmbedded = async directory => {
-  const place = join(directory, 'database');
-  if (!(await readdir(directory)).includes('database')) {
-    const draft = join(directory, 'database.new');
+const ensureEmbedded = async (directory, name) => {
+  const place = join(directory, name);
+  if (!(await readdir(directory)).includes(name)) {
+    const draft = `${place}.new`;
     await rm(draft, {recursive: true, force: true});
     await (await openDatabase({directory: draft})).close();
     await rename(draft, place);
@@ -20,11 +24,19 @@ const ensureEmbedded = async directory => {
   return place;
 };
 
+const wrongSide = (directory, demo) =>
+  new Refusal(
+    demo
+      ? `The store ${directory} holds real data; give the demo a store of its own`
+      : `The store ${directory} is the demo's; give real data a store of its own`,
+  );
+
 /**
  * Opens a store folder under its lock, with the embedded database in it unless `url` names a
- * server. A store is for real data or for the demo, and never changes sides.
+ * server. A store is for real data or for the demo, and never changes sides. A demo that is not
+ * `simulated` replays real recordings, and keeps them in a database apart from the simulated one.
  */
-export const openStore = async (directory, {url, demo = false} = {}) => {
+export const openStore = async (directory, {url, demo = false, simulated = demo} = {}) => {
   const unlock = await lockStore(directory);
   let db;
   const close = async () => {
@@ -32,19 +44,19 @@ export const openStore = async (directory, {url, demo = false} = {}) => {
     unlock();
   };
   try {
+    const name = demo && !simulated ? DEMO_REPLAYS : MAIN;
+    const found = await readdir(directory);
+    // A database knows its own side. The mark speaks for one that is not being opened.
+    const clashes = found.includes(DEMO_MARK) ? !demo : name !== MAIN && found.includes(MAIN);
+    if (clashes) throw wrongSide(directory, demo);
     db = await openDatabase(
-      url ? {url} : {directory: await ensureEmbedded(directory), durable: !demo},
+      url ? {url} : {directory: await ensureEmbedded(directory, name), durable: !demo},
     );
-    if ((await settleMeta(db, 'demo', demo)) !== demo) {
-      throw new Refusal(
-        demo
-          ? `The store ${directory} holds real data; give the demo a store of its own`
-          : `The store ${directory} is the demo's; give real data a store of its own`,
-      );
-    }
+    if ((await settleMeta(db, 'demo', demo)) !== demo) throw wrongSide(directory, demo);
+    if (demo) await writeFile(join(directory, DEMO_MARK), '');
   } catch (error) {
     await close();
     throw error;
   }
-  return {directory, db, demo, close};
+  return {directory, db, demo: simulated, close};
 };
