@@ -52,6 +52,14 @@ export const driverBests = laps =>
     a.best && b.best ? byTime(a.best, b.best) : Number(!a.best) - Number(!b.best),
   );
 
+/** Results ranked by best lap, with `gapMs`. A lap from a drier segment can beat pole, and has none. */
+export const withLapGaps = results =>
+  results.map((result, index) => {
+    const best = results[0].time;
+    const hasGap = index > 0 && result.position && best && result.time >= best;
+    return {...result, gapMs: hasGap ? result.time - best : null};
+  });
+
 /**
  * The lap chart of a race: [{driverId, points: [{lap, position}]}]. `grid` is any list with
  * `driverId` and `gridPosition`, such as the results, and gives lap 0.

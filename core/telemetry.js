@@ -24,7 +24,8 @@ const locate = (items, field, value) => {
   return {from, to, share: from === to ? 0 : (value - from[field]) / (to[field] - from[field])};
 };
 
-const interpolate = (items, field, value, wanted) => {
+/** The value of `wanted` where the rising `field` is `value`; beyond the ends, that of the end. */
+export const interpolate = (items, field, value, wanted) => {
   const {from, to, share} = locate(items, field, value);
   return mix(from[wanted], to[wanted], share);
 };

@@ -13,7 +13,7 @@ export const mergeUpdate = (state, update) => {
     if (key !== '_deleted') {
       merged[key] = mergeUpdate(Object.hasOwn(merged, key) ? merged[key] : null, update[key]);
     } else if (Array.isArray(update[key])) {
-      for (const gone of update[key]) delete merged[gone];
+      for (const gone of update[key]) if (!isContainer(gone)) delete merged[gone];
     }
   }
   return merged;

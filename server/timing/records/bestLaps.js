@@ -6,10 +6,10 @@ import {countOf, durationOf} from './values.js';
  * Timing's own best laps for a car: one for each segment of qualifying, else one. A null time
  * means that it has none; a best that the feed has not mentioned is left out.
  */
-export const officialBests = (type, line) => {
+export const officialBests = (type, line, segmentBests) => {
   const sent = isQualifying(type)
-    ? Q_SEGMENTS.map((qSegment, index) => [qSegment, line?.BestLapTimes?.[index]])
-    : [[null, line?.BestLapTime]];
+    ? Q_SEGMENTS.map((qSegment, index) => [qSegment, segmentBests[index]])
+    : [[null, line.BestLapTime]];
   return sent
     .filter(([, best]) => typeof best?.Value === 'string')
     .map(([qSegment, best]) => ({

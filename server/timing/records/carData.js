@@ -1,63 +1,72 @@
 import {parseUtc} from '../../feed/formats/payloads.js';
+import {readSamples} from '../places/fixes.js';
+import {createOdometer, dropBefore} from './odometer.js';
 import {itemsOf} from './values.js';
 
 const CHANNELS = {speed: 2, gear: 3, throttle: 4, brake: 5};
-const TOP_SPEED_KPH = 400;
+const CAR_NUMBERS = 100;
+export const TOP_SPEED_KPH = 400;
 const TOP_GEAR = 8;
+const LONGEST_SKEW_MS = 60_000;
 const AT_REST = {speedKph: 0, throttle: 0, brake: false, gear: 0};
 
-const isWithin = (value, most) => typeof value === 'number' && value >= 0 && value <= most;
+const within = (value, most) =>
+  typeof value === 'number' && value >= 0 && value <= most ? value : null;
 
-/** A value out of its range means "not known", so the one before it holds. */
-const readingOf = (channels, at, before) => {
-  const throttle = channels[CHANNELS.throttle];
-  const brake = channels[CHANNELS.brake];
-  const gear = channels[CHANNELS.gear];
-  return {
-    at,
-    speedKph: channels[CHANNELS.speed],
-    throttle: isWithin(throttle, 100) ? throttle : before.throttle,
-    brake: isWithin(brake, 100) ? brake > 0 : before.brake,
-    gear: isWithin(gear, TOP_GEAR) ? gear : before.gear,
-  };
-};
+const addReading = (car, channels, at) => {
+  const {readings} = car;
+  const last = readings.at(-1) ?? AT_REST;
+  const speedKph = within(channels?.[CHANNELS.speed], TOP_SPEED_KPH);
+  if (speedKph === null || at <= last.at) return;
+  const throttle = within(channels[CHANNELS.throttle], 100);
+  const brake = within(channels[CHANNELS.brake], 100);
 
-const append = (readings, channels, at) => {
-  const last = readings.at(-1);
-  if (!isWithin(channels?.[CHANNELS.speed], TOP_SPEED_KPH) || at <= last?.at) return;
-  const reading = readingOf(channels, at, last ?? AT_REST);
+  // When a car's signal is lost, its pedals go out of range and its speed sticks until it is back.
+  car.isStuck = speedKph === last.speedKph && (car.isStuck || throttle === null || brake === null);
+  if (car.isStuck && speedKph > 0) return;
   // A standstill needs only its first and last reading, however long it lasts.
-  if (reading.speedKph === 0 && last?.speedKph === 0 && readings.at(-2)?.speedKph === 0) {
-    readings.pop();
-  }
-  readings.push(reading);
+  if (speedKph === 0 && last.speedKph === 0 && readings.at(-2)?.speedKph === 0) readings.pop();
+  readings.push({
+    at,
+    speedKph,
+    throttle: throttle ?? last.throttle,
+    brake: brake === null ? last.brake : brake > 0,
+    gear: within(channels[CHANNELS.gear], TOP_GEAR) ?? last.gear,
+  });
 };
 
-/** Each car's cleaned readings, in time order, until they are dropped. */
+/** Each car's cleaned `readings`, in time order, and its `odometer`, until they are dropped. */
 export const createCarData = () => {
-  const cars = new Map();
+  const cars = Array.from({length: CAR_NUMBERS}, () => ({
+    readings: [],
+    isStuck: false,
+    odometer: createOdometer(),
+  }));
 
-  const readingsOf = number => {
-    if (!cars.has(number)) cars.set(number, []);
-    return cars.get(number);
-  };
-
-  const push = ({topic, data}) => {
-    if (topic !== 'CarData') return;
+  const addReadings = ({data, time}) => {
     for (const entry of itemsOf(data.Entries)) {
       const at = parseUtc(entry?.Utc);
-      if (Number.isNaN(at)) continue;
-      for (const key in entry.Cars) append(readingsOf(Number(key)), entry.Cars[key]?.Channels, at);
+      if (!(Math.abs(at - time) < LONGEST_SKEW_MS)) continue;
+      for (const key in entry.Cars) {
+        const car = cars[Number(key)];
+        if (car) addReading(car, entry.Cars[key]?.Channels, at);
+      }
     }
   };
 
-  const dropBefore = (number, time) => {
-    const readings = readingsOf(number);
-    readings.splice(
-      0,
-      readings.findLastIndex(({at}) => at <= time),
-    );
+  const addPositions = (at, entries) => {
+    for (const key in entries) cars[Number(key)]?.odometer.add(entries[key], at);
   };
 
-  return {push, readingsOf, dropBefore};
+  return {
+    push: message => {
+      if (message.topic === 'CarData') addReadings(message);
+      if (message.topic === 'Position') readSamples(message, addPositions);
+    },
+    of: number => cars[number],
+    dropBefore: (number, time) => {
+      dropBefore(cars[number].readings, time);
+      cars[number].odometer.dropBefore(time);
+    },
+  };
 };

@@ -3,6 +3,8 @@ import {isRace} from '../../../core/sessions.js';
 import {deletedLaps} from './bestLaps.js';
 import {completeTimes, crossingOf} from './lapTimes.js';
 
+const LONGEST_LAP_MS = 300_000;
+
 const UNSEEN_LAP = {
   s1Ms: null,
   s2Ms: null,
@@ -28,7 +30,8 @@ const lapOf = (entry, before, session) => {
   const race = isRace(session.type);
   const pitIn = entry.visit !== null;
   const pitOut = beganInPit(entry, before, session);
-  const times = completeTimes(entry.times, {before, mayIncludeGarage: !race && (pitIn || pitOut)});
+  const mayIncludeGarage = !race && (pitIn || pitOut || entry.times.timeMs > LONGEST_LAP_MS);
+  const times = completeTimes(entry.times, {before, mayIncludeGarage});
   // Outside races, the count after an in-lap rises only when the car goes out again.
   const countedAt = pitIn && !race ? null : entry.countedAt;
   const crossedAt = crossingOf({arrivals: entry.arrivals, countedAt}, times, before);

@@ -1,8 +1,9 @@
-import {SECTOR_FIELDS} from '../../../core/laps.js';
-import {countOf, durationOf} from './values.js';
+import {positionIn, snapshotTimes, timesIn} from './shownTimes.js';
+import {countOf, entriesOf} from './values.js';
 
-/** How long after a car's lap count rises the last values of the finished lap may still come. */
+/** How long after the event a time may still come. */
 export const LATE_MS = 10_000;
+const SHORTEST_LAP_MS = 50_000;
 
 const blankEntry = lap => ({
   lap,
@@ -15,26 +16,54 @@ const blankEntry = lap => ({
   visit: null,
 });
 
-const sectorOf = (line, index) => durationOf(line.Sectors?.[index]?.Value);
+const fillIn = (target, source) => {
+  for (const key in source) target[key] ??= source[key];
+};
+
+/** Adds what arrived while a lap had no number, which outranks what a snapshot showed of it. */
+const adopt = (entry, unnumbered) => {
+  for (const field in unnumbered.arrivals) {
+    if (!entry.arrivals[field]) entry.times[field] = unnumbered.times[field];
+  }
+  fillIn(entry.arrivals, unnumbered.arrivals);
+  fillIn(entry, unnumbered);
+};
+
+/** When the stretch that a time measures began, as nearly as the lap so far tells. */
+const stretchBeganAt = (field, arrivals, lapBeganAt) => {
+  const s2Ms = arrivals.s1Ms ?? lapBeganAt + SHORTEST_LAP_MS;
+  const s3Ms = arrivals.s2Ms ?? s2Ms + SHORTEST_LAP_MS;
+  return {s2Ms, s3Ms}[field] ?? lapBeganAt;
+};
+
+/** Whether a time comes a lap too late for an entry, or for a sector that the car is past. */
+const isOfLaterLap = ({times, arrivals}, {field, ms, time, lapBeganAt}) => {
+  if (times[field] === ms) return false;
+  if (field !== 'timeMs' && times[field] !== null && times.s2Ms !== null) return true;
+  if (lapBeganAt === null) return false;
+  return time - (stretchBeganAt(field, arrivals, lapBeganAt) + ms) > SHORTEST_LAP_MS;
+};
 
 /**
  * Files one car's timing updates under the laps that they belong to. Lap numbers come from the
  * feed's count alone, so repeated updates land where they did the first time.
  */
 export class CarLog {
+  #race;
   #entries = new Map();
   #open = blankEntry(null);
-  #countedAt = -Infinity;
+  #countedAt = null;
   #isUnderWay = true;
   #visit = null;
-  #lapsAhead;
 
   /** The lap that the car is on by the feed's count, or null before any count. */
   currentLap = null;
 
-  /** The feed counts laps completed in a race, and laps begun in any other session. */
+  /** The feed's `BestLapTimes`, which it sometimes wipes by mistake between qualifying's parts. */
+  segmentBests = {};
+
   constructor({race}) {
-    this.#lapsAhead = race ? 1 : 0;
+    this.#race = race;
   }
 
   /** What is known of each lap up to the current one, in order. */
@@ -49,38 +78,43 @@ export class CarLog {
     if (update.InPit === true) this.#enterPit(time);
     if (countOf(update.NumberOfLaps) !== null) this.#count(line, time);
     if (update.InPit === false) this.#leavePit(time);
-    if (update.Sectors) {
-      SECTOR_FIELDS.forEach((field, index) => this.#setTime(field, sectorOf(update, index), time));
+    const times = timesIn(update);
+    for (const field in times) {
+      if (times[field] !== null) this.#setTime(field, times[field], time);
     }
-    this.#setTime('timeMs', durationOf(update.LastLapTime?.Value), time);
+    if (update.BestLapTimes) this.#keepBests(update, line, update.LastLapTime?.Value === '');
     this.#open.part ??= part;
   }
 
   /** Takes a snapshot, which holds the latest times but not when they were set. */
   restore({line, part}) {
+    this.#keepBests(line, line);
     if (countOf(line.NumberOfLaps) === null) return;
-    this.#moveTo(this.#lapOf(line));
-    this.#open.part ??= part;
+    if (this.#lapOf(line) !== this.#open.lap) {
+      this.#moveTo(this.#lapOf(line), null);
+      this.#previous().part ??= part;
+    }
     if (line.InPit !== true) this.#visit = null;
+    else if (!this.#race) this.#open.visit ??= {inAt: null, outAt: null};
 
-    const sectors = SECTOR_FIELDS.map((_, index) => sectorOf(line, index));
-    const showsEndedLap = sectors[2] !== null;
-    const isParked = line.InPit === true && this.#lapsAhead === 0;
-    if (isParked) this.#open.visit ??= {inAt: null, outAt: null};
-
-    const timeMs = durationOf(line.LastLapTime?.Value);
-    const ended = isParked && showsEndedLap ? this.#open : this.#previous();
-    const isFiled = timeMs === this.#entries.get(ended.lap - 1)?.times.timeMs;
-    if (timeMs === null || isFiled) return;
-    ended.times.timeMs = timeMs;
-    ended.part ??= part;
-    if (showsEndedLap) ended.position ??= countOf(line.Position);
-    const {times} = showsEndedLap ? ended : this.#open;
-    SECTOR_FIELDS.forEach((field, index) => (times[field] ??= sectors[index]));
+    const {current, previous} = snapshotTimes(line, {race: this.#race});
+    // A first sector stays on show until the next one is set.
+    const isStale = current.s1Ms && current.s1Ms === this.#previous().times.s1Ms;
+    if (!isStale) fillIn(this.#open.times, current);
+    fillIn(this.#previous().times, previous);
+    if (previous.s3Ms) this.#previous().position ??= positionIn(line);
   }
 
+  #keepBests(update, line, isWipe = false) {
+    for (const [index] of entriesOf(update.BestLapTimes)) {
+      if (isWipe && this.segmentBests[index]) continue;
+      this.segmentBests[index] = {...line.BestLapTimes?.[index]};
+    }
+  }
+
+  /** The feed counts laps completed in a race, and laps begun in any other session. */
   #lapOf(line) {
-    return countOf(line.NumberOfLaps) + this.#lapsAhead;
+    return countOf(line.NumberOfLaps) + (this.#race ? 1 : 0);
   }
 
   #entry(lap) {
@@ -92,21 +126,19 @@ export class CarLog {
     return this.#entry(this.currentLap - 1);
   }
 
-  #moveTo(lap) {
+  #moveTo(lap, time) {
     this.currentLap = lap;
     this.#open = this.#entry(lap);
+    this.#countedAt = time;
+    this.#isUnderWay = time === null;
   }
 
   #count(line, time) {
-    const lap = this.#lapOf(line);
-    if (this.#open.lap === null && !this.#entries.has(lap - 1)) {
-      this.#entries.set(lap - 1, {...this.#open, lap: lap - 1});
-    }
-    this.#moveTo(lap);
-    this.#previous().countedAt ??= time;
-    this.#previous().position ??= countOf(line.Position);
-    this.#countedAt = time;
-    this.#isUnderWay = false;
+    const unnumbered = this.#open.lap === null ? this.#open : null;
+    this.#moveTo(this.#lapOf(line), time);
+    const ended = this.#previous();
+    if (unnumbered) adopt(ended, unnumbered);
+    fillIn(ended, {countedAt: time, position: positionIn(line)});
   }
 
   #hasJustCounted(time) {
@@ -114,29 +146,24 @@ export class CarLog {
   }
 
   #setTime(field, ms, time) {
-    if (ms === null) return;
-    const endsLap = field === 's3Ms' || field === 'timeMs';
-    const entry = endsLap ? this.#endingEntry(time) : this.#runningEntry(field, ms, time);
+    const entry = this.#isLate(field, time) ? this.#previous() : this.#openFor(field, ms, time);
     if (entry.times[field] === ms) return;
     entry.times[field] = ms;
     entry.arrivals[field] = time;
   }
 
-  #endingEntry(time) {
-    return this.#hasJustCounted(time) ? this.#previous() : this.#open;
+  #isLate(field, time) {
+    return field !== 's1Ms' && this.#hasJustCounted(time);
   }
 
-  /** The lap that a first or second sector belongs to. */
-  #runningEntry(field, ms, time) {
-    const isLate = this.#hasJustCounted(time) && this.#open.leftPitAt === null;
-    if (isLate && this.#previous().times[field] === null) return this.#previous();
+  #openFor(field, ms, time) {
     this.#isUnderWay = true;
-
-    const {times, visit, countedAt} = this.#open;
-    if (times.s2Ms !== null && times[field] !== null && times[field] !== ms) {
-      // The car is round again and its count was lost. The next count numbers this lap.
+    const {visit, countedAt} = this.#open;
+    if (isOfLaterLap(this.#open, {field, ms, time, lapBeganAt: this.#countedAt})) {
+      // A count was lost, so this lap has no number until the next one.
       this.#open = blankEntry(null);
-    } else if (visit?.outAt && countedAt === null) {
+      this.#countedAt = null;
+    } else if (visit?.outAt && countedAt === null && (field === 's1Ms' || field === 's2Ms')) {
       // The lap went on after the pit lane, so it began there: on the way to the grid, say.
       Object.assign(this.#open, {visit: null, leftPitAt: visit.outAt});
     }
@@ -144,7 +171,7 @@ export class CarLog {
   }
 
   #enterPit(time) {
-    const entry = this.#endingEntry(time);
+    const entry = this.#hasJustCounted(time) ? this.#previous() : this.#open;
     const isRepeat = entry.visit && (entry.countedAt !== null || entry.visit.outAt === null);
     if (!isRepeat) entry.visit = {inAt: time, outAt: null};
     this.#visit = entry.visit;

@@ -1,14 +1,23 @@
-import {Q_SEGMENTS} from '../../../core/laps.js';
+import {Q_SEGMENTS, withLapGaps} from '../../../core/laps.js';
 import {isQualifying} from '../../../core/sessions.js';
+import {positionIn} from './shownTimes.js';
 import {countOf} from './values.js';
 
-const LAST = 1000;
-
-/** Timing's order, which knows of ties, penalties and cars reordered under a red flag. */
-export const inTimingOrder = cars => {
-  const placeOf = ({line}) => countOf(line.Position) || countOf(line.Line) || LAST;
-  return cars.toSorted((a, b) => placeOf(a) - placeOf(b));
+/**
+ * Timing's order, which knows of ties, penalties and cars reordered under a red flag. Cars whose
+ * position it never sent fill the free places, ranked by `compare`.
+ */
+export const inTimingOrder = (cars, compare) => {
+  const placeOf = ({line}) => positionIn(line);
+  const order = cars.filter(car => !placeOf(car)).sort(compare);
+  for (const car of cars.filter(placeOf).sort((a, b) => placeOf(a) - placeOf(b))) {
+    order.splice(placeOf(car) - 1, 0, car);
+  }
+  return order;
 };
+
+/** False for a car that was already out when a recording without a snapshot began. */
+export const isRankable = ({line}) => Boolean(positionIn(line) || countOf(line.NumberOfLaps));
 
 export const lapCountOf = ({line}) => countOf(line.NumberOfLaps) ?? 0;
 
@@ -33,6 +42,13 @@ const qualifyingRow = ({bests, line}) => {
   return {time, q1Ms, q2Ms, q3Ms, classified: time !== null && !isTooSlow};
 };
 
+const byLatestBest = (a, b) => {
+  const [first, second] = [a, b].map(({bests}) => bests.findLast(best => best.timeMs));
+  if (!first || !second) return Number(!first) - Number(!second);
+  const further = Q_SEGMENTS.indexOf(second.qSegment) - Q_SEGMENTS.indexOf(first.qSegment);
+  return further || first.timeMs - second.timeMs;
+};
+
 const statusOf = ({classified}, laps) => {
   if (classified) return 'Finished';
   return laps > 0 ? 'NC' : 'DNS';
@@ -41,7 +57,7 @@ const statusOf = ({classified}, laps) => {
 /** The classification of a session that ranks cars by their best laps. */
 export const classifyByTime = (cars, type) => {
   const rows = withPositions(
-    inTimingOrder(cars).map(car => {
+    inTimingOrder(cars, byLatestBest).map(car => {
       const row = isQualifying(type) ? qualifyingRow(car) : practiceRow(car);
       const laps = lapCountOf(car);
       return {
@@ -54,7 +70,5 @@ export const classifyByTime = (cars, type) => {
       };
     }),
   );
-  const decidingTime = row => (isQualifying(type) ? row.q3Ms : row.time);
-  const gapOf = row => decidingTime(row) && decidingTime(rows[0]) && row.time - rows[0].time;
-  return rows.map((row, index) => ({...row, gapMs: index === 0 ? null : gapOf(row)}));
+  return withLapGaps(rows);
 };

@@ -30,7 +30,9 @@ export const createCourse = () => {
   const leaderLaps = createHistory();
   let finalised = false;
 
-  const noteStatus = (t, status) => {
+  const noteStatus = (t, status, {isChange = true} = {}) => {
+    // Whatever else is unknown, nothing was running before the first start that was seen.
+    if (isChange && status === 'Started') statuses.note(0, 'Inactive');
     statuses.note(t, textOf(status));
     finalised ||= status === 'Finalised';
   };
@@ -44,8 +46,8 @@ export const createCourse = () => {
     }
   };
 
-  const push = ({topic, data, time}) => {
-    if (topic === 'SessionStatus') noteStatus(time, data.Status);
+  const push = ({topic, data, time, snapshot}) => {
+    if (topic === 'SessionStatus') noteStatus(time, data.Status, {isChange: !snapshot});
     if (topic === 'TrackStatus') flags.note(time, flagBy('code', countOf(data.Status)));
     if (topic === 'LapCount') noteLap(time, data.CurrentLap);
     if (topic === 'SessionData') noteSeries(data);

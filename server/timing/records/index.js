@@ -2,8 +2,9 @@ import {isRace} from '../../../core/sessions.js';
 import {officialBests} from './bestLaps.js';
 import {carLaps} from './carLaps.js';
 import {LATE_MS} from './carLog.js';
-import {classifyByTime} from './classification.js';
+import {classifyByTime, isRankable} from './classification.js';
 import {createCourse} from './course.js';
+import {settlePositions} from './lapPositions.js';
 import {createPitStops} from './pitStops.js';
 import {classifyRace} from './raceClassification.js';
 import {createRaceControl} from './raceControl.js';
@@ -11,6 +12,9 @@ import {rosterOf} from './roster.js';
 import {stintsOf} from './stints.js';
 import {createTelemetry} from './telemetry.js';
 import {createTimingLog} from './timingLog.js';
+
+const lapRows = ({number, laps}) =>
+  laps.map(({crossedAt, leftPitAt, visit, ...lap}) => ({number, ...lap}));
 
 /**
  * Keeps a session's records: laps, stints, stops, telemetry and its classification. `state` holds
@@ -35,8 +39,9 @@ export const createRecords = ({type, state}) => {
 
   const carOf = ({number, gridPosition}) => {
     const line = state.TimingData?.Lines?.[number] ?? {};
-    const bests = officialBests(type, line);
-    const laps = carLaps(timing.logOf(number), {
+    const log = timing.logOf(number);
+    const bests = officialBests(type, line, log.segmentBests);
+    const laps = carLaps(log, {
       type,
       bests,
       rulings: control.rulingsFor(number),
@@ -54,13 +59,16 @@ export const createRecords = ({type, state}) => {
   const hasLaps = () => cars().some(car => car.laps.length > 0);
 
   const classification = () => {
-    if (!course.isFinal() || !hasLaps()) return null;
-    return race ? classifyRace(cars(), course) : classifyByTime(cars(), type);
+    if (!course.isFinal()) return null;
+    const ranked = cars().filter(isRankable);
+    if (!ranked.some(car => car.laps.length > 0)) return null;
+    return race ? classifyRace(ranked, course) : classifyByTime(ranked, type);
   };
 
   const isCancelled = () => {
     if (course.statusAt(now) === 'Cancelled') return true;
-    return (control.isCalledOff() || course.isOver()) && course.startT() === null && !hasLaps();
+    const wasClosed = course.isOver() && timing.numbers().length > 0;
+    return (control.isCalledOff() || wasClosed) && course.startT() === null && !hasLaps();
   };
 
   return {
@@ -74,10 +82,7 @@ export const createRecords = ({type, state}) => {
       messages: control.messages(),
       flags: course.flagPeriods(now),
     }),
-    laps: () =>
-      cars().flatMap(({number, laps}) =>
-        laps.map(({crossedAt, leftPitAt, visit, ...lap}) => ({number, ...lap})),
-      ),
+    laps: () => settlePositions(cars().flatMap(lapRows)),
     stints: () => cars().flatMap(({number, stints}) => stints.map(stint => ({number, ...stint}))),
     pitStops: () => {
       const messages = control.messages();

@@ -12,21 +12,19 @@ const withRepeats = (times, before) => {
   return sumOf(repeated) === (times.timeMs ?? before.timeMs) ? repeated : times;
 };
 
-/** Timing takes back a lap's time by showing that of the lap before again. */
-const withoutTakenBack = (times, before) =>
-  times.timeMs && times.timeMs === before?.timeMs && times.s3Ms === before.s3Ms && !times.s2Ms
-    ? {...times, s3Ms: null, timeMs: null}
-    : times;
+/** For a car in its garage, timing sometimes shows the third sector of the lap before again. */
+const withoutEcho = (times, before) =>
+  times.s3Ms === before?.s3Ms ? {...times, s3Ms: null} : times;
 
 /**
  * A lap's time and sectors, with any one that is missing worked out from the other three.
- * With `mayIncludeGarage`, a time that the sectors do not account for is no lap time.
+ * With `mayIncludeGarage`, the time sent may hold minutes of standing, so only sectors are trusted.
  */
 export const completeTimes = (sent, {before, mayIncludeGarage}) => {
-  const times = withRepeats(withoutTakenBack(sent, before), before);
+  const times = withRepeats(mayIncludeGarage ? withoutEcho(sent, before) : sent, before);
   const missing = SECTOR_FIELDS.filter(field => times[field] === null);
-  if (missing.length === 0) return {...times, timeMs: times.timeMs ?? sumOf(times)};
-  if (mayIncludeGarage) return {...times, timeMs: null};
+  const summed = missing.length === 0 ? sumOf(times) : null;
+  if (mayIncludeGarage || times.timeMs === null) return {...times, timeMs: summed};
   const rest = times.timeMs - sumOf(times);
   return missing.length === 1 && rest > 0 ? {...times, [missing[0]]: rest} : times;
 };

@@ -4,7 +4,7 @@ import {byCar, countOf, durationOf, itemsOf} from './values.js';
 // Any longer in the pit lane and the car was in its garage. Slow repairs in races take about 95 s.
 const LONGEST_RACE_STOP_MS = 180_000;
 const LONGEST_PRACTICE_STOP_MS = 60_000;
-const REPORT_DELAY_MS = 30_000;
+const SLACK_MS = 2000;
 const INTO_LANE = /(THROUGH|USE) (THE )?PIT ?LANE/;
 const BACK_ON_TRACK = /USE (THE )?START\/FINISH STRAIGHT|SAFETY CAR DEPLOYED/;
 
@@ -23,7 +23,9 @@ const visitsOf = (laps, reports) => {
     .map(({lap, visit}) => ({lap, ...visit, durationMs: Math.round(visit.outAt - visit.inAt)}));
   const visits = new Map(seen.map(visit => [visit.lap, visit]));
   for (const {at, durationMs, ...report} of reports) {
-    const lap = seen.find(({outAt}) => Math.abs(at - outAt) < REPORT_DELAY_MS)?.lap ?? report.lap;
+    // A report can come minutes late and without its lap.
+    const isSame = visit => visit.inAt < at && Math.abs(visit.durationMs - durationMs) < SLACK_MS;
+    const lap = visits.has(report.lap) ? report.lap : (seen.findLast(isSame)?.lap ?? report.lap);
     if (!lap || !durationMs) continue;
     visits.set(lap, {lap, inAt: visits.get(lap)?.inAt ?? at - durationMs, durationMs});
   }

@@ -6,45 +6,48 @@ const CLASSIFIED_SHARE = 0.9;
 const FLAG_SLACK_MS = 1000;
 // By this much `Started` to `Finished` is longer than the official time of a race.
 const SIGNAL_DELAY_MS = 230;
-const TIMED_SEGMENTS = [2048, 2049, 2051];
+// Green and purple. On the way to the grid every mini-sector is yellow.
+const RACED_SEGMENTS = [2049, 2051];
 
 const gapOf = ({line}) => durationOf(/^\+(.+)/.exec(textOf(line.GapToLeader))?.[1]);
 
+const byLaps = (a, b) => lapCountOf(b) - lapCountOf(a);
+
+const lastCrossing = ({laps}) => laps.at(-1)?.endedAt ?? null;
+
 const beganInPit = ({laps}) => laps[0]?.lap === 1 && laps[0].pitOut;
 
-/** Timing shows nothing for a car until the start, so any mini-sector or speed means it raced. */
 const tookStart = car =>
   lapCountOf(car) > 0 ||
   itemsOf(car.line.Speeds).some(speed => speed?.Value) ||
   itemsOf(car.line.Sectors).some(sector =>
-    itemsOf(sector?.Segments).some(segment => TIMED_SEGMENTS.includes(segment?.Status)),
+    itemsOf(sector?.Segments).some(segment => RACED_SEGMENTS.includes(segment?.Status)),
   );
 
-const tookFlag = ({laps, line}, finishT) => {
-  const endedAt = laps.at(-1)?.endedAt;
-  if (endedAt && finishT) return endedAt > finishT - FLAG_SLACK_MS;
-  return line.Retired !== true && line.Stopped !== true;
+const tookFlag = (car, finishT) => {
+  if (lastCrossing(car) && finishT) return lastCrossing(car) > finishT - FLAG_SLACK_MS;
+  return car.line.Retired !== true && car.line.Stopped !== true;
 };
 
-const statusOf = (car, {lapsDown, classified, finishT}) => {
+/** As in official results, a car that stopped but is classified counts as a finisher. */
+const statusOf = (car, {classified, finishT}) => {
+  if (classified) return 'Finished';
   if (!tookStart(car)) return 'DNS';
-  if (lapsDown > 0 && !tookFlag(car, finishT)) return 'DNF';
-  return classified ? 'Finished' : 'NC';
+  return lapCountOf(car) > 0 && tookFlag(car, finishT) ? 'NC' : 'DNF';
 };
 
 /** The feed has no race time. Its clock gives one, unless the start was from the pit lane. */
 const winningTime = (winner, {startT, finishT}) => {
   if (!startT || !finishT || beganInPit(winner)) return null;
-  const behindFirstHome = (winner.laps.at(-1)?.endedAt ?? finishT) - finishT;
+  const behindFirstHome = (lastCrossing(winner) ?? finishT) - finishT;
   const finishedAt = behindFirstHome > FLAG_SLACK_MS ? finishT + behindFirstHome : finishT;
   return Math.round(finishedAt - startT - SIGNAL_DELAY_MS);
 };
 
 /** The classification of a race or sprint as timing has it, with the penalties that it applied. */
 export const classifyRace = (cars, course) => {
-  const order = inTimingOrder(cars).sort(
-    (a, b) => lapCountOf(b) - lapCountOf(a) || tookStart(b) - tookStart(a),
-  );
+  const order = inTimingOrder(cars, (a, b) => byLaps(a, b) || lastCrossing(a) - lastCrossing(b));
+  order.sort((a, b) => byLaps(a, b) || tookStart(b) - tookStart(a));
   const [winner] = order;
   // A race that is stopped and not resumed ends with no car taking the flag.
   const finishT = tookFlag(winner, course.finishT()) ? course.finishT() : null;
@@ -57,7 +60,7 @@ export const classifyRace = (cars, course) => {
     const laps = lapCountOf(car);
     const lapsDown = lapCountOf(winner) - laps;
     const classified = laps > 0 && laps >= Math.floor(lapCountOf(winner) * CLASSIFIED_SHARE);
-    const status = statusOf(car, {lapsDown, classified, finishT});
+    const status = statusOf(car, {classified, finishT});
     const gapMs = car !== winner && lapsDown === 0 ? gapOf(car) : null;
     return {
       number: car.number,

@@ -1,14 +1,11 @@
+import {median} from '../maths.js';
 import {createCarData} from './carData.js';
 import {LATE_MS} from './carLog.js';
-import {placeOnLap, traceOf} from './lapTrace.js';
+import {MAX_SILENCE_MS, placeOnLap, traceOf} from './lapTrace.js';
 import {encodeTelemetry} from './telemetryCodec.js';
 
-// A car that enters the pit lane reaches the line within this, if its garage lies beyond it.
-const PIT_LANE_MS = 30_000;
-// Speeds that add up to a lap this much longer or shorter than the others were stuck or missing.
-const MAX_DRIFT = 0.1;
-
-const median = values => values.toSorted((a, b) => a - b)[Math.floor(values.length / 2)];
+// Speeds that add up to a lap this much longer or shorter than the others cannot be placed on it.
+const MAX_DRIFT = 0.25;
 
 /** The stretch of time that a lap's telemetry covers; `from` is null when that is not known. */
 const windowOf = (lap, before, startT) => {
@@ -21,7 +18,11 @@ const windowOf = (lap, before, startT) => {
   return {...end, from: before?.lap === lap.lap - 1 ? before.crossedAt : null, startsOnLine: true};
 };
 
-const isSettled = (lap, now) => now - lap.endedAt > (lap.crossedAt ? LATE_MS : PIT_LANE_MS);
+/** Whether all of a lap is in. A car in the pit lane may yet reach the line and be timed. */
+const isSettled = (lap, {readings}, now) => {
+  const isCovered = lap.crossedAt !== null && readings.at(-1)?.at >= lap.crossedAt;
+  return lap.endedAt !== null && now - lap.endedAt > (isCovered ? LATE_MS : MAX_SILENCE_MS);
+};
 
 /** Cuts car data into laps, handing each lap out once and then letting go of its readings. */
 export const createTelemetry = () => {
@@ -30,12 +31,13 @@ export const createTelemetry = () => {
   const wholeLapsM = [];
 
   const takeTraces = ({number, laps}, {now, startT}) => {
+    const car = carData.of(number);
     const traces = [];
     let takenUntil = null;
     laps.forEach((lap, index) => {
-      if (lap.lap <= lastTaken.get(number) || !lap.endedAt || !isSettled(lap, now)) return;
+      if (lap.lap <= lastTaken.get(number) || !isSettled(lap, car, now)) return;
       const window = windowOf(lap, laps[index - 1], startT);
-      const trace = window.from && traceOf(carData.readingsOf(number), window);
+      const trace = window.from && traceOf(car, window);
       if (trace) traces.push({number, lap: lap.lap, window, trace});
       lastTaken.set(number, lap.lap);
       takenUntil = lap.endedAt;

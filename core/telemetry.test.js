@@ -1,0 +1,123 @@
+import assert from 'node:assert/strict';
+import {test} from 'node:test';
+import fc from 'fast-check';
+import {lapOf} from '../test/support/laps.js';
+import {deltaCurve, sampleAt, sectorDistances, thinSamples} from './telemetry.js';
+
+/** Samples 10 m and 200 ms apart, braking wherever the speed is about to fall. */
+const samplesOf = speeds =>
+  speeds.map((speedKph, index) => {
+    const brake = speeds[index + 1] < speedKph;
+    return {
+      distanceM: index * 10,
+      timeMs: index * 200,
+      speedKph,
+      throttle: brake ? 0 : 100,
+      brake,
+      gear: Math.ceil(speedKph / 45),
+    };
+  });
+
+/** A lap of 3,000 m whose telemetry shows one steady speed, whatever its sector times. */
+const steadyLap = sectors => {
+  const lap = lapOf('a', 1, sectors);
+  return {
+    lap,
+    samples: [0, 1, 2, 3].map(step => ({distanceM: step * 1000, timeMs: (lap.timeMs * step) / 3})),
+  };
+};
+
+test('thinning keeps every peak, apex and braking point of a lap with 14 corners', () => {
+  const speeds = Array.from(
+    {length: 560},
+    (_, index) => 200 + (60 + index / 10) * Math.sin(index / 6.37),
+  );
+  const samples = samplesOf(speeds);
+  const thinned = thinSamples(samples);
+  const turns = samples.filter(
+    (sample, index) => index && sample.brake !== samples[index - 1].brake,
+  );
+  assert.equal(thinned.length, 200);
+  assert.equal(turns.length, 28);
+  assert.ok(turns.every(sample => thinned.includes(sample)));
+});
+
+test('thinning any lap keeps its order, its ends and its extreme speeds', () => {
+  const speeds = fc.array(fc.nat(350), {minLength: 1, maxLength: 300, size: 'max'});
+  fc.assert(
+    fc.property(speeds, fc.integer({min: 4, max: 100}), (all, count) => {
+      const samples = samplesOf(all);
+      const thinned = thinSamples(samples, count);
+      const kept = thinned.map(({speedKph}) => speedKph);
+      assert.equal(thinned.length, Math.min(count, samples.length));
+      assert.deepEqual(
+        thinned,
+        samples.filter(sample => thinned.includes(sample)),
+      );
+      assert.deepEqual([thinned[0], thinned.at(-1)], [samples[0], samples.at(-1)]);
+      assert.ok(kept.includes(Math.max(...all)) && kept.includes(Math.min(...all)));
+    }),
+    {seed: 2026},
+  );
+});
+
+test('between samples, speed is interpolated while gear and brake hold', () => {
+  const samples = samplesOf([200, 100, 150]);
+  assert.deepEqual(sampleAt(samples, 7.5), {
+    distanceM: 7.5,
+    timeMs: 150,
+    speedKph: 125,
+    throttle: 75,
+    brake: true,
+    gear: 5,
+  });
+  samples.forEach(sample => assert.deepEqual(sampleAt(samples, sample.distanceM), sample));
+});
+
+test('there is no value where a lap has no samples', () => {
+  const samples = samplesOf([200, 100, 150]).slice(1);
+  assert.deepEqual(
+    [sampleAt(samples, 5), sampleAt(samples, 21), sampleAt([], 0)],
+    [null, null, null],
+  );
+});
+
+test('sector lines lie where the lap was at its official sector times', () => {
+  assert.deepEqual(sectorDistances(steadyLap([15_000, 45_000, 30_000])), [500, 2000]);
+  assert.deepEqual(sectorDistances(steadyLap([null, 45_000, 30_000])), [null, null]);
+});
+
+test('the delta curve of any two laps passes through the official gaps', () => {
+  const sector = fc.integer({min: 20_000, max: 40_000});
+  const lap = fc.tuple(sector, sector, sector).map(steadyLap);
+  fc.assert(
+    fc.property(lap, lap, (a, b) => {
+      const curve = deltaCurve(a, b);
+      const lines = sectorDistances(a).map(
+        (metres, index) => (metres + sectorDistances(b)[index]) / 2,
+      );
+      const gaps = [0, ...lines, 3000].map(
+        line => curve.find(({distanceM}) => distanceM === line).deltaMs,
+      );
+      const gapIn = field => a.lap[field] - b.lap[field];
+      assert.deepEqual(gaps, [0, gapIn('s1Ms'), gapIn('s1Ms') + gapIn('s2Ms'), gapIn('timeMs')]);
+    }),
+    {seed: 2026},
+  );
+});
+
+test('between sector lines, the delta curve shows where time was lost', () => {
+  const b = steadyLap([30_000, 30_000, 30_000]);
+  const a = {
+    ...b,
+    samples: [b.samples[0], {distanceM: 500, timeMs: 15_400}, ...b.samples.slice(1)],
+  };
+  assert.deepEqual(
+    deltaCurve(a, b, 7).map(({deltaMs}) => deltaMs),
+    [0, 400, 0, 0, 0, 0, 0],
+  );
+});
+
+test('a lap without a time has no delta curve', () => {
+  assert.deepEqual(deltaCurve(steadyLap([null, 1, 1]), steadyLap([1, 1, 1])), []);
+});
