@@ -2,46 +2,19 @@ import {createFeedClock} from './feedClock.js';
 import {createFramer} from './framer.js';
 import {mergeUpdate} from './merge.js';
 import {createRecords} from './records/index.js';
+import {createSurveyor} from './surveyor.js';
 
-const SAMPLED_TOPICS = new Set(['Position', 'CarData']);
 // A few minutes of running. A feed that has positions at all has sent some by then.
 const TIMING_WITHOUT_POSITIONS = 2000;
 
-/** Messages in and frames out. `onMerged` hears of each message once `state` holds it. */
-const createFrameSource = ({type, track, state, onMerged}) => {
-  const framer = createFramer({type, track, state});
-  const clock = createFeedClock({
-    onSecond: framer.draft,
-    onBreak: framer.flush,
-    onMessage: message => {
-      const {topic, data, snapshot} = message;
-      if (typeof data !== 'object' || data === null) return;
-      if (!SAMPLED_TOPICS.has(topic)) {
-        state[topic] = mergeUpdate(snapshot ? null : state[topic], data);
-      }
-      framer.push(message);
-      onMerged?.(message);
-    },
-  });
-
-  return {
-    push: message => {
-      clock.push(message);
-      framer.release(clock.now());
-    },
-    advance: time => {
-      clock.advance(time);
-      framer.release(clock.now());
-    },
-    finish: () => {
-      clock.finish();
-      framer.flush();
-    },
-    takeFrames: framer.takeFrames,
-    lagMs: framer.lagMs,
-    learnedTrack: framer.learnedTrack,
-    isTrackConfirmed: framer.isTrackConfirmed,
-  };
+/** A handler that merges each message into `state`, and then pushes it to the readers. */
+const mergingInto = (state, readers) => message => {
+  const {topic, data, snapshot} = message;
+  if (typeof data !== 'object' || data === null) return;
+  if (topic !== 'Position' && topic !== 'CarData') {
+    state[topic] = mergeUpdate(snapshot ? null : state[topic], data);
+  }
+  for (const reader of readers) reader.push(message);
 };
 
 /**
@@ -51,12 +24,35 @@ const createFrameSource = ({type, track, state, onMerged}) => {
 export const createEngine = ({type, track = null}) => {
   const state = {};
   const records = createRecords({type, state});
-  const source = createFrameSource({type, track, state, onMerged: records.push});
+  const surveyor = createSurveyor({type, track, state});
+  const framer = createFramer(surveyor);
+  const clock = createFeedClock({
+    onMessage: mergingInto(state, [surveyor, records]),
+    onSecond: framer.draft,
+    onBreak: framer.flush,
+  });
+
   return {
-    ...source,
     records,
+    takeFrames: framer.takeFrames,
+    lagMs: framer.lagMs,
+    /** Null while the track is as it was given; then a new object at each change. */
+    learnedTrack: () => (surveyor.learner.track() === track ? null : surveyor.learner.track()),
+
+    push: message => {
+      clock.push(message);
+      framer.release(clock.now());
+    },
+
+    /** The feed's clock moved on with no message. */
+    advance: time => {
+      clock.advance(time);
+      framer.release(clock.now());
+    },
+
     finish: () => {
-      source.finish();
+      clock.finish();
+      framer.flush();
       records.finish();
     },
   };
@@ -67,14 +63,15 @@ export const createEngine = ({type, track = null}) => {
  * `track`. An engine given the result places cars from the recording's first second.
  */
 export const learnTrack = ({type, track = null, messages}) => {
-  const source = createFrameSource({type, track, state: {}});
+  const state = {};
+  const surveyor = createSurveyor({type, track, state});
+  const clock = createFeedClock({onMessage: mergingInto(state, [surveyor])});
   let timingAlone = 0;
   for (const message of messages) {
-    source.push(message);
-    source.takeFrames();
+    clock.push(message);
     if (message.topic === 'Position') timingAlone = 0;
     if (message.topic === 'TimingData') timingAlone++;
-    if (source.isTrackConfirmed() || timingAlone > TIMING_WITHOUT_POSITIONS) break;
+    if (surveyor.learner.isConfirmed() || timingAlone > TIMING_WITHOUT_POSITIONS) break;
   }
-  return source.learnedTrack() ?? track;
+  return surveyor.learner.track();
 };

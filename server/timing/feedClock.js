@@ -19,7 +19,7 @@ export const createFeedClock = ({onMessage, onSecond, onBreak}) => {
   let doubted = null;
 
   const leapTo = time => {
-    onBreak();
+    onBreak?.();
     now = time;
     nextSecond = Math.ceil(time / SECOND) * SECOND;
   };
@@ -28,7 +28,7 @@ export const createFeedClock = ({onMessage, onSecond, onBreak}) => {
     lastSecond = nextSecond;
     nextSecond += SECOND;
     seconds++;
-    onSecond(lastSecond);
+    onSecond?.(lastSecond);
   };
 
   const moveTo = time => {

@@ -1,23 +1,22 @@
 import {clamp} from './maths.js';
 import {createPlacer} from './places/placer.js';
-import {createField} from './tower/field.js';
 import {rowsAt} from './tower/rows.js';
-import {createSession} from './tower/session.js';
 
 const LAG_WITH_POSITIONS_MS = 500;
 // Nearly every mini-sector takes less, so a car's next crossing is known when it is placed.
 const LAG_WITHOUT_POSITIONS_MS = 10_000;
 const LAG_STEP_MS = 200;
+// Positions come about once a second, and now and then three seconds apart.
+const POSITIONS_WITHIN_MS = 3200;
 
 /**
  * Makes each frame in two steps. Its timing is drafted at its own second, so that all of it
  * describes that instant. Its places are added after a lag, once the feed has said where the cars
  * went next.
  */
-export const createFramer = ({type, track, state}) => {
-  const session = createSession({type, state});
-  const field = createField({session, state});
-  const placer = createPlacer({session, field, track});
+export const createFramer = surveyor => {
+  const {session, field, positions} = surveyor;
+  const placer = createPlacer(surveyor);
   const drafts = [];
   let frames = [];
   let lagMs = null;
@@ -33,15 +32,13 @@ export const createFramer = ({type, track, state}) => {
     lagMs = currentLagMs() + clamp(wantedLagMs() - currentLagMs(), -LAG_STEP_MS, LAG_STEP_MS);
   };
 
-  const isDue = ({t}, now) => now >= t + currentLagMs() && !placer.awaitsPositions(t, now);
+  const isDue = ({t}, now) => {
+    if (now < t + currentLagMs()) return false;
+    const newestAt = positions.newestAt();
+    return newestAt >= t || now - newestAt >= POSITIONS_WITHIN_MS;
+  };
 
   return {
-    push: message => {
-      if (message.topic === 'Position') return placer.addPositions(message);
-      session.push(message);
-      field.push(message);
-    },
-
     draft: t => {
       const cars = rowsAt(t, field);
       drafts.push({t, ...session.headAt(t, cars[0]), estimated: true, cars});

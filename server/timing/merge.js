@@ -8,12 +8,17 @@ const isContainer = value => typeof value === 'object' && value !== null;
 export const mergeUpdate = (state, update) => {
   if (!isContainer(update)) return update;
   const merged = isContainer(state) && !Array.isArray(update) ? state : {};
-  for (const key in update) {
+  for (const key of Object.keys(update)) {
     if (key === '_kf' || key === '__proto__') continue;
-    if (key !== '_deleted') {
-      merged[key] = mergeUpdate(Object.hasOwn(merged, key) ? merged[key] : null, update[key]);
-    } else if (Array.isArray(update[key])) {
-      for (const gone of update[key]) if (!isContainer(gone)) delete merged[gone];
+    const value = update[key];
+    if (key === '_deleted') {
+      for (const gone of Array.isArray(value) ? value : []) {
+        if (!isContainer(gone)) delete merged[gone];
+      }
+    } else if (isContainer(value)) {
+      merged[key] = mergeUpdate(Object.hasOwn(merged, key) ? merged[key] : null, value);
+    } else {
+      merged[key] = value;
     }
   }
   return merged;

@@ -1,90 +1,104 @@
-/* A dot turns a car's spots on the lap, one a second, into a place that only ever rises. */
+/*
+ * A dot turns a car's spots, one a second, into a place that only ever rises. A spot is
+ * `{share, path, isMeasured}`: where on the lap the car is, and whether a position says so.
+ */
 import {clamp, shareBetween} from '../maths.js';
 
-// A spot further than this from the dot is not driven to: the dot goes out for a frame and returns there.
+// A dot is not driven to a spot further off than this. It goes out for a frame and returns there.
 const JUMP = 0.12;
-const LONGEST_STEP = 0.05;
-// About 10 m. Less than this is noise in the positions of a standing car.
-const MOVED = 0.002;
+// An estimate may be well behind the last position, and the dot then waits for it.
+const ESTIMATE_BEHIND = 0.3;
+// A dot that has fallen behind its car catches up at this many times the car's speed.
+const CATCH_UP = 1.3;
+// About 5 m in a second. A car that is wheeled into its garage moves less.
+const DRIVING = 0.001;
 // Grids lie within this of the line, on either side.
 const GRID = 0.12;
 
 const INTO_GARAGE_MS = 10_000;
-const RACE_STOP_MS = 75_000;
+const LONG_STOP_MS = 75_000;
 const QUEUE_MS = 180_000;
 const RECOVERED_MS = 300_000;
 
 export const createDot = () => ({
   place: null,
   isShown: false,
-  restingAt: null,
+  spot: null,
   movedAt: -Infinity,
   leftGarage: false,
 });
 
-const noteMovement = (dot, share, t) => {
-  const moved = dot.restingAt === null ? 0 : shareBetween(dot.restingAt, share);
-  if (dot.restingAt === null || Math.abs(moved) > MOVED) dot.restingAt = share;
-  if (moved > MOVED && moved < JUMP) dot.movedAt = t;
+/** How long a car may stand before it is taken to be in its garage, or on a lorry. */
+const patienceMs = (dot, {state, path}, {isRace, phase}) => {
+  if (state === 'finished') return path === 'pit' ? INTO_GARAGE_MS : LONG_STOP_MS;
+  if (path === 'track') return RECOVERED_MS;
+  if (dot.leftGarage) return QUEUE_MS;
+  return isRace && phase !== 'notStarted' ? LONG_STOP_MS : INTO_GARAGE_MS;
 };
 
-/** How long a car may stand before it is taken to be in its garage, or on a lorry. */
-const patienceMs = (dot, spot, {state, phase, isRace}) => {
-  if (state === 'finished') return spot.path === 'pit' ? INTO_GARAGE_MS : RACE_STOP_MS;
-  if (isRace && phase === 'suspended' && state === 'running') return Infinity;
-  if (spot.path === 'track') {
-    const isOnGrid = isRace && Math.abs(shareBetween(0, spot.share)) < GRID;
-    return isOnGrid ? Infinity : RECOVERED_MS;
-  }
-  if (dot.leftGarage) return QUEUE_MS;
-  return isRace && phase !== 'notStarted' ? RACE_STOP_MS : INTO_GARAGE_MS;
+/** On the grid, or lined up in the pit lane under a red flag, a car may stand for any time. */
+const awaitsStart = ({spot, isShown}, {state}, {isRace, phase}) => {
+  if (!isRace || state !== 'running') return false;
+  if (spot.path === 'pit') return phase === 'suspended' && isShown;
+  return Math.abs(shareBetween(0, spot.share)) < GRID;
 };
 
 /**
  * Laps before the start count up to 0: one from the pits to the grid, then the formation lap. A
  * place cannot be below -2, so a car leaving the pits has no dot until it is past the line.
  */
-const placeBeforeStart = (dot, {share, path}) => {
+const placeBeforeStart = ({spot: {share, path}, leftGarage}) => {
   if (path === 'pit' && share > 0.5) return null;
-  if (path === 'pit' || dot.leftGarage) return share - 2;
+  if (path === 'pit' || leftGarage) return share - 2;
   return share < GRID ? share : share - 1;
 };
 
-const firstPlace = (dot, spot, {laps, beforeStart}) => {
-  if (laps !== null) return laps + shareBetween(laps, spot.share);
-  if (beforeStart) return placeBeforeStart(dot, spot);
-  if (dot.place === null) return spot.share;
-  const ahead = shareBetween(dot.place, spot.share);
+const firstPlace = (dot, {laps, beforeStart}) => {
+  const {share} = dot.spot;
+  if (laps !== null) return laps + shareBetween(laps, share);
+  if (beforeStart) return placeBeforeStart(dot);
+  if (dot.place === null) return share;
+  const ahead = shareBetween(dot.place, share);
   return dot.place + (ahead < -JUMP ? ahead + 1 : Math.max(0, ahead));
 };
 
-/** Null if the dot cannot get there by driving on. */
-const nextPlace = (dot, spot, {laps, beforeStart}) => {
-  const step = shareBetween(dot.place, spot.share);
-  const place = dot.place + clamp(step, 0, LONGEST_STEP);
-  const isOnWrongLap = beforeStart ? place > GRID : laps !== null && Math.abs(laps - place) > 0.5;
-  return Math.abs(step) > JUMP || isOnWrongLap ? null : place;
+/** Null if the dot cannot get to its spot by driving on. */
+const nextPlace = ({place, spot}, {laps, beforeStart, longestStep}) => {
+  const step = shareBetween(place, spot.share);
+  if (step > JUMP || step < -(spot.isMeasured ? JUMP : ESTIMATE_BEHIND)) return null;
+  const next = place + clamp(step, 0, longestStep);
+  // A further lap before the start is counted again: in the pit lane, if the car goes through it.
+  if (beforeStart) return next > (spot.path === 'pit' ? -1 : GRID) ? null : next;
+  return laps !== null && Math.abs(laps - next) > 0.5 ? null : next;
+};
+
+/** Returns how far the car's own positions say that it moved. */
+const takeSpot = (dot, spot, t) => {
+  const before = dot.spot;
+  dot.spot = spot;
+  if (!spot) return 0;
+  const moved = before ? shareBetween(before.share, spot.share) : 0;
+  const isSameSource = before?.isMeasured === spot.isMeasured;
+  const joinsTrack = spot.path === 'track' && before?.path !== 'track';
+  if (joinsTrack || (isSameSource && moved > DRIVING)) dot.movedAt = t;
+  return isSameSource && spot.isMeasured ? moved : 0;
 };
 
 /**
- * Sets a row's `place` and `path` from the car's spot (or null) at time t. `laps` is roughly the
- * place that timing gives the car, or null where it gives none.
+ * Sets a row's `place` and `path` from the car's spot (or null). `scene` holds the frame's `t` and
+ * `phase`, `isRace`, and `topStep`: the share of a lap that a second at top speed covers. `laps` is
+ * roughly the place that timing gives the car, or null where it gives none.
  */
-export const moveDot = (dot, row, spot, {t, phase, isRace, laps}) => {
-  if (spot) {
-    if (dot.restingAt === null && spot.path === 'track') dot.movedAt = t;
-    noteMovement(dot, spot.share, t);
-    row.path = spot.path;
-  }
-  const isOut = row.state === 'retired' || row.state === 'notStarted';
-  const waitMs = spot && !isOut ? patienceMs(dot, spot, {state: row.state, phase, isRace}) : -1;
-  // A wait on the grid or under a red flag is not held against the car afterwards.
-  if (waitMs === Infinity && (dot.isShown || spot.path === 'track')) dot.movedAt = t;
-  const isParked = t - dot.movedAt > Math.min(waitMs, RECOVERED_MS);
+export const moveDot = (dot, row, {spot, laps}, scene) => {
+  const moved = takeSpot(dot, spot, scene.t);
+  const isPresent = spot !== null && row.state !== 'retired' && row.state !== 'notStarted';
+  if (spot) row.path = spot.path;
+  if (isPresent && awaitsStart(dot, row, scene)) dot.movedAt = scene.t;
 
-  if (!isParked) {
-    const course = {laps, beforeStart: isRace && phase === 'notStarted'};
-    row.place = dot.isShown ? nextPlace(dot, spot, course) : firstPlace(dot, spot, course);
+  if (isPresent && scene.t - dot.movedAt <= patienceMs(dot, row, scene)) {
+    const beforeStart = scene.isRace && scene.phase === 'notStarted';
+    const aim = {laps, beforeStart, longestStep: Math.max(scene.topStep, moved * CATCH_UP)};
+    row.place = dot.isShown ? nextPlace(dot, aim) : firstPlace(dot, aim);
   } else if (row.path === 'pit') {
     row.path = 'garage';
   }

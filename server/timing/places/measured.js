@@ -1,10 +1,13 @@
 import {lapShare} from '../../../core/track.js';
-import {nearestOn, nearestPlace, reachFrom} from '../track/projection.js';
+import {nearestOn, nearestPlace} from '../track/projection.js';
 
 // Within this a car is on the road where it was looked for; run-off areas reach further.
 const ON_ROAD_M = 15;
 const BESIDE_ROAD_M = 60;
 const CLEARLY_NEARER_M = 3;
+// The shares of a lap by which a car may move in a second.
+const SECOND_BACK = 0.004;
+const SECOND_ON = 0.035;
 
 /** After a mark a car is within a mini-sector of it, give or take a poor guess of where that is. */
 const spanAfter = share =>
@@ -12,7 +15,7 @@ const spanAfter = share =>
 
 const onOutline = ({outline}, fix, {place, markShare}) => {
   const search = ({from, to}) => nearestPlace(outline, fix, {from, to, heading: fix.heading});
-  const near = place === null ? null : search(reachFrom(place));
+  const near = place === null ? null : search({from: place - SECOND_BACK, to: place + SECOND_ON});
   if (near?.offM < ON_ROAD_M) return near;
   const far = search(spanAfter(markShare));
   return near && (far.offM >= ON_ROAD_M || !fix.heading) && near.offM < BESIDE_ROAD_M ? near : far;
@@ -37,8 +40,9 @@ export const measuredSpot = (track, fix, {place, markShare, inPit}) => {
   if (track.pitLane && (inPit || isAlongPitLane(track.pitLane, road.place))) {
     const lane = onPitLane(track.pitLane, fix);
     const isOnLane = inPit || lane.offM + CLEARLY_NEARER_M < road.offM;
-    if (isOnLane && lane.offM < BESIDE_ROAD_M) return {share: lapShare(lane.place), path: 'pit'};
+    if (isOnLane && lane.offM < BESIDE_ROAD_M)
+      return {share: lapShare(lane.place), path: 'pit', isMeasured: true};
   }
   if (road.offM > BESIDE_ROAD_M) return null;
-  return {share: lapShare(road.place), path: inPit ? 'pit' : 'track'};
+  return {share: lapShare(road.place), path: inPit ? 'pit' : 'track', isMeasured: true};
 };

@@ -36,26 +36,28 @@ export const createCar = number => ({
   marks: [],
 });
 
-const mark = (car, kind, at, {layout}) => {
+const mark = (car, kind, time, {layout, onMark}) => {
   const {passed, miniSector} = car.way;
   const laps = passed === null ? (car.laps ?? 0) : (passed + 1) / layout.count;
-  const last = car.marks.at(-1);
-  car.marks.push({
-    at: Math.max(at, last?.at ?? at),
-    kind,
-    miniSector,
-    inPit: car.inPit,
-    laps: car.countsLaps ? laps : null,
-  });
+  const at = Math.max(time, car.marks.at(-1)?.at ?? time);
+  car.marks.push({at, kind, miniSector, inPit: car.inPit, laps: car.countsLaps ? laps : null});
+  onMark(car.number, car.marks.at(-1));
 };
 
+/** The time through each mini-sector of the lap just ended; NaN where it touched the pit lane. */
+const lapTimesOf = ({way, pitAt, statuses}, count) =>
+  Array.from({length: count}, (_, miniSector) => {
+    const passed = way.passed - count + miniSector;
+    const isOnTrack = way.timeAt(passed) > pitAt && !isInPitLane(statuses[miniSector]);
+    return isOnTrack ? way.timeAt(passed + 1) - way.timeAt(passed) : NaN;
+  });
+
 const cross = (car, miniSector, at, context) => {
-  const {layout, pace, session} = context;
-  const {way} = car;
-  if (way.cross(miniSector, at, layout.count) === 0) return;
-  mark(car, miniSector === layout.count - 1 ? 'line' : 'crossing', at, context);
-  const from = way.timeAt(way.passed - 1);
-  if (from > car.pitAt && !car.inPit && !session.isNeutralised()) pace.note(miniSector, at - from);
+  const {count} = context.layout;
+  if (car.way.cross(miniSector, at, count) === 0) return;
+  const isLine = miniSector === count - 1;
+  mark(car, isLine ? 'line' : 'crossing', at, context);
+  if (isLine && !car.inPit) context.pace.noteLap(lapTimesOf(car, count));
 };
 
 /** A snapshot says where the car is, and not when it got there. */

@@ -22,11 +22,11 @@ export const isOnFastLap = (car, t, {pace, bestLapMs}) => {
   const {way} = car;
   const done = way.miniSector + 1;
   // Any lap after a fast one is quick for its first mini-sector.
-  if (car.inPit || done < 2 || done === pace.fast.length) return false;
+  if (car.inPit || done < 2 || !(done < pace.durations?.length)) return false;
   const startedAt = way.timeAt(way.passed - done);
   if (!(startedAt > car.pitAt)) return false;
-  const slowing = pace.fast.includes(null) ? 1 : Math.max(1, bestLapMs / sum(pace.fast));
-  const allowedMs = upTo => sum(pace.fast.slice(0, upTo)) * slowing * FAST_WITHIN + SLACK_MS;
+  const slowing = Math.max(1, bestLapMs / pace.lapMs);
+  const allowedMs = upTo => sum(pace.durations.slice(0, upTo)) * slowing * FAST_WITHIN + SLACK_MS;
   return (
     way.passedAt - startedAt <= allowedMs(done) && t - startedAt <= allowedMs(done + 1) + OVERDUE_MS
   );

@@ -45,10 +45,13 @@ const readTyres = (car, line) => {
   car.tyreAge = car.compound && countOf(stint.TotalLaps);
 };
 
-/** Every car that timing has named, with the lap's mini-sectors and the pace through them. */
-export const createField = ({session, state}) => {
+/**
+ * Every car that timing has named, with the lap's mini-sectors and the pace through them.
+ * `onMark(number, mark)` hears of each timing mark.
+ */
+export const createField = ({session, state, onMark}) => {
   const cars = new Map();
-  const field = {cars, session, layout: createLayout(), pace: createPace(0)};
+  const field = {cars, session, onMark, layout: createLayout(), pace: createPace(0)};
   const lineOf = (topic, number) => state[topic]?.Lines?.[number];
   let hasStarted = false;
 

@@ -1,24 +1,43 @@
-import {quantile} from '../maths.js';
+import {median, sum} from '../maths.js';
 
-const SAMPLES = 80;
-// Quick enough to leave out cool-down laps, but not the one time that a late message shortened.
-const FAST_QUANTILE = 0.12;
+const KEPT_LAPS = 15;
+const FAST_WITHIN = 1.1;
+// Longer than this, the car stood still somewhere.
+const LONGEST_MINI_SECTOR_MS = 30_000;
+// An out-lap, or the first lap of a race, lacks its first few mini-sectors.
+const MOST_MISSING = 1 / 3;
 
-/** How long each mini-sector takes at speed, from the latest runs through it. */
+const isRun = ms => ms > 0 && ms < LONGEST_MINI_SECTOR_MS;
+
+const endsOf = durations =>
+  durations.map((_, index) => sum(durations.slice(0, index + 1)) / sum(durations));
+
+/** How long each mini-sector takes at speed, from the quickest laps so far. */
 export const createPace = count => {
-  const samples = Array.from({length: count}, () => []);
-  const fast = new Array(count).fill(null);
-  const noted = new Array(count).fill(0);
+  let laps = [];
 
-  return {
-    note: (miniSector, ms) => {
-      const runs = noted[miniSector]++;
-      samples[miniSector][runs % SAMPLES] = ms;
-      if (runs < SAMPLES || runs % 10 === 0) {
-        fast[miniSector] = quantile(samples[miniSector], FAST_QUANTILE);
-      }
+  const pace = {
+    /** Milliseconds for each mini-sector, and their sum. Null until a car has been round. */
+    durations: null,
+    lapMs: null,
+    /** Where each ends, as a share of the lap's time. They are equal until then. */
+    ends: endsOf(new Array(count).fill(1)),
+
+    /** Takes a lap's time through each mini-sector, with NaN where that was not seen. */
+    noteLap: times => {
+      const seen = times.filter(isRun);
+      if (seen.length < count * (1 - MOST_MISSING)) return;
+      const standIn = index => pace.durations?.[index] ?? median(seen);
+      const durations = times.map((ms, index) => (isRun(ms) ? ms : standIn(index)));
+      const lap = {durations, ms: sum(durations)};
+      if (laps.length === KEPT_LAPS && lap.ms >= laps.at(-1).ms) return;
+      laps = [...laps, lap].sort((a, b) => a.ms - b.ms).slice(0, KEPT_LAPS);
+
+      const fast = laps.filter(({ms}) => ms <= laps[0].ms * FAST_WITHIN);
+      pace.durations = times.map((_, index) => median(fast.map(each => each.durations[index])));
+      pace.lapMs = sum(pace.durations);
+      pace.ends = endsOf(pace.durations);
     },
-    /** Milliseconds for each mini-sector; null for one that nobody has run yet. */
-    fast,
   };
+  return pace;
 };

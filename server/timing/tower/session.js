@@ -63,7 +63,6 @@ export const createSession = ({type, state}) => {
     lightsOutAt: null,
     chequeredAt: null,
     part,
-    isNeutralised: () => flag !== 'green' && flag !== 'yellow',
 
     push: message => {
       course.push(message);

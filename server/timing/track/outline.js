@@ -18,8 +18,9 @@ export const isCleanLap = trail => {
 };
 
 /** A lap's trail with each point's place, or null if the lap was not run on this outline. */
-export const fitLap = ({outline, lengthM}, trail) => {
-  const fitted = followTrail(outline, trail, 0);
+export const fitLap = (track, trail) => {
+  const {lengthM} = track;
+  const fitted = followTrail(track, trail, 0);
   const offM = quantile(
     fitted.map(point => point.offM),
     0.99,
@@ -49,7 +50,7 @@ export const outlineOf = trails => {
   if (loops[0].lengthM < SHORTEST_LAP_M || !trails.every(trail => fitLap(base, trail))) return null;
 
   const views = loops.map(loop =>
-    followTrail(loop.outline, base.outline, 0).map(({place}) => pointAt(loop, place)),
+    followTrail(loop, base.outline, 0).map(({place}) => pointAt(loop, place)),
   );
   const middle = base.outline.map((_, index) => ({
     x: median(views.map(view => view[index].x)),

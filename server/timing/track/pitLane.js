@@ -26,8 +26,8 @@ const junctionOf = points =>
  * timing had in the pits from `inAt` to `outAt` and that began at about `place`. Null if the trail
  * does not show it whole.
  */
-export const pitLaneOf = (outline, {trail, inAt, outAt, place}) => {
-  const fitted = followTrail(outline, trail, place);
+export const pitLaneOf = (track, {trail, inAt, outAt, place}) => {
+  const fitted = followTrail(track, trail, place);
   const entry = junctionOf(fitted.filter(point => point.t <= inAt).reverse());
   const exit = junctionOf(fitted.filter(point => point.t >= outAt));
   const span = exit?.place - entry?.place;

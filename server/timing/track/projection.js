@@ -1,14 +1,15 @@
 import {clamp, wrap} from '../maths.js';
+import {distanceBetween} from './trail.js';
 
 // More than the room between two straights that run side by side in opposite directions.
 const WRONG_WAY_M = 40;
 // Below this a car's movement is noise, and gives no heading.
 const MOVING_M = 2;
+const FIRST_POINT_WITHIN = 0.15;
+const SLACK_M = 10;
 
-/** The unit vector from one point to another, or null if they are too close to tell. */
-export const headingOf = (from, to) => {
-  const x = to.x - from.x;
-  const y = to.y - from.y;
+/** The direction of a movement as a unit vector, or null if it is too short to tell. */
+export const headingOf = (x, y) => {
   const length = Math.sqrt(x * x + y * y);
   return length < MOVING_M ? null : {x: x / length, y: y / length};
 };
@@ -51,16 +52,20 @@ export const nearestPlace = (outline, point, {from, to, heading}) => {
   return {place: index / length, offM};
 };
 
-/** The places between which a car is looked for, a moment after it was at `place`. */
-export const reachFrom = place => ({from: place - 0.008, to: place + 0.05});
-
 /** Projects the points of a car's trail in turn, each near the one before, from about `place`. */
-export const followTrail = (outline, trail, place) => {
-  let span = {from: place - 0.15, to: place + 0.15};
+export const followTrail = ({outline, lengthM}, trail, place) => {
+  let reached = place;
   return trail.map((point, index) => {
-    const heading = headingOf(trail[index - 1] ?? point, trail[index + 1] ?? point);
-    const nearest = nearestPlace(outline, point, {from: span.from, to: span.to, heading});
-    span = reachFrom(nearest.place);
-    return {t: point.t, x: point.x, y: point.y, place: nearest.place, offM: nearest.offM};
+    const before = trail[Math.max(0, index - 1)];
+    const after = trail[Math.min(trail.length - 1, index + 1)];
+    const slack = index === 0 ? FIRST_POINT_WITHIN : SLACK_M / lengthM;
+    const nearest = nearestPlace(outline, point, {
+      from: reached - slack,
+      // Round a hairpin the road is longer than the straight line.
+      to: reached + slack + Math.min(0.5, (2 * distanceBetween(before, point)) / lengthM),
+      heading: headingOf(after.x - before.x, after.y - before.y),
+    });
+    reached = nearest.place;
+    return {t: point.t, x: point.x, y: point.y, place: reached, offM: nearest.offM};
   });
 };

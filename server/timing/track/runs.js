@@ -1,61 +1,35 @@
-import {isCleanLap} from './outline.js';
-import {distanceBetween, trailBetween} from './trail.js';
-
-const POINT_EVERY_M = 3;
-// Enough for the longest lap at walking pace.
-const KEPT_POINTS = 2500;
 // By then a car that left the pits has joined the racing line.
 const CROSSINGS_AFTER_EXIT = 4;
+// The pit lane leaves the track within this many mini-sectors before timing sees a car in it.
+const CROSSINGS_BEFORE_ENTRY = 3;
 
 /**
- * Cuts one car's positions, at its timing marks, into clean laps (`onLap`) and passes through the
- * pit lane (`onPitPass`).
+ * Finds in one car's timing marks its laps from line to line that stayed on the track (`onLap`),
+ * and its passes through the pit lane (`onPitPass`).
  */
 export const createRuns = ({onLap, onPitPass}) => {
-  let trail = [];
-  let lostAt = -Infinity;
   let lap = null;
   let pass = null;
   let approach = [];
 
-  const closeLap = at => {
-    const points = lap && lostAt < lap.from && trailBetween(trail, lap.from, at);
-    if (points && isCleanLap(points)) onLap({trail: points, crossings: lap.crossings});
+  const enterPits = ({at}) => {
+    const [first] = approach;
+    pass = first ? {from: first.at, miniSector: first.miniSector, inAt: at, crossings: 0} : null;
+    lap = null;
+    approach = [];
   };
 
-  const closePass = at => {
-    const points = trailBetween(trail, pass.from.at, at);
-    if (points) onPitPass({...pass, trail: points});
-    pass = null;
-  };
-
-  const crossOnTrack = mark => {
-    approach = [...approach.slice(-2), mark];
-    if (pass?.outAt && ++pass.crossings === CROSSINGS_AFTER_EXIT) closePass(mark.at);
+  const cross = mark => {
+    if (approach.push(mark) > CROSSINGS_BEFORE_ENTRY) approach.shift();
+    if (pass?.outAt && ++pass.crossings === CROSSINGS_AFTER_EXIT) onPitPass({...pass, to: mark.at});
     if (mark.kind === 'crossing') return lap?.crossings.push(mark);
-    closeLap(mark.at);
+    if (lap) onLap({...lap, to: mark.at});
     lap = {from: mark.at, crossings: []};
   };
 
-  return {
-    /** `point` is null when the car had no fix at time t. */
-    addPoint: (point, t) => {
-      if (!point) return void (lostAt = t);
-      if (trail.length > 0 && distanceBetween(trail.at(-1), point) < POINT_EVERY_M) return;
-      trail.push(point);
-      if (trail.length > 1.5 * KEPT_POINTS) trail = trail.slice(-KEPT_POINTS);
-    },
-
-    addMark: mark => {
-      if (mark.kind === 'pitIn') {
-        pass = approach.length > 0 ? {from: approach[0], inAt: mark.at, crossings: 0} : null;
-        lap = null;
-        approach = [];
-      } else if (mark.kind === 'pitOut') {
-        if (pass) pass.outAt = mark.at;
-      } else if (!mark.inPit) {
-        crossOnTrack(mark);
-      }
-    },
+  return mark => {
+    if (mark.kind === 'pitIn') enterPits(mark);
+    else if (mark.kind === 'pitOut') pass &&= {...pass, outAt: mark.at};
+    else if (!mark.inPit) cross(mark);
   };
 };

@@ -12,17 +12,6 @@ export const valueAt = (trail, field, t) => {
   return before[field] + ((after[field] - before[field]) * (t - before.t)) / (after.t - before.t);
 };
 
-/** The part of a trail from one instant to another, or null if it does not cover them. */
-export const trailBetween = (trail, from, to) => {
-  const [first, last] = [from, to].map(t => ({
-    t,
-    x: valueAt(trail, 'x', t),
-    y: valueAt(trail, 'y', t),
-  }));
-  if (first.x === null || last.x === null) return null;
-  return [first, ...trail.filter(point => point.t > from && point.t < to), last];
-};
-
 /** Whether no positions are missing: 150 m is under two seconds at top speed. */
 export const isUnbroken = trail =>
   trail.every((point, index) => index === 0 || distanceBetween(trail[index - 1], point) < 150);

@@ -1,0 +1,77 @@
+/* Finds one car's spot each second: from its position where that is sound, and else from timing. */
+import {shareBetween} from '../maths.js';
+import {isInFeedFrame} from '../track/learner.js';
+import {measuredSpot} from './measured.js';
+
+const FRAME_MS = 1000;
+const RECENT_MARK_MS = 20_000;
+// A position that stays the same while the car makes this many crossings is stuck.
+const STUCK_CROSSINGS = 2;
+// A second at top speed, and as much again for the error in a mini-sector's end.
+const ASTRAY = 0.035;
+
+export const createSpotter = ({number, marks}) => ({
+  number,
+  ahead: marks,
+  from: null,
+  since: -Infinity,
+  fix: null,
+  inPit: false,
+  measured: null,
+  stuckCrossings: 0,
+  isAstray: false,
+});
+
+const passMarks = (spotter, {t, lightsOutAt}) => {
+  const {ahead} = spotter;
+  while (ahead.length > 0 && ahead[0].at <= t) {
+    spotter.from = ahead.shift();
+    spotter.since = spotter.from.at;
+    if (spotter.from.kind === 'crossing') spotter.stuckCrossings++;
+  }
+  // A dot that waits for its next mark sets off when that is known, and never before lights out.
+  if (ahead.length === 0) spotter.since = t;
+  else if (lightsOutAt > spotter.since && lightsOutAt < ahead[0].at) spotter.since = lightsOutAt;
+};
+
+const isSameFix = (a, b) => (a && b ? a.x === b.x && a.y === b.y : a === b);
+
+const measure = (spotter, inPit, {t, track, estimator, fixOf}) => {
+  const fix = isInFeedFrame(track) ? fixOf(spotter.number) : null;
+  if (!isSameFix(fix, spotter.fix)) spotter.stuckCrossings = 0;
+  else if (inPit === spotter.inPit) return;
+
+  const {from, measured} = spotter;
+  const markShare =
+    from && (inPit || t - from.at < RECENT_MARK_MS) ? estimator.shareOf(from) : null;
+  spotter.measured =
+    fix && measuredSpot(track, fix, {place: measured && measured.share, markShare, inPit});
+  spotter.fix = fix;
+  spotter.inPit = inPit;
+};
+
+/**
+ * Some feeds' positions run ahead of a slow car. On the way to the grid they would carry its dot
+ * through it and on round the lap.
+ */
+const runsAhead = ({from, measured}, {t, estimator}) => {
+  const hasJustCrossed = from?.kind === 'crossing' && t - from.at < FRAME_MS;
+  if (!measured || !hasJustCrossed || !estimator.hasLearnedEnds()) return false;
+  return shareBetween(estimator.shareOf(from), measured.share) > ASTRAY;
+};
+
+/** Null if nothing says where the car is. Call it once for each frame, in order. */
+export const spotOf = (spotter, inPit, scene) => {
+  passMarks(spotter, scene);
+  measure(spotter, inPit, scene);
+  spotter.isAstray =
+    scene.phase === 'notStarted' && (spotter.isAstray || runsAhead(spotter, scene));
+  const isSound = spotter.measured && !spotter.isAstray && spotter.stuckCrossings < STUCK_CROSSINGS;
+  return isSound ? spotter.measured : scene.estimator.spotAt(scene.t, spotter);
+};
+
+/** Roughly the place that timing gives a car in a race, as `{laps, at}`; laps may be null. */
+export const timedPlaceOf = ({from}, {t, lightsOutAt}) => {
+  const isOnGrid = lightsOutAt !== null && t >= lightsOutAt && !(from?.at >= lightsOutAt);
+  return isOnGrid ? {laps: 0, at: lightsOutAt} : from;
+};
