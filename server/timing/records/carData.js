@@ -35,8 +35,11 @@ const addReading = (car, channels, at) => {
   });
 };
 
-/** Each car's cleaned `readings`, in time order, and its `odometer`, until they are dropped. */
-export const createCarData = () => {
+/**
+ * The cleaned `readings`, in time order, and the `odometer` of each car in `numbers()`, until they
+ * are dropped. Looking cars up by number is far quicker than listing each sample's keys.
+ */
+export const createCarData = numbers => {
   const cars = Array.from({length: CAR_NUMBERS}, () => ({
     readings: [],
     isStuck: false,
@@ -47,15 +50,12 @@ export const createCarData = () => {
     for (const entry of itemsOf(data.Entries)) {
       const at = parseUtc(entry?.Utc);
       if (!(Math.abs(at - time) < LONGEST_SKEW_MS)) continue;
-      for (const key in entry.Cars) {
-        const car = cars[Number(key)];
-        if (car) addReading(car, entry.Cars[key]?.Channels, at);
-      }
+      for (const number of numbers()) addReading(cars[number], entry.Cars?.[number]?.Channels, at);
     }
   };
 
   const addPositions = (at, entries) => {
-    for (const key in entries) cars[Number(key)]?.odometer.add(entries[key], at);
+    for (const number of numbers()) cars[number].odometer.add(entries?.[number], at);
   };
 
   return {

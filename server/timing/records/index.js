@@ -27,7 +27,7 @@ export const createRecords = ({type, state}) => {
   const control = createRaceControl();
   const timing = createTimingLog({type, state, course});
   const pits = createPitStops({race, state, course});
-  const telemetry = createTelemetry();
+  const telemetry = createTelemetry(timing.numbers);
   const keepers = [course, control, timing, pits, telemetry];
   let now = 0;
 

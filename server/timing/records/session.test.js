@@ -127,10 +127,13 @@ describe('the header', () => {
     ]);
   });
 
-  test('the roster holds the cars in timing, named or not, and no course car', () => {
-    const drivers = sent(0, 'DriverList', {1: {Tla: 'NOR'}, 9: {Tla: 'OUT'}});
-    const cars = [1, 44, 241].map(number => timing(0, {InPit: true}, number));
-    assert.deepEqual(columns(played('FP1', drivers, cars).header().roster, 'number', 'code'), [
+  test('the roster holds the cars in timing, named or not, but no course car or withdrawn one', () => {
+    const {roster} = played('FP1', [
+      sent(0, 'DriverList', {1: {Tla: 'NOR'}, 9: {Tla: 'OUT'}}),
+      [1, 2, 44, 241].map(number => timing(0, {InPit: true}, number)),
+      sent(5, 'TimingData', {Lines: {_deleted: ['2']}}),
+    ]).header();
+    assert.deepEqual(columns(roster, 'number', 'code'), [
       [1, 'NOR'],
       [44, null],
     ]);

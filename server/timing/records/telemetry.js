@@ -25,8 +25,8 @@ const isSettled = (lap, {readings}, now) => {
 };
 
 /** Cuts car data into laps, handing each lap out once and then letting go of its readings. */
-export const createTelemetry = () => {
-  const carData = createCarData();
+export const createTelemetry = numbers => {
+  const carData = createCarData(numbers);
   const lastTaken = new Map();
   const wholeLapsM = [];
 

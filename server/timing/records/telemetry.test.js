@@ -158,7 +158,7 @@ test('a lap that car data does not cover has no telemetry', () => {
 });
 
 test('a parked car keeps two readings, and dropped ones are gone', () => {
-  const carData = createCarData();
+  const carData = createCarData(() => [1]);
   everySecond(3000, second => carData.push(reading(second, {2: 0})));
   assert.equal(carData.of(1).readings.length, 2);
   everySecond(100, second => carData.push(reading(3000 + second, FLAT_OUT)));

@@ -9,19 +9,15 @@ const VERSION = 1;
 export const encodeTelemetry = samples => {
   const pbf = new Pbf();
   pbf.writeVarint(VERSION);
-  let before = {decimetres: 0, timeMs: 0, speedKph: 0};
+  const writeChange = (from, to) => pbf.writeSVarint(Math.round(to) - Math.round(from));
+  let before = {distanceM: 0, timeMs: 0, speedKph: 0};
   for (const sample of samples) {
-    const whole = {
-      decimetres: Math.round(sample.distanceM * 10),
-      timeMs: Math.round(sample.timeMs),
-      speedKph: Math.round(sample.speedKph),
-    };
-    pbf.writeSVarint(whole.decimetres - before.decimetres);
-    pbf.writeSVarint(whole.timeMs - before.timeMs);
-    pbf.writeSVarint(whole.speedKph - before.speedKph);
+    writeChange(before.distanceM * 10, sample.distanceM * 10);
+    writeChange(before.timeMs, sample.timeMs);
+    writeChange(before.speedKph, sample.speedKph);
     pbf.writeVarint(Math.round(sample.throttle));
     pbf.writeVarint(Math.round(sample.gear) * 2 + Number(sample.brake));
-    before = whole;
+    before = sample;
   }
   return pbf.finish().slice();
 };

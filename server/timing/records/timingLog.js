@@ -8,12 +8,24 @@ const PARTS = [1, 2, 3];
 export const createTimingLog = ({type, state, course}) => {
   const cars = new Map();
   const gridPositions = new Map();
+  let numbers = [];
   let part = null;
   let firstPart = null;
 
   const logOf = number => {
-    if (!cars.has(number)) cars.set(number, new CarLog({race: isRace(type)}));
+    if (!cars.has(number)) {
+      cars.set(number, new CarLog({race: isRace(type)}));
+      numbers = [...numbers, number].sort((a, b) => a - b);
+    }
     return cars.get(number);
+  };
+
+  /** A car that timing stops listing before it has run was withdrawn, or given to a reserve. */
+  const dropWithdrawn = () => {
+    for (const [number, log] of cars) {
+      if (log.currentLap === null && !state.TimingData?.Lines?.[number]) cars.delete(number);
+    }
+    numbers = numbers.filter(number => cars.has(number));
   };
 
   /** Without a snapshot, the part shows only in where best laps are filed, or when it changes. */
@@ -34,6 +46,7 @@ export const createTimingLog = ({type, state, course}) => {
     const {topic, data, time, snapshot} = message;
     if (topic !== 'TimingData') return;
     if (isQualifying(type)) followPart(message);
+    if (snapshot || data.Lines?._deleted) dropWithdrawn();
     for (const [number, update] of byCar(data.Lines)) {
       const line = state.TimingData?.Lines?.[number] ?? update;
       if (snapshot) logOf(number).restore({line, part});
@@ -46,7 +59,7 @@ export const createTimingLog = ({type, state, course}) => {
 
   return {
     push,
-    numbers: () => [...cars.keys()].sort((a, b) => a - b),
+    numbers: () => numbers,
     logOf,
     firstPart: () => firstPart,
     positionAtStart: number => gridPositions.get(number) ?? null,

@@ -16,9 +16,11 @@ export const durationOf = value => {
   return ms > 0 && ms < DAY_MS ? ms : null;
 };
 
-export const entriesOf = value => (typeof value === 'object' && value ? Object.entries(value) : []);
+const asObject = value => (typeof value === 'object' && value) || {};
 
-export const itemsOf = value => entriesOf(value).map(([, item]) => item);
+export const entriesOf = value => Object.entries(asObject(value));
+
+export const itemsOf = value => Object.values(asObject(value));
 
 /** [number, value] pairs of an object keyed by car. Course cars have three digits. */
 export const byCar = value =>
