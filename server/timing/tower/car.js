@@ -2,6 +2,8 @@ import {countOf} from '../records/values.js';
 import {createCrossings} from './crossings.js';
 import {applySegments, isInPitLane} from './segments.js';
 
+const NO_GAP = {ms: null, laps: 0, at: -Infinity};
+
 /**
  * What the tower knows of a car. `marks` is the queue that places are made from: each says when the
  * car was at a known spot, as `{at, kind, miniSector, inPit, laps}`. The kinds are `crossing`,
@@ -23,10 +25,8 @@ export const createCar = number => ({
   stopped: false,
   retired: false,
   knockedOut: false,
-  feedGapMs: null,
-  feedLapsDown: 0,
-  feedIntervalMs: null,
-  feedIntervalAt: -Infinity,
+  fedGap: NO_GAP,
+  fedInterval: NO_GAP,
   lineAt: -Infinity,
   linePassed: null,
   finishedOn: null,

@@ -6,9 +6,12 @@ import {createLayout} from './segments.js';
 
 const MOST_CARS = 40;
 
-// A gap reads "+1.234", "1L", "LAP 12" for the leader, or nothing.
-const gapMsOf = value => durationOf(textOf(value)?.replace('+', ''));
-const gapLapsOf = value => countOf(/^\+?(\d+) ?L/.exec(textOf(value))?.[1]) ?? 0;
+/** The feed's own gap reads "+1.234", "1L", "LAP 12" for the leader, or nothing. */
+const fedGapOf = (value, at) => ({
+  ms: durationOf(textOf(value)?.replace('+', '')),
+  laps: countOf(/^\+?(\d+) ?L/.exec(textOf(value))?.[1]) ?? 0,
+  at,
+});
 
 const readBestLap = (car, line, part) => {
   const times = line.BestLapTimes;
@@ -29,14 +32,9 @@ const readLine = (car, line, update, {time, snapshot}, part) => {
   if (snapshot || update.BestLapTime || update.BestLapTimes || update.KnockedOut !== undefined) {
     readBestLap(car, line, part);
   }
-  if (update.GapToLeader !== undefined) {
-    car.feedGapMs = gapMsOf(update.GapToLeader);
-    car.feedLapsDown = gapLapsOf(update.GapToLeader);
-  }
-  if (update.IntervalToPositionAhead?.Value !== undefined) {
-    car.feedIntervalMs = gapMsOf(update.IntervalToPositionAhead.Value);
-    car.feedIntervalAt = time;
-  }
+  const interval = update.IntervalToPositionAhead?.Value;
+  if (interval !== undefined) car.fedInterval = fedGapOf(interval, time);
+  if (update.GapToLeader !== undefined) car.fedGap = fedGapOf(update.GapToLeader, time);
 };
 
 const readTyres = (car, line) => {

@@ -1,4 +1,4 @@
-// The feed's interval is to the millisecond, but may be a lap old or belong to another pair of cars.
+// The feed's gap is to the millisecond, but may be a lap old or belong to another pair of cars.
 const FEED_ARRIVES_WITHIN_MS = 500;
 const FEED_AGREES_WITHIN_MS = 1000;
 const LONGEST_MINI_SECTOR_MS = 10_000;
@@ -8,66 +8,94 @@ const lastOf = car => car.finishedOn?.passed ?? car.way.passed;
 
 const isTimed = car => car.countsLaps && car.way.passed !== null;
 
-/** The latest crossing at which both cars were seen, within a lap of the slower one. */
-const commonCrossing = (car, ahead, count) => {
+const differenceAt = (passed, car, ahead) => car.way.timeAt(passed) - ahead.way.timeAt(passed);
+
+/** The latest crossing, within a lap, that a car made at least `leastMs` after the one ahead. */
+const commonCrossing = (car, ahead, count, leastMs) => {
   if (!isTimed(car) || !isTimed(ahead)) return null;
   const latest = Math.min(lastOf(car), lastOf(ahead));
   for (let passed = latest; passed >= latest - count; passed--) {
-    if (!Number.isNaN(car.way.timeAt(passed) - ahead.way.timeAt(passed))) return passed;
+    if (differenceAt(passed, car, ahead) >= leastMs) return passed;
   }
   return null;
 };
 
-/** Negative for a car that has been overtaken since its last crossing. */
-const intervalOf = (car, ahead, count) => {
-  const feedMs = car.feedIntervalMs;
-  const passed = commonCrossing(car, ahead, count);
-  if (passed === null) return feedMs;
-  const at = car.way.timeAt(passed);
-  const timedMs = at - ahead.way.timeAt(passed);
-  const isCurrent = feedMs !== null && car.feedIntervalAt >= at - FEED_ARRIVES_WITHIN_MS;
+/** The gap at the latest common crossing, which is negative if the car was in front there. */
+const gapOf = (car, ahead, fed, count) => {
+  const passed = commonCrossing(car, ahead, count, -Infinity);
+  if (passed === null) return fed.ms;
+  const timedMs = differenceAt(passed, car, ahead);
+  if (fed.ms === null || fed.at < car.way.timeAt(passed) - FEED_ARRIVES_WITHIN_MS) return timedMs;
   // After the flag the feed's figure may hold a penalty, as its order does.
-  const agrees = car.finishedOn || Math.abs(feedMs - timedMs) < FEED_AGREES_WITHIN_MS;
-  return isCurrent && agrees && (timedMs >= 0 || car.finishedOn) ? feedMs : timedMs;
+  if (car.finishedOn) return fed.ms;
+  return timedMs >= 0 && Math.abs(fed.ms - timedMs) < FEED_AGREES_WITHIN_MS ? fed.ms : timedMs;
 };
 
 /** How long ago the car ahead made the crossing that an overtaken car has yet to make. */
 const overdueMs = (car, ahead, t) => {
   const until = Math.min(t, ahead.way.passedAt + LONGEST_MINI_SECTOR_MS);
-  return car.finishedOn ? 0 : Math.max(0, until - ahead.way.timeAt(car.way.passed + 1) || 0);
+  return Math.max(0, until - ahead.way.timeAt(lastOf(car) + 1) || 0);
+};
+
+const intervalOf = (car, ahead, {t, count}) => {
+  const ms = gapOf(car, ahead, car.fedInterval, count);
+  if (!(ms < 0)) return ms;
+  if (lastOf(ahead) > lastOf(car)) return overdueMs(car, ahead, t);
+  // Some feeds reorder cars only at the end of a sector. Until then a car that has passed keeps the
+  // last gap that agrees with the order.
+  const passed = commonCrossing(car, ahead, count, 0);
+  return passed === null ? 0 : differenceAt(passed, car, ahead);
 };
 
 const lapsDown = (car, leader, count) => {
-  if (!isTimed(car) || !isTimed(leader)) return car.feedLapsDown;
+  if (!isTimed(car) || !isTimed(leader)) return car.fedGap.laps;
   if (car.finishedOn) return Math.max(0, leader.laps - car.laps);
   const leaderWasFirst = leader.way.passedAt <= car.way.passedAt;
   const behind = leader.way.passed - car.way.passed - (leaderWasFirst ? 0 : 1);
   return Math.max(0, Math.floor(behind / count));
 };
 
+/** The most rows that can be picked, in order, with gaps to the leader that never fall. */
+const longestRising = rows => {
+  const chains = [];
+  for (const row of rows) {
+    const length =
+      chains.findLastIndex(chain => chain.at(-1).gapToLeaderMs <= row.gapToLeaderMs) + 1;
+    if (row.gapToLeaderMs >= 0) chains[length] = [...(chains[length - 1] ?? []), row];
+  }
+  return chains.at(-1);
+};
+
 /**
- * Fills in the gaps of a race, given its cars and their rows in order. The gap to the leader is the
- * sum of the intervals, so the two agree with each other and with the order.
+ * Gaps taken at different crossings run against the order for a moment around a stop. The odd ones
+ * out are then put between their neighbours, by their intervals.
  */
-export const addRaceGaps = (cars, rows, {t, count}) => {
+const keepInOrder = rows => {
+  if (!rows.some((row, index) => row.gapToLeaderMs < rows[index - 1]?.gapToLeaderMs)) return;
+  const sound = longestRising(rows);
+  let aheadMs = 0;
+  for (const row of rows) {
+    if (row === sound[0]) sound.shift();
+    else
+      row.gapToLeaderMs = Math.min(aheadMs + row.gapToAheadMs, sound[0]?.gapToLeaderMs ?? Infinity);
+    aheadMs = row.gapToLeaderMs;
+  }
+};
+
+/** Fills in the gaps of a race, given its cars and their rows in order. Cars that are out have none. */
+export const addRaceGaps = (cars, rows, now) => {
+  let leader = null;
   let ahead = null;
-  let timedMs = 0;
-  let shownMs = 0;
   rows.forEach((row, index) => {
     const car = cars[index];
-    if (row.state !== 'notStarted') row.lapsDown = lapsDown(car, cars[0], count);
+    if (row.state !== 'notStarted') row.lapsDown = lapsDown(car, cars[0], now.count);
     if (row.state !== 'running' && row.state !== 'finished') return;
-    if (ahead) {
-      const intervalMs = intervalOf(car, ahead, count);
-      const isChained = intervalMs !== null && timedMs !== null;
-      timedMs = isChained ? timedMs + intervalMs : car.feedGapMs;
-      if (intervalMs < 0) row.gapToAheadMs = overdueMs(car, ahead, t);
-      else row.gapToAheadMs = timedMs === null ? intervalMs : Math.max(0, timedMs - shownMs);
-      shownMs += row.gapToAheadMs ?? 0;
-    }
-    row.gapToLeaderMs = timedMs === null ? null : shownMs;
+    row.gapToAheadMs = ahead && intervalOf(car, ahead, now);
+    row.gapToLeaderMs = leader ? gapOf(car, leader, car.fedGap, now.count) : 0;
+    leader ??= car;
     ahead = car;
   });
+  keepInOrder(rows.filter(row => row.gapToLeaderMs !== null));
 };
 
 const bestLapGap = (car, other) => {

@@ -1,6 +1,6 @@
 import {coloursOf, isOnFastLap} from './fastLap.js';
 import {addBestLapGaps, addRaceGaps} from './gaps.js';
-import {noteFinishers, stateOf} from './states.js';
+import {isLeftBehind, noteFinishers, stateOf} from './states.js';
 
 const byProgress = (a, b) => b.laps - a.laps || a.lineAt - b.lineAt || 0;
 const byBestLap = (a, b) => (a.bestLapMs ?? Infinity) - (b.bestLapMs ?? Infinity) || 0;
@@ -54,7 +54,8 @@ export const rowsAt = (t, field) => {
   const order = orderOf(field);
   if (session.isRace) noteFinishers(order, session);
   for (const car of order) car.state = stateOf(car, t, field);
-  const cars = order.sort((a, b) => (a.state === 'notStarted') - (b.state === 'notStarted'));
+  const last = order.filter(car => isLeftBehind(car, t, session));
+  const cars = last.length > 0 ? [...order.filter(car => !last.includes(car)), ...last] : order;
   const rows = cars.map(car => rowOf(car, field));
 
   if (session.isRace) {

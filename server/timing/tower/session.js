@@ -35,10 +35,9 @@ export const createSession = ({type, state}) => {
 
   const enter = (phase, time, {sawIt}) => {
     if (!phase || phase === session.phase || session.phase === 'final') return;
-    if (session.phase === 'notStarted') {
-      session.runningFrom = time;
-      if (session.isRace && sawIt && phase === 'running') session.lightsOutAt = time;
-    }
+    const isStart = session.phase === 'notStarted' && phase === 'running';
+    if (isStart && session.isRace && sawIt && course.startT() !== null) session.lightsOutAt = time;
+    if (phase === 'running') session.runningFrom ??= time;
     if (phase === 'finished') session.chequeredAt = time;
     session.phase = phase;
     clock.enterPhase(phase, sawIt ? time : NaN);
@@ -74,8 +73,9 @@ export const createSession = ({type, state}) => {
         enter(phaseOfStatus(), message.time, {sawIt: !message.snapshot});
       }
       if (namesPart) clock.enterPart(part() ?? 1);
-      if (!status && session.phase === 'notStarted' && countsALap(message)) {
-        enter('running', message.time, {sawIt: false});
+      // A feed joined with no snapshot, under a red flag or not, shows by its laps that it is late.
+      if (session.phase === 'notStarted' && (!status || session.isRace) && countsALap(message)) {
+        enter(status ? 'suspended' : 'running', message.time, {sawIt: false});
       }
     },
 

@@ -49,7 +49,10 @@ export const createSessionClock = ({type, state}) => {
     },
 
     remainingAt: t => {
-      const remainingMs = [feedClockAt(t), ownClockAt(t)].find(ms => !Number.isNaN(ms));
+      // The feed's clock reads zero until shortly before a start.
+      const isUnstarted = runningSince === null && runMs === 0;
+      const feedMs = isUnstarted ? feedClockAt(t) || NaN : feedClockAt(t);
+      const remainingMs = [feedMs, ownClockAt(t)].find(ms => !Number.isNaN(ms));
       return remainingMs === undefined ? null : wholeSeconds(remainingMs);
     },
   };

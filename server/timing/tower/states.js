@@ -1,8 +1,10 @@
 // Timing sets `Stopped` and `Retired` on cars that go on, so they count only while a car is silent.
 const SILENT_MS = 20_000;
 const RETIRED_AFTER_MS = 180_000;
-// Long enough for a start from the pit lane behind a safety car.
-const STARTS_WITHIN_MS = 90_000;
+const LEAVES_GRID_WITHIN_MS = 45_000;
+// Long enough for the last of a field that follows a safety car out.
+const LEAVES_PITS_WITHIN_MS = 150_000;
+const FIRST_CROSSING_WITHIN_MS = 20_000;
 const STRANDED_MS = 300_000;
 const GRID_MINI_SECTORS = 4;
 // The winner's crossing and the status that announces the flag come in either order.
@@ -20,14 +22,24 @@ export const noteFinishers = (cars, {chequeredAt}) => {
   }
 };
 
+const hasSetOff = (car, {runningFrom}) =>
+  car.laps > 0 || Math.max(car.way.passedAt, car.inPit ? -Infinity : car.pitAt) > runningFrom;
+
+/** Whether a car belongs behind all that are racing, wherever the feed still has it. */
+export const isLeftBehind = (car, t, session) => {
+  const isDue = session.lightsOutAt !== null && t - session.lightsOutAt > FIRST_CROSSING_WITHIN_MS;
+  return car.state === 'notStarted' || (isDue && !hasSetOff(car, session));
+};
+
 const missedTheStart = (car, t, {session, layout}) => {
-  const {passedAt, miniSector} = car.way;
-  if (car.laps > 0 || passedAt > session.runningFrom) return false;
+  if (hasSetOff(car, session)) return false;
   if (car.stopped || car.retired) return true;
-  if (layout.count === 0) return false;
+  if (layout.count === 0 || session.runningFrom === null) return false;
+  const {passedAt, miniSector} = car.way;
   const isOffGrid = miniSector > 1 && miniSector < layout.count - GRID_MINI_SECTORS;
-  const isStranded = isOffGrid && Number.isFinite(passedAt) && t - passedAt > STRANDED_MS;
-  return isStranded || t - session.runningFrom > STARTS_WITHIN_MS;
+  if (isOffGrid && Number.isFinite(passedAt) && t - passedAt > STRANDED_MS) return true;
+  const isOnGrid = session.lightsOutAt !== null && car.position !== null && !car.inPit;
+  return t - session.runningFrom > (isOnGrid ? LEAVES_GRID_WITHIN_MS : LEAVES_PITS_WITHIN_MS);
 };
 
 export const stateOf = (car, t, field) => {
