@@ -14,9 +14,13 @@ const journalOf = messages => {
 /**
  * Runs a whole recording through the engine, and returns the input of operation `recording.save`.
  * `located` is the answer of `season.locate`, and `name` is what to call it in a refusal.
+ * Unless `learn` is false, its first laps are read beforehand for the shape of the track.
  */
-export const processRecording = ({info, messages, located, name = 'The recording'}) => {
-  const track = learnTrack({...located, messages: messages.withoutCarData ?? messages});
+export const processRecording = recording => {
+  const {info, messages, located, learn = true, name = 'The recording'} = recording;
+  const track = learn
+    ? learnTrack({...located, messages: messages.withoutCarData ?? messages})
+    : located.track;
   const run = startRun({...located, track});
   let firstTime;
   for (const message of messages) {

@@ -47,32 +47,35 @@ const indexAt = (frames, {name, origin, fromMs}) => {
 };
 
 /**
- * Airs a recording as if it were live, from `fromMs` after its `origin` (by default its first
- * message). It gets a timeline of its own, so nothing in the season changes.
+ * Airs `frames` from index `start` as if they were live. They get a timeline of their own, so
+ * nothing in the season changes, and those before `start` are there for phones to go back to.
  */
-export const replayRecording = async options => {
-  const {messages, operate, speed = 1, fromMs = 0, name = 'The recording', notify} = options;
-  const located = await locate(operate, {...options, name});
-  const {sessionId} = located;
-  const {head, frames} = processRecording({name, info: located.info, messages, located});
-  const [first] = messages;
-  const start = indexAt(frames, {name, origin: options.origin ?? first?.time, fromMs});
-
-  const timeline = {...located, ...head, track: head.track ?? located.track};
-  const {id, revision} = await operate('replay.begin', {
-    ...timeline,
-    frames: frames.slice(0, start),
-  });
-  notify?.(`Replaying ${sessionId} at ${speed}x from ${formatClock(fromMs)}`);
+export const airReplay = async ({timeline, frames, start}, options) => {
+  const {operate, speed = 1, signal, notify} = options;
+  const {sessionId} = timeline;
+  const earlier = frames.slice(0, start);
+  const {id, revision} = await operate('replay.begin', {...timeline, frames: earlier});
+  notify?.(`Replaying ${sessionId} at ${speed}x`);
 
   const airing = {timelineId: id, sessionId, kind: 'replay', speed, revision};
   const storer = createStorer(patiently(operate, options), id);
-  for await (const {due, ended} of paced(frames.slice(start), {...options, speed})) {
+  for await (const {due, ended} of paced(frames.slice(start), {speed, signal})) {
     const {bytes, lagMs} = due.at(-1);
     await operate('live.air', {...airing, frame: bytes, lagMs, ended}).catch(unlessOutage);
     storer.add(due);
   }
   await storer.done();
+};
+
+/** Replays a recording from `fromMs` after its `origin`, which is by default its first message. */
+export const replayRecording = async options => {
+  const {messages, operate, fromMs = 0, name = 'The recording'} = options;
+  const located = await locate(operate, {...options, name});
+  const {head, frames} = processRecording({name, info: located.info, messages, located});
+  const [first] = messages;
+  const start = indexAt(frames, {name, origin: options.origin ?? first?.time, fromMs});
+  const timeline = {...located, header: head.header, track: head.track ?? located.track};
+  await airReplay({timeline, frames, start}, options);
 };
 
 /** Of several sessions in a file: the one that `sessionId` names, or else the first with a name. */

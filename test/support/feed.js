@@ -1,6 +1,8 @@
+import {execFile} from 'node:child_process';
 import {once} from 'node:events';
 import {writeFileSync} from 'node:fs';
 import {join} from 'node:path';
+import {promisify} from 'node:util';
 import {deflateRawSync} from 'node:zlib';
 import WebSocket from 'ws';
 import {decodePacket} from '../../core/frameCodec.js';
@@ -28,6 +30,15 @@ export const linesOf = messages =>
 export const fileWith = (text, name = 'feed.txt', folder = scratchFolder()) => {
   writeFileSync(join(folder, name), text);
   return join(folder, name);
+};
+
+export const percentile = (values, share) =>
+  values.toSorted((a, b) => a - b)[Math.ceil(share * values.length) - 1];
+
+/** A process's resident memory in megabytes. */
+export const memoryOf = async pid => {
+  const {stdout} = await promisify(execFile)('ps', ['-o', 'rss=', '-p', String(pid)]);
+  return Number(stdout) / 1024;
 };
 
 /** A phone on the socket. Each of its `packets` also has its `size` and the time it `arrivedAt`. */

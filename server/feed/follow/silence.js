@@ -19,7 +19,7 @@ const countMoving = ({before, newest}) => {
 };
 
 /** How long a living feed can be silent after these two frames. */
-export const longestQuietMs = frames => {
+const longestQuietMs = frames => {
   const moving = countMoving(frames);
   if (moving === 0) return LONGEST_QUIET_MS;
   if (!frames.newest.estimated) return 0;
@@ -30,6 +30,7 @@ export const longestQuietMs = frames => {
 /** Moves a run's clock on through the feed's silences. `now` is our own clock, in milliseconds. */
 export const watchSilence = run => {
   let heard = null;
+  let aliveAt = null;
   let stalledAt = null;
   let stall = null;
 
@@ -42,6 +43,8 @@ export const watchSilence = run => {
 
   return {
     hear: (time, now) => {
+      aliveAt = now;
+      // An idle feed's heartbeats all carry the time of its last real message.
       if (time <= heard?.time) return;
       if (stalledAt !== null) stall = {from: stalledAt, to: time};
       stalledAt = null;
@@ -49,13 +52,10 @@ export const watchSilence = run => {
     },
 
     wait: now => {
-      const silentMs = now - heard.now;
-      if (stalledAt !== null || silentMs <= GRACE_MS) return;
-      if (silentMs <= longestQuietMs(run.latestFrames()) || hasEnded()) {
-        run.advance(Math.round(heard.time + silentMs - GRACE_MS));
-      } else {
-        stalledAt = heard.time + silentMs;
-      }
+      const time = Math.round(heard.time + now - heard.now - GRACE_MS);
+      if (stalledAt !== null || time <= heard.time) return;
+      if (now - aliveAt <= longestQuietMs(run.latestFrames()) || hasEnded()) run.advance(time);
+      else stalledAt = time;
     },
 
     /** Whether the frame of time `t` is one that the engine filled in for a long stall. */
