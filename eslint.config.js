@@ -20,10 +20,11 @@ export default [
       'prefer-const': 'error',
     },
   },
-  {files: ['test/e2e/**', 'bench/**', 'scripts/**'], languageOptions: {globals: globals.browser}},
+  {files: ['test/**', 'bench/**', 'scripts/**'], languageOptions: {globals: globals.browser}},
   ...reactNative.map(config => ({...config, basePath: 'app', ignores: ['**/*.mjs']})),
   {
     files: ['app/**/*.js'],
+    languageOptions: {parserOptions: {babelOptions: {cwd: `${import.meta.dirname}/app`}}},
     rules: {
       // These two call an API that ESLint 9 removed, and the app has no Flow types.
       'ft-flow/define-flow-type': 'off',

@@ -1,0 +1,53 @@
+@font-face {
+  font-family: Inter-Regular;
+  font-weight: 400;
+  src: url('../src/assets/fonts/Inter-Regular.ttf');
+}
+@font-face {
+  font-family: Inter-Medium;
+  font-weight: 500;
+  src: url('../src/assets/fonts/Inter-Medium.ttf');
+}
+@font-face {
+  font-family: Inter-Bold;
+  font-weight: 700;
+  src: url('../src/assets/fonts/Inter-Bold.ttf');
+}
+@font-face {
+  font-family: Inter-ExtraBold;
+  font-weight: 800;
+  src: url('../src/assets/fonts/Inter-ExtraBold.ttf');
+}
+
+html {
+  display: flex;
+  height: 100%;
+  overflow: hidden;
+  background: #0a0a0a;
+}
+
+/* The body is the phone: containment keeps sheets, which are fixed to the window, inside it. */
+body {
+  width: 100%;
+  height: 100%;
+  margin: auto;
+  contain: strict;
+}
+
+#root {
+  display: flex;
+  height: 100%;
+}
+
+* {
+  scrollbar-width: none;
+}
+
+@media (min-width: 600px) {
+  body {
+    width: 390px;
+    height: min(844px, 100% - 40px);
+    border-radius: 32px;
+    box-shadow: 0 0 0 10px #26282e;
+  }
+}

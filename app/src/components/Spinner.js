@@ -1,0 +1,17 @@
+import {ActivityIndicator, StyleSheet} from 'react-native';
+import {useTranslation} from 'react-i18next';
+import {usePalette} from '../theme';
+
+export const Spinner = () => {
+  const {t} = useTranslation();
+  return (
+    <ActivityIndicator
+      size="large"
+      color={usePalette().link}
+      aria-label={t('common.loading')}
+      style={styles.spinner}
+    />
+  );
+};
+
+const styles = StyleSheet.create({spinner: {flexGrow: 1, padding: 40}});

@@ -1,0 +1,28 @@
+import {NavigationContainer} from '@react-navigation/native';
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {BattleScreen} from '../screens/BattleScreen';
+import {DuelScreen} from '../screens/DuelScreen';
+import {EpisodeScreen} from '../screens/EpisodeScreen';
+import {QuizRoundScreen} from '../screens/QuizRoundScreen';
+import {SessionDetailScreen} from '../screens/SessionDetailScreen';
+import {WatchScreen} from '../screens/WatchScreen';
+import {stackOptions} from './stackOptions';
+import {TabNavigator} from './TabNavigator';
+
+const Root = createNativeStackNavigator();
+const KEEP_PAGE_TITLE = {enabled: false};
+
+/** The tabs, and the immersive screens that cover the tab bar. */
+export const RootNavigator = () => (
+  <NavigationContainer documentTitle={KEEP_PAGE_TITLE}>
+    <Root.Navigator screenOptions={stackOptions('dark')}>
+      <Root.Screen name="Tabs" component={TabNavigator} />
+      <Root.Screen name="SessionDetail" component={SessionDetailScreen} />
+      <Root.Screen name="Duel" component={DuelScreen} />
+      <Root.Screen name="Watch" component={WatchScreen} />
+      <Root.Screen name="Battle" component={BattleScreen} />
+      <Root.Screen name="Episode" component={EpisodeScreen} />
+      <Root.Screen name="QuizRound" component={QuizRoundScreen} options={stackOptions('light')} />
+    </Root.Navigator>
+  </NavigationContainer>
+);

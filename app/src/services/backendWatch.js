@@ -1,0 +1,71 @@
+import {focusManager} from '@tanstack/react-query';
+import {Status} from '../../../core/schemas/live';
+import {store} from '../store';
+import {backendDescribed, connectionChanged, selectDemo, selectOnline} from '../store/backend';
+import {requestJson} from './api';
+import {whileInForeground} from './foreground';
+import {clearOfflineCache} from './offlineCache';
+import {queryClient} from './queryClient';
+
+const ONLINE_EVERY_MS = 5000;
+const OFFLINE_EVERY_MS = 2000;
+const STATUS_TIMEOUT_MS = 5000;
+const CLOCK_TOLERANCE_MS = 1000;
+
+/** Keeps the known offset unless the answer rules it out, so that network jitter moves nothing. */
+const clockOffsetFrom = (serverTime, askedAt) => {
+  const measured = Math.round(Date.parse(serverTime) - (askedAt + Date.now()) / 2);
+  const doubt = CLOCK_TOLERANCE_MS + (Date.now() - askedAt) / 2;
+  const likely = [0, store.getState().backend.clockOffsetMs];
+  return likely.find(offset => Math.abs(offset - measured) <= doubt) ?? measured;
+};
+
+/** Asks for the backend's status and notes it in the store. Null when there is no answer. */
+export const checkBackend = async () => {
+  const askedAt = Date.now();
+  const status = await requestJson('/status', Status, {timeoutMs: STATUS_TIMEOUT_MS}).catch(
+    () => null,
+  );
+  if (status) {
+    // Simulated answers must not outlive the badge that says what they are.
+    if (selectDemo(store.getState()) && !status.demo) await clearOfflineCache();
+    const clockOffsetMs = clockOffsetFrom(status.serverTime, askedAt);
+    store.dispatch(backendDescribed({demo: status.demo, clockOffsetMs}));
+  }
+  store.dispatch(
+    connectionChanged({
+      online: Boolean(status),
+      onAirSessionId: status?.live?.sessionId ?? null,
+      onAirKind: status?.live?.kind ?? null,
+    }),
+  );
+  return status;
+};
+
+/** While the app is on screen, refreshes answers when the backend's data changes or it is back. */
+export const watchBackend = () => {
+  let revision = null;
+
+  return whileInForeground(() => {
+    let timer;
+    let stopped = false;
+    const poll = async () => {
+      const wasOnline = selectOnline(store.getState());
+      const status = await checkBackend();
+      if (status) {
+        const changed = revision !== null && revision !== status.revision;
+        if (changed || !wasOnline) queryClient.invalidateQueries();
+        revision = status.revision;
+      }
+      if (!stopped) timer = setTimeout(poll, status ? ONLINE_EVERY_MS : OFFLINE_EVERY_MS);
+    };
+
+    focusManager.setFocused(true);
+    poll();
+    return () => {
+      stopped = true;
+      clearTimeout(timer);
+      focusManager.setFocused(false);
+    };
+  });
+};

@@ -1,0 +1,28 @@
+import {combineSlices, configureStore} from '@reduxjs/toolkit';
+import {backendSlice, connectionSlice} from './backend';
+import {liveSlice} from './live';
+import {quizScoresSlice} from './quizScores';
+import {settingsSlice} from './settings';
+import {storageSlice} from './storage';
+import {votesSlice} from './votes';
+
+export const SAVED_SLICES = [settingsSlice, backendSlice, quizScoresSlice, votesSlice];
+
+export const store = configureStore({
+  reducer: combineSlices(...SAVED_SLICES, connectionSlice, liveSlice, storageSlice),
+  // Both checks walk the whole state on each action, and a frame arrives every second.
+  middleware: defaults => defaults({immutableCheck: false, serializableCheck: false}),
+});
+
+/** Calls `listener` with the selected value now and whenever it changes. Returns the way to stop. */
+export const watchStore = (select, listener) => {
+  let value = select(store.getState());
+  const stop = store.subscribe(() => {
+    const next = select(store.getState());
+    if (next === value) return;
+    value = next;
+    listener(next);
+  });
+  listener(value);
+  return stop;
+};

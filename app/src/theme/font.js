@@ -1,0 +1,1 @@
+export const font = (fontFamily, fontWeight) => ({fontFamily, fontWeight});

@@ -1,0 +1,1 @@
+export const grandPrixName = ({name}, _locale) => name;
