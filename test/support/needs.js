@@ -1,5 +1,6 @@
 import {execFileSync} from 'node:child_process';
-import {existsSync} from 'node:fs';
+import {existsSync, readdirSync} from 'node:fs';
+import {join} from 'node:path';
 import {fileURLToPath} from 'node:url';
 
 export const ROOT = fileURLToPath(new URL('../../', import.meta.url));
@@ -19,12 +20,21 @@ export const findProgram = (...names) => {
 export const chromiumPath = () =>
   process.env.CHROMIUM ?? findProgram('chromium', 'chromium-browser', 'google-chrome');
 
+const DEBIAN_POSTGRES = '/usr/lib/postgresql';
+
+/** Debian keeps the server's programs off PATH, in a folder for each version. */
+export const postgresProgram = name => {
+  const versions = existsSync(DEBIAN_POSTGRES) ? readdirSync(DEBIAN_POSTGRES) : [];
+  const newestFirst = versions.sort((a, b) => b - a);
+  return findProgram(...newestFirst.map(each => join(DEBIAN_POSTGRES, each, 'bin', name)), name);
+};
+
 const NEEDS = {
   data: ['the real recordings in ../shared/data', () => existsSync(DATA)],
   chromium: ['Chromium on PATH or in CHROMIUM', chromiumPath],
   ffmpeg: ['ffmpeg on PATH', () => findProgram('ffmpeg')],
   strace: ['strace on PATH', () => findProgram('strace')],
-  postgres: ['a PostgreSQL server in F1C_TEST_POSTGRES', () => process.env.F1C_TEST_POSTGRES],
+  postgres: ["PostgreSQL's server programs", () => postgresProgram('initdb')],
 };
 
 /** Options for `test` or `describe` that skip it, with the reason, or throw in CI. */
