@@ -34,7 +34,10 @@ export default [
     },
   },
   {files: ['app/**/*.web.js', 'app/preview/**'], languageOptions: {globals: globals.browser}},
-  {files: ['app/**/*.test.js', 'app/test/**'], languageOptions: {globals: globals.jest}},
+  {
+    files: ['app/**/*.test.js', 'app/test/**'],
+    languageOptions: {globals: {...globals.jest, ...globals.node}},
+  },
   {
     files: PHONE_CODE,
     ignores: [...TESTS, '**/*.web.js'],

@@ -7,6 +7,7 @@ import {QueryClientProvider} from '@tanstack/react-query';
 import {Splash} from './src/components/Splash';
 import {RootNavigator} from './src/navigation/RootNavigator';
 import {watchBackend} from './src/services/backendWatch';
+import {watchAlerts} from './src/services/push/alertWatch';
 import {queryClient} from './src/services/queryClient';
 import {restoreSavedState} from './src/services/startUp';
 import {store} from './src/store';
@@ -18,6 +19,7 @@ export const App = () => {
     restoreSavedState().then(() => setRestored(true));
   }, []);
   useEffect(() => (restored ? watchBackend() : undefined), [restored]);
+  useEffect(() => (restored ? watchAlerts() : undefined), [restored]);
 
   return (
     <GestureHandlerRootView style={styles.root}>

@@ -3,5 +3,7 @@ import 'intl-pluralrules';
 import {AppRegistry} from 'react-native';
 import {App} from './App';
 import {name} from './app.json';
+import {registerBackgroundTask} from './src/services/push/backgroundTask';
 
+registerBackgroundTask();
 AppRegistry.registerComponent(name, () => App);

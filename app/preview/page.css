@@ -51,3 +51,25 @@ body {
     box-shadow: 0 0 0 10px #26282e;
   }
 }
+
+/* What stands in for a phone's notification. */
+.banner {
+  position: fixed;
+  inset: 8px 8px auto;
+  z-index: 10000;
+  padding: 14px 16px;
+  border: 0;
+  border-radius: 20px;
+  background: #26282e;
+  box-shadow: 0 8px 24px rgb(0 0 0 / 40%);
+  color: #fff;
+  font:
+    14px/20px Inter-Regular,
+    sans-serif;
+  text-align: left;
+}
+
+.banner b {
+  display: block;
+  font-family: Inter-Bold, sans-serif;
+}

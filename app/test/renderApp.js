@@ -9,12 +9,14 @@ import {dataCleared} from '../src/store/saved';
 import {settingsChanged} from '../src/store/settings';
 import {fakeBackend} from './fakeBackend';
 import {resetRegion} from './fakeLocalize';
+import {phone} from './fakePhone';
 import {NOW, seasonRoutes} from './season';
 
 // Each test that imports this file begins as a fresh install, with a fake clock at NOW.
 beforeEach(async () => {
   jest.useFakeTimers({now: NOW, doNotFake: ['nextTick', 'queueMicrotask']});
   resetRegion();
+  phone.reset();
   await restoreSavedState();
   queryClient.clear();
   await AsyncStorage.clear();

@@ -1,7 +1,10 @@
 import 'intl-pluralrules';
+import {NativeModules} from 'react-native';
 import {setUpTests} from 'react-native-reanimated';
 import {configure} from '@testing-library/react-native';
+import {notifeeModule} from './fakePhone';
 
+NativeModules.NotifeeApiModule = notifeeModule;
 setUpTests();
 configure({asyncUtilTimeout: 20000});
 

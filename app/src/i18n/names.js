@@ -5,3 +5,7 @@ import {i18n} from './index';
 export const eventName = event => grandPrixName(event, i18n.language);
 
 export const sessionName = type => i18n.t(`sessionType.${type}`);
+
+/** "Race · Japanese Grand Prix", for a session with its `event`. */
+export const sessionTitle = ({type, event}) =>
+  event ? `${sessionName(type)} · ${eventName(event)}` : sessionName(type);

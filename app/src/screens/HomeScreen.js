@@ -1,8 +1,66 @@
+import {StyleSheet} from 'react-native';
+import {useSelector} from 'react-redux';
+import {isRace} from '../../../core/sessions';
+import {ChampionshipSection} from '../components/home/ChampionshipSection';
+import {NextSessionCard} from '../components/home/NextSessionCard';
+import {OffSeasonCard} from '../components/home/OffSeasonCard';
+import {OnAirCard} from '../components/home/OnAirCard';
+import {ResultsStrip} from '../components/home/ResultsStrip';
 import {Page} from '../components/Page';
-import {PageHeader} from '../components/PageHeader';
+import {PageScroll} from '../components/PageScroll';
+import {QueryView} from '../components/QueryView';
+import {AlertTrouble} from '../components/settings/AlertTrouble';
+import {StudioCarousel} from '../components/studio/StudioCarousel';
+import {VoteBanner} from '../components/vote/VoteBanner';
+import {useCalendar} from '../hooks/useCalendar';
+import {useNextSession} from '../hooks/useNextSession';
+import {selectConnection} from '../store/backend';
+import {space} from '../theme';
 
-export const HomeScreen = () => (
-  <Page>
-    <PageHeader title="Home" />
-  </Page>
-);
+const LATEST_RESULTS = 5;
+
+export const HomeScreen = () => {
+  const {seasons, sessions, query} = useCalendar();
+  const decided = sessions.filter(session => session.resultSource);
+  // Until a new season's first points are scored, last year's standings are the ones to show.
+  const year = decided.findLast(({type}) => isRace(type))?.event.season ?? seasons.at(-1)?.year;
+
+  return (
+    <Page>
+      <PageScroll contentContainerStyle={styles.body}>
+        <AlertTrouble channel="sessions" onlyIfSilent style={styles.trouble} />
+        <QueryView query={query}>
+          {() => (
+            <>
+              <Headline sessions={sessions} lastEvent={decided.at(-1)?.event} />
+              <VoteBanner />
+              {decided.length > 0 && (
+                <ResultsStrip sessions={decided.slice(-LATEST_RESULTS).reverse()} />
+              )}
+              {year && <ChampionshipSection year={year} />}
+              <StudioCarousel />
+            </>
+          )}
+        </QueryView>
+      </PageScroll>
+    </Page>
+  );
+};
+
+const Headline = ({sessions, lastEvent}) => {
+  const {session: next} = useNextSession();
+  const {onAirSessionId, onAirKind} = useSelector(selectConnection);
+  const running = sessions.findLast(({id, state}) => state === 'live' && id !== next?.id);
+  const replayed = onAirKind === 'replay' && sessions.find(({id}) => id === onAirSessionId);
+
+  return (
+    <>
+      {running && <OnAirCard session={running} hero={!next} />}
+      {!running && replayed && <OnAirCard session={replayed} replay />}
+      {next && <NextSessionCard session={next} />}
+      {!next && !running && <OffSeasonCard lastEvent={lastEvent} />}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({body: {flexGrow: 1}, trouble: {margin: space.s}});

@@ -16,3 +16,6 @@ export const onEachSecond = listener => {
     if (listeners.size === 0) clearInterval(timer);
   };
 };
+
+/** What the phone's own clock will read at a true instant. */
+export const onPhoneClock = instant => instant - store.getState().backend.clockOffsetMs;

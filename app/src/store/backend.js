@@ -10,6 +10,7 @@ export const backendSlice = createSavedSlice({
     // The backend's clock minus the phone's.
     clockOffsetMs: z.int().catch(0),
   }),
+  keptOnClear: state => state,
   reducers: {backendDescribed: (state, {payload}) => Object.assign(state, payload)},
 });
 

@@ -1,4 +1,5 @@
 import {combineSlices, configureStore} from '@reduxjs/toolkit';
+import {alertsSlice, alertStatusSlice} from './alerts';
 import {backendSlice, connectionSlice} from './backend';
 import {liveSlice} from './live';
 import {quizScoresSlice} from './quizScores';
@@ -6,10 +7,16 @@ import {settingsSlice} from './settings';
 import {storageSlice} from './storage';
 import {votesSlice} from './votes';
 
-export const SAVED_SLICES = [settingsSlice, backendSlice, quizScoresSlice, votesSlice];
+export const SAVED_SLICES = [settingsSlice, backendSlice, alertsSlice, quizScoresSlice, votesSlice];
 
 export const store = configureStore({
-  reducer: combineSlices(...SAVED_SLICES, connectionSlice, liveSlice, storageSlice),
+  reducer: combineSlices(
+    ...SAVED_SLICES,
+    alertStatusSlice,
+    connectionSlice,
+    liveSlice,
+    storageSlice,
+  ),
   // Both checks walk the whole state on each action, and a frame arrives every second.
   middleware: defaults => defaults({immutableCheck: false, serializableCheck: false}),
 });

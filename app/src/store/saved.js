@@ -4,20 +4,21 @@ import {saveSettled} from './storage';
 
 const VERSION = 1;
 
-/** "Clear my data": every saved slice goes back to its defaults. */
+/** "Clear my data": every saved slice goes back to its defaults, but for its `keptOnClear`. */
 export const dataCleared = createAction('dataCleared');
 
 /**
  * A slice that is kept on the phone as `{version, values}` under its name. Each field of `schema`
  * has a `.catch()` default, so a damaged or missing value resets that value alone.
  */
-export const createSavedSlice = ({name, schema, reducers}) => ({
+export const createSavedSlice = ({name, schema, reducers, keptOnClear = () => ({})}) => ({
   schema,
   ...createSlice({
     name,
     initialState: () => schema.parse({}),
     reducers: {...reducers, restored: (_state, {payload}) => payload},
-    extraReducers: builder => builder.addCase(dataCleared, () => schema.parse({})),
+    extraReducers: builder =>
+      builder.addCase(dataCleared, state => schema.parse(keptOnClear(state))),
   }),
 });
 

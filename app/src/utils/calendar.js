@@ -12,7 +12,7 @@ export const sessionsOf = season =>
 
 const shownFrom = (session, delayMs) => Date.parse(session.resultsAt) + delayMs;
 
-const sessionAsSeen = (session, now, delayMs) => {
+export const sessionAsSeen = (session, now, delayMs) => {
   if (delayMs > 0 && shownFrom(session, delayMs) > now) {
     return {...session, state: 'live', resultSource: null, resultsAt: null};
   }
@@ -40,3 +40,16 @@ export const turningPoints = (season, delayMs) =>
       startOf(session) + LONGEST_SESSION_MS,
       shownFrom(session, delayMs),
     ]);
+
+/** The two newest seasons' years, older first: a new calendar comes out before the old has run. */
+export const calendarYears = (seasons = []) =>
+  seasons
+    .slice(0, 2)
+    .map(({year}) => year)
+    .reverse();
+
+/** The first session still to start. One whose feed began early is live, and has yet to start. */
+export const nextSessionOf = (sessions, now) =>
+  sessions
+    .filter(session => ['scheduled', 'live'].includes(session.state) && startOf(session) > now)
+    .sort((a, b) => startOf(a) - startOf(b))[0];

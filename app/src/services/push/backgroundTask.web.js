@@ -1,0 +1,2 @@
+// A closed page cannot be woken.
+export const registerBackgroundTask = async () => {};

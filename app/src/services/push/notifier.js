@@ -1,0 +1,103 @@
+/*
+ * The phone's notifications, and the only file that imports Notifee. An alert is
+ * `{id, channel, title, body, sessionId?}`, where the channel is "sessions" or "results".
+ */
+import {Linking, Platform} from 'react-native';
+import notifee, {
+  AlarmType,
+  AndroidImportance,
+  AndroidNotificationSetting,
+  AuthorizationStatus,
+  EventType,
+  TriggerType,
+} from '@notifee/react-native';
+import {colours} from '../../theme';
+
+const notificationOf = ({id, channel, title, body, sessionId = ''}) => ({
+  id,
+  title,
+  body,
+  data: {channel, sessionId},
+  android: {
+    channelId: channel,
+    smallIcon: 'ic_alert',
+    color: colours.accent,
+    importance: AndroidImportance.HIGH,
+    onlyAlertOnce: true,
+    // Without this, a tap does not open the app.
+    pressAction: {id: 'default'},
+  },
+  ios: {sound: 'default', interruptionLevel: channel === 'sessions' ? 'timeSensitive' : 'active'},
+});
+
+const mayBeExact = settings => settings.android.alarm !== AndroidNotificationSetting.DISABLED;
+
+let onTap = null;
+let waitingTap = null;
+
+const tapped = ({data}) => {
+  if (onTap) onTap(data);
+  else waitingTap = data;
+};
+const hear = async ({type, detail}) => {
+  if (type === EventType.PRESS) tapped(detail.notification);
+};
+
+// Both are set as the app loads, since a tap can come before there is a screen to open.
+notifee.onForegroundEvent(hear);
+notifee.onBackgroundEvent(hear);
+
+export const notifier = {
+  /** `names` maps each channel to what the system's settings call it. */
+  nameChannels: names =>
+    notifee.createChannels(
+      Object.entries(names).map(([id, name]) => ({
+        id,
+        name,
+        importance: AndroidImportance.HIGH,
+        sound: 'default',
+      })),
+    ),
+
+  readAccess: async () => {
+    const settings = await notifee.getNotificationSettings();
+    const allowed = settings.authorizationStatus >= AuthorizationStatus.AUTHORIZED;
+    return {
+      sessionsAllowed: allowed && !(await notifee.isChannelBlocked('sessions')),
+      resultsAllowed: allowed && !(await notifee.isChannelBlocked('results')),
+      exact: mayBeExact(settings),
+    };
+  },
+  askPermission: () => notifee.requestPermission(),
+  openSettings: () =>
+    Platform.OS === 'ios' ? Linking.openSettings() : notifee.openNotificationSettings(),
+  openAlarmSettings: () => notifee.openAlarmPermissionSettings(),
+
+  /** Alerts that were set and have not fired. On Android, that does not prove them armed. */
+  pendingIds: () => notifee.getTriggerNotificationIds(),
+  cancel: id => notifee.cancelTriggerNotification(id),
+  show: alert => notifee.displayNotification(notificationOf(alert)),
+
+  /** Sets an alert for a time on the phone's clock, in place of any with its id. */
+  schedule: async (alert, timestamp) => {
+    // Notifee accepts an exact trigger without the permission, and then never arms it.
+    const type = mayBeExact(await notifee.getNotificationSettings())
+      ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE
+      : AlarmType.SET_AND_ALLOW_WHILE_IDLE;
+    // It also throws on a past time, and this one may have passed while we asked.
+    if (timestamp <= Date.now()) return notifier.show(alert);
+    const trigger = {type: TriggerType.TIMESTAMP, timestamp, alarmManager: {type}};
+    return notifee.createTriggerNotification(notificationOf(alert), trigger);
+  },
+
+  /** Calls `listener({channel, sessionId})` for each tap, also the one that started the app. */
+  listenForTaps: listener => {
+    onTap = listener;
+    if (waitingTap) listener(waitingTap);
+    else notifee.getInitialNotification().then(first => first && tapped(first.notification));
+    waitingTap = null;
+    return () => {
+      onTap = null;
+    };
+  },
+};

@@ -1,0 +1,31 @@
+import {v4 as randomId} from 'uuid';
+import {z} from 'zod';
+import {store} from '../../store';
+import {alertsNoted, selectAlertsWanted} from '../../store/alerts';
+import {requestJson} from '../api';
+import {whenSaved} from '../startUp';
+
+const post = (path, body) => requestJson(path, z.undefined(), {method: 'POST', body});
+const saved = () => store.getState().alerts.registration;
+
+export const register = async (installId, token) => {
+  // Noted before it is sent, so that it is still deleted later if only the answer gets lost.
+  store.dispatch(alertsNoted({registration: {installId, token, confirmed: false}}));
+  await whenSaved();
+  await post('/push/register', {installId, token});
+  store.dispatch(alertsNoted({registration: {installId, token, confirmed: true}}));
+};
+
+export const unregister = async () => {
+  if (!saved()) return;
+  await post('/push/unregister', {installId: saved().installId});
+  store.dispatch(alertsNoted({registration: null}));
+};
+
+/** Has the backend hold a token while an alert is on. With no push service, the app makes it. */
+export const settleRegistration = async () => {
+  const wanted = selectAlertsWanted(store.getState());
+  const {installId} = store.getState().settings;
+  if (!wanted || saved()?.installId !== installId) await unregister();
+  if (wanted && !saved()?.confirmed) await register(installId, saved()?.token ?? randomId());
+};

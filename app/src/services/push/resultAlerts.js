@@ -1,0 +1,77 @@
+import {unannouncedResults} from '../../../../core/alerts';
+import {isRace, seasonOf} from '../../../../core/sessions';
+import {resultsQuery} from '../../hooks/useResults';
+import {seasonQuery} from '../../hooks/useSeason';
+import {i18n} from '../../i18n';
+import {sessionTitle} from '../../i18n/names';
+import {store} from '../../store';
+import {alertsNoted, resultAnnounced} from '../../store/alerts';
+import {selectTvDelayMs} from '../../store/settings';
+import {onPhoneClock, trueNow} from '../clock';
+import {queryClient} from '../queryClient';
+import {whenSaved} from '../startUp';
+import {notifier} from './notifier';
+
+const listeners = new Set();
+const idOf = session => `result/${session.id}`;
+
+/** Calls `listener(session)` when a session's results are announced. Returns the way to stop. */
+export const onResultsAlert = listener => {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+};
+
+const winnerOf = async session => {
+  const [first] = await queryClient.fetchQuery({...resultsQuery(session.id), staleTime: 0});
+  const {drivers} = queryClient.getQueryData(seasonQuery(seasonOf(session.id)).queryKey);
+  return drivers.find(({id}) => id === first?.driverId)?.name;
+};
+
+const textOf = async session => {
+  const name = store.getState().settings.alertWinner && (await winnerOf(session).catch(() => null));
+  if (!name) return i18n.t('alerts.resultsIn');
+  return isRace(session.type) ? i18n.t('alerts.wins', {name}) : i18n.t('alerts.fastest', {name});
+};
+
+const dueAt = session => Date.parse(session.resultsAt) + selectTvDelayMs(store.getState());
+
+/** Shows the alert now or, when the session is still running on the fan's TV, once it has ended. */
+const deliver = async session => {
+  const alert = {
+    id: idOf(session),
+    channel: 'results',
+    sessionId: session.id,
+    title: sessionTitle(session),
+    body: await textOf(session),
+  };
+  await notifier.schedule(alert, onPhoneClock(dueAt(session)));
+};
+
+const announce = async session => {
+  // Noted first: after a crash in between, no alert is better than a second one.
+  store.dispatch(resultAnnounced(session.id));
+  await whenSaved();
+  await deliver(session);
+  listeners.forEach(listener => listener(session));
+};
+
+/** Announces each result that is new since result alerts were turned on. */
+export const announceResults = async sessions => {
+  const {settings, alerts, alertStatus} = store.getState();
+  const on = settings.alertResults && alertStatus.resultsAllowed;
+  const now = trueNow();
+  const since = on ? (alerts.resultsSince ?? now) : null;
+  store.dispatch(alertsNoted({resultsSince: since}));
+
+  // One that waits for the TV follows a change of the delay or of the toggle.
+  const pending = await notifier.pendingIds();
+  for (const session of sessions.filter(each => pending.includes(idOf(each)))) {
+    await notifier.cancel(idOf(session));
+    if (on && session.resultsAt) await deliver(session);
+  }
+
+  if (!on) return;
+  for (const session of unannouncedResults({sessions, now, since, announced: alerts.announced})) {
+    await announce(session);
+  }
+};

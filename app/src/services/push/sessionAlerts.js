@@ -1,0 +1,86 @@
+import {getTimeZone} from 'react-native-localize';
+import {alertTimeOf, planAlerts} from '../../../../core/alerts';
+import {i18n} from '../../i18n';
+import {formatDate} from '../../i18n/dates';
+import {sessionTitle} from '../../i18n/names';
+import {store} from '../../store';
+import {startOf} from '../../utils/calendar';
+import {onPhoneClock, trueNow} from '../clock';
+import {notifier} from './notifier';
+
+const PREFIX = 'session/';
+
+// With the start in the id, a trigger that the phone lists says which start it was set for.
+const idOf = session => `${PREFIX}${session.id}/${startOf(session)}`;
+
+/*
+ * How each trigger was set by this run of the app. Android goes on listing triggers that a reboot,
+ * a forced stop or a withdrawn permission has disarmed. All three also end the run, so a trigger is
+ * trusted only if it is in here too.
+ */
+const armed = new Map();
+
+const pendingIds = async () => (await notifier.pendingIds()).filter(id => id.startsWith(PREFIX));
+
+// The text gives the clock time, so that it stays true when the alert comes late.
+const alertOf = session => ({
+  id: idOf(session),
+  channel: 'sessions',
+  sessionId: session.id,
+  title: sessionTitle(session),
+  body: i18n.t('alerts.startsAt', {time: formatDate(session.startUtc, 'time')}),
+});
+
+const disarm = id => {
+  armed.delete(id);
+  return notifier.cancel(id);
+};
+
+const arm = async (session, at, pending) => {
+  const alert = alertOf(session);
+  const timestamp = onPhoneClock(at);
+  // iOS keeps a trigger's wall-clock time, so a new zone needs a new trigger for the same instant.
+  const how = JSON.stringify([alert, timestamp, getTimeZone(), store.getState().alertStatus.exact]);
+  if (pending.includes(alert.id) && armed.get(alert.id) === how) return;
+  await notifier.schedule(alert, timestamp);
+  armed.set(alert.id, how);
+};
+
+/** An inexact or lost alarm that is overdue. Cancelling it and no more would miss it in silence. */
+const isOverdue = (session, settings, now) => {
+  const at = alertTimeOf(session, settings);
+  return at !== null && at <= now && now < startOf(session);
+};
+
+/** Makes the triggers in `pending` equal the plan for `sessions`, and returns that plan. */
+const applyPlan = async (sessions, pending) => {
+  const {settings: chosen, alertStatus} = store.getState();
+  const settings = {...chosen, alertSessions: chosen.alertSessions && alertStatus.sessionsAllowed};
+  const now = trueNow();
+  const plan = planAlerts({sessions, now, settings}).map(({sessionId, at}) => ({
+    session: sessions.find(({id}) => id === sessionId),
+    at,
+  }));
+
+  const plannedIds = plan.map(({session}) => idOf(session));
+  for (const id of pending.filter(each => !plannedIds.includes(each))) {
+    await disarm(id);
+    const session = sessions.find(each => idOf(each) === id);
+    if (session && isOverdue(session, settings, now)) await notifier.show(alertOf(session));
+  }
+  for (const {session, at} of plan) await arm(session, at, pending);
+  return plan;
+};
+
+/** Sets one session's alert. A moved session's is replaced, and a cancelled one's removed. */
+export const scheduleSession = async session => {
+  const own = (await pendingIds()).filter(id => id.startsWith(`${PREFIX}${session.id}/`));
+  await applyPlan([session], own);
+};
+
+/** The same for the whole calendar. Returns the next `{session, at}` that the phone then holds. */
+export const scheduleCalendar = async sessions => {
+  const plan = await applyPlan(sessions, await pendingIds());
+  const held = await pendingIds();
+  return plan.find(({session}) => held.includes(idOf(session)));
+};
