@@ -1,19 +1,23 @@
 import {once} from 'node:events';
-import {rm, writeFile} from 'node:fs/promises';
 import {createServer} from 'node:http';
 import {isIPv6} from 'node:net';
-import {addressFileOf} from './cli/operator.js';
-import {secretNamed} from './db/meta.js';
+import {writeAddress} from './db/address.js';
 import {openStore} from './db/store.js';
+import {watchToken} from './db/token.js';
 import {Refusal} from './errors.js';
 import {createContext, runOperation} from './features.js';
 import {createApp} from './http/app.js';
-import {limitUpgrades} from './http/rates.js';
+import {answerFailure} from './http/failures.js';
+import {withPolledRoutes} from './http/polled.js';
+import {createRates} from './http/rates.js';
 import {LIMITS} from './limits.js';
 import {attachSockets} from './live/sockets.js';
 
 // Room for a crowd of phones that reconnect together.
 const BACKLOG = 16_384;
+// Node's 5 s would close a phone's connection just as its next poll is due. This also outlasts
+// the usual proxy's 60 s, so the proxy is the one that closes.
+const KEEP_ALIVE_MS = 75_000;
 const ANY_HOST = {'0.0.0.0': '127.0.0.1', '::': '::1'};
 
 const listen = async (server, {host, port}) => {
@@ -31,10 +35,8 @@ const listen = async (server, {host, port}) => {
   return `http://${isIPv6(reachable) ? `[${reachable}]` : reachable}:${server.address().port}`;
 };
 
-const answerStarting = (_request, response) => {
-  response.writeHead(503, {'Content-Type': 'application/json', 'Retry-After': '1'});
-  response.end(JSON.stringify({code: 'starting', message: 'The backend is starting'}));
-};
+const answerStarting = (_request, response) =>
+  answerFailure(new Refusal('The backend is starting', {code: 'starting', status: 503}), response);
 
 /**
  * Starts a backend on a store. The port is taken first, so that a clash changes nothing stored.
@@ -52,7 +54,10 @@ export const startBackend = async ({
   prepare,
 }) => {
   let handle = answerStarting;
-  const server = createServer((request, response) => handle(request, response));
+  const server = createServer(
+    {keepAliveTimeout: KEEP_ALIVE_MS, maxHeaderSize: LIMITS.headerBytes},
+    (request, response) => handle(request, response),
+  );
   const url = await listen(server, {host, port});
   let store;
   let sockets;
@@ -61,26 +66,21 @@ export const startBackend = async ({
     sockets?.close();
     server.close();
     server.closeAllConnections();
-    if (!store) return;
-    await rm(addressFileOf(directory), {force: true});
-    await store.close();
+    await store?.close();
   };
 
   try {
     store = await openStore(directory, {url: databaseUrl, demo, simulated});
-    const context = createContext(store);
-    const token = await secretNamed(store.db, 'operator');
+    const context = await createContext(store);
     const operate = (name, input) => runOperation(context, name, input);
-    const backend = {url, token, context, operate, close};
+    const backend = {url, context, operate, close};
     await prepare?.(backend);
 
-    const app = createApp(context, {token, proxies});
-    sockets = attachSockets(server, context.onAir, {
-      admit: limitUpgrades(app, LIMITS.socketsPerMinute),
-    });
-    await writeFile(addressFileOf(directory), JSON.stringify({url, token}), {mode: 0o600});
-    handle = app;
-    return backend;
+    const rates = createRates(proxies);
+    const currentToken = await watchToken(store.db, token => writeAddress(directory, {url, token}));
+    sockets = attachSockets(server, context.onAir, {admit: rates.socket});
+    handle = withPolledRoutes(createApp(context, {currentToken, rates}), context, rates);
+    return {...backend, token: await currentToken()};
   } catch (error) {
     await close();
     throw error;

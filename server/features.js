@@ -1,6 +1,8 @@
 import {z} from 'zod';
 import {contentOperations} from './content/operations.js';
 import {contentRoutes} from './content/routes.js';
+import {watchRevision} from './db/meta.js';
+import {tokenOperations} from './db/token.js';
 import {notFound} from './errors.js';
 import {feedOperations} from './feed/operations.js';
 import {timingRoutes} from './feed/routes.js';
@@ -33,14 +35,16 @@ export const operations = {
   ...feedOperations,
   ...liveOperations,
   ...contentOperations,
+  ...tokenOperations,
 };
 
 /** What routes and operations are handed. */
-export const createContext = ({db, demo}) => ({
+export const createContext = async ({db, demo}) => ({
   db,
   demo,
   onAir: createOnAir(db),
   remember: createCache(db),
+  revision: await watchRevision(db),
 });
 
 export const runOperation = async (context, name, input) => {

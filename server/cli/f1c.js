@@ -7,6 +7,7 @@ import {addFeedCommands} from '../feed/commands.js';
 import {addLiveCommands} from '../live/commands.js';
 import {addSeasonCommands} from '../season/commands.js';
 import {addServeCommand} from './serve.js';
+import {addTokenCommands} from './token.js';
 
 const {version} = createRequire(import.meta.url)('../../package.json');
 const report = message =>
@@ -23,6 +24,7 @@ addFeedCommands(program);
 addLiveCommands(program);
 addSeasonCommands(program);
 addContentCommands(program);
+addTokenCommands(program);
 
 try {
   await program.parseAsync();

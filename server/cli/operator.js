@@ -1,16 +1,13 @@
-import {readFile} from 'node:fs/promises';
 import {homedir} from 'node:os';
 import {join, resolve} from 'node:path';
 import {decode, encode} from '@msgpack/msgpack';
 import {Option} from 'commander';
+import {readAddress} from '../db/address.js';
+import {isStoreLocked} from '../db/lock.js';
 import {Refusal} from '../errors.js';
 import {LIMITS} from '../limits.js';
-import {isStoreLocked} from '../db/lock.js';
 
 export const defaultStore = name => join(homedir(), '.f1c', name);
-
-/** Where a running backend leaves its address and token for the operator's commands. */
-export const addressFileOf = store => join(store, 'backend.json');
 
 export const storeOption = (name = 'store') =>
   new Option('--store <dir>', 'the store folder')
@@ -31,12 +28,32 @@ const unreachable = (message, cause) =>
 /** A stopped store may hold an old address; only one that is locked has a backend behind it. */
 const findBackend = async ({store, server}) => {
   if (server) {
-    if (!URL.canParse(server)) throw new Refusal(`--server ${server} is not a URL`);
+    if (!/^https?:/.test(URL.parse(server)?.protocol)) {
+      throw new Refusal(`--server ${server} is not an http:// or https:// address`);
+    }
     if (!process.env.F1C_TOKEN) throw new Refusal('--server needs the token in F1C_TOKEN');
     return {url: server.replace(/\/$/, ''), token: process.env.F1C_TOKEN};
   }
-  if (!isStoreLocked(store)) return null;
-  return readFile(addressFileOf(store), 'utf8').then(JSON.parse, () => null);
+  return isStoreLocked(store) ? readAddress(store) : null;
+};
+
+const post = async ({url, token}, name, body) => {
+  try {
+    const response = await fetch(`${url}/operator/${name}`, {
+      method: 'POST',
+      redirect: 'manual',
+      headers: {Authorization: `Bearer ${token}`, 'Content-Type': 'application/msgpack'},
+      body,
+    });
+    if (response.ok) return {result: decode(await response.arrayBuffer())};
+    // A proxy's own error page is not JSON.
+    const {status, statusText} = response;
+    const said = await response.json().catch(() => null);
+    return {failure: {message: `${url} answered ${status} ${statusText}`, ...said, status}};
+  } catch (cause) {
+    const reason = cause.cause?.code ? ` (${cause.cause.code})` : '';
+    throw unreachable(`No answer from a backend at ${url}${reason}`, cause);
+  }
 };
 
 const callBackend = async (options, name, input) => {
@@ -46,21 +63,12 @@ const callBackend = async (options, name, input) => {
   if (body.length > LIMITS.operatorBodyBytes) {
     throw new Refusal(`Too much to send at once: the limit is ${LIMITS.operatorBodyBytes} bytes`);
   }
-  let response;
-  let answer;
-  try {
-    response = await fetch(`${backend.url}/operator/${name}`, {
-      method: 'POST',
-      redirect: 'error',
-      headers: {Authorization: `Bearer ${backend.token}`, 'Content-Type': 'application/msgpack'},
-      body,
-    });
-    answer = response.ok ? decode(await response.arrayBuffer()) : await response.json();
-  } catch (cause) {
-    throw unreachable(`No answer from a backend at ${backend.url}`, cause);
-  }
-  if (!response.ok) throw new Refusal(answer.message, {code: answer.code, status: response.status});
-  return answer;
+  const {result, failure} = await post(backend, name, body);
+  if (!failure) return result;
+  const wasRotated =
+    failure.status === 401 && (await findBackend(options))?.token !== backend.token;
+  if (wasRotated) return callBackend(options, name, input);
+  throw new Refusal(failure.message, failure);
 };
 
 /**
@@ -79,7 +87,7 @@ export const withOperator = async (options, work, {offline = false} = {}) => {
   let opening;
   const open = async () => {
     const store = await openStore(options.store, {url: process.env.DATABASE_URL});
-    return {store, context: createContext(store)};
+    return {store, context: await createContext(store)};
   };
   try {
     return await work(async (name, input) =>

@@ -9,6 +9,12 @@ export const wholeNumber = (least, most) => text => {
   throw new InvalidArgumentError(`It must be a whole number from ${least} to ${most}.`);
 };
 
+// Node takes an empty host to mean every address, which an unset shell variable must not do.
+const hostName = text => {
+  if (text) return text;
+  throw new InvalidArgumentError('It must not be empty.');
+};
+
 /** Adds the options that `startBackend` reads. */
 export const withListenOptions = command =>
   command
@@ -17,7 +23,7 @@ export const withListenOptions = command =>
         .default(DEFAULT_PORT)
         .argParser(wholeNumber(0, 65535)),
     )
-    .option('--host <address>', 'the address to listen on', '127.0.0.1');
+    .option('--host <address>', 'the address to listen on', hostName, '127.0.0.1');
 
 /** Resolves when the operator asks the process to stop. */
 export const untilStopped = () =>
@@ -33,9 +39,11 @@ export const addServeCommand = program =>
     .option('--proxies <n>', 'how many proxies stand in front of it', wholeNumber(0, 9), 0)
     .action(async options => {
       const {startBackend} = await import('../backend.js');
-      const backend = await startBackend({...options, databaseUrl: process.env.DATABASE_URL});
+      const databaseUrl = process.env.DATABASE_URL;
+      const backend = await startBackend({...options, databaseUrl});
       const stopped = untilStopped();
-      console.log(`Serving ${options.store} at ${backend.url}`);
+      const source = databaseUrl ? 'the database in DATABASE_URL' : options.store;
+      console.log(`Serving ${source} at ${backend.url}`);
       await stopped;
       await backend.close();
     });

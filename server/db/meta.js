@@ -1,4 +1,5 @@
 import {randomBytes} from 'node:crypto';
+import {NOTICES_MISSED} from './database.js';
 
 export const CHANGED = 'changed';
 
@@ -20,14 +21,35 @@ export const settleMeta = async (db, key, initial) => {
   return readMeta(db, key);
 };
 
+const newSecret = () => randomBytes(32).toString('base64url');
+
 /** A random secret, made when it is first asked for. */
-export const secretNamed = (db, name) =>
-  settleMeta(db, `secret:${name}`, randomBytes(32).toString('base64url'));
+export const secretNamed = (db, name) => settleMeta(db, `secret:${name}`, newSecret());
+
+export const renewSecret = async (db, name) => {
+  const secret = newSecret();
+  await writeMeta(db, `secret:${name}`, secret);
+  return secret;
+};
 
 /** Says that the calendar, results or content changed: backends and phones drop their caches. */
 export const markChanged = async tx => {
-  await tx.query(`update meta set value = to_jsonb(value::bigint + 1) where key = 'revision'`);
-  await tx.notify(CHANGED, {});
+  const [{value: revision}] = await tx.query(
+    `update meta set value = to_jsonb(value::bigint + 1) where key = 'revision' returning value`,
+  );
+  await tx.notify(CHANGED, {revision});
+};
+
+/** Returns a function that gives the count of changes from memory, so it needs no database. */
+export const watchRevision = async db => {
+  let revision = 0;
+  const hear = heard => (revision = Math.max(revision, heard ?? 0));
+  const read = async () => hear(await readMeta(db, 'revision'));
+  db.listen(CHANGED, notice => hear(notice.revision));
+  // If the database has gone again, this is heard again when it is back.
+  db.listen(NOTICES_MISSED, () => read().catch(() => {}));
+  await read();
+  return () => revision;
 };
 
 /** Drops only the backends' cached answers whose address holds `id`, and leaves phones alone. */

@@ -5,17 +5,49 @@ import {namedRows, PARSERS} from './types.js';
 
 const CHANNEL = 'f1c';
 const RELISTEN_MS = 500;
+const PATIENCE = {
+  connectionTimeoutMillis: 5000,
+  keepAlive: true,
+  keepAliveInitialDelayMillis: 5000,
+};
+// SQLSTATE classes: a broken connection, and a server that is stopping or starting.
+const OUTAGE_CODE = /^(08|57P)/;
 
 const types = {getTypeParser: id => PARSERS[id] ?? pg.types.getTypeParser(id)};
 // A broken connection also fails whichever query is using it, and that is where it is reported.
 const ignore = () => {};
+
+const unreachable = cause => {
+  throw new Refusal(`Cannot reach the database: ${cause.message || cause.code}`, {cause});
+};
+
+// Phones get this one, so it does not say where the database is.
+const unavailable = cause => {
+  throw new Refusal('The database is not answering', {
+    code: 'database_unavailable',
+    status: 503,
+    cause,
+  });
+};
+
+const connectionOf = client => {
+  const send = query =>
+    client.query(query).catch(error => {
+      if (error instanceof pg.DatabaseError && !OUTAGE_CODE.test(error.code)) throw error;
+      unavailable(error);
+    });
+  return {
+    query: async (text, values) => namedRows(await send({text, values, rowMode: 'array'})),
+    script: send,
+  };
+};
 
 /**
  * A PostgreSQL server, which several backends may share. `onNotice` hears what the others
  * announce, and `onGap` is called when notices may have been missed.
  */
 export const connectPostgres = async ({url, onNotice, onGap}) => {
-  const config = {connectionString: url, types, connectionTimeoutMillis: 5000, keepAlive: true};
+  const config = {connectionString: url, types, ...PATIENCE};
   const pool = new pg.Pool(config);
   pool.on('error', ignore);
   pool.on('connect', client => client.on('error', ignore));
@@ -40,24 +72,13 @@ export const connectPostgres = async ({url, onNotice, onGap}) => {
     if (!closed) retry = setTimeout(() => listen().then(onGap, listenAgain), RELISTEN_MS);
   };
 
-  const unreachable = cause => {
-    throw new Refusal(`Cannot reach the database: ${cause.message || cause.code}`, {
-      code: 'database_unavailable',
-      status: 503,
-      cause,
-    });
-  };
   await listen().catch(unreachable);
 
   return {
     withConnection: async work => {
-      const client = await pool.connect().catch(unreachable);
+      const client = await pool.connect().catch(unavailable);
       try {
-        return await work({
-          query: async (text, values) =>
-            namedRows(await client.query({text, values, rowMode: 'array'})),
-          script: sql => client.query(sql),
-        });
+        return await work(connectionOf(client));
       } finally {
         client.release();
       }

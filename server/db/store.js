@@ -1,6 +1,7 @@
-import {readdir, rename, rm, writeFile} from 'node:fs/promises';
+import {mkdir, open, readdir, rename, rm, writeFile} from 'node:fs/promises';
 import {join} from 'node:path';
 import {Refusal} from '../errors.js';
+import {removeAddress} from './address.js';
 import {openDatabase} from './database.js';
 import {lockStore} from './lock.js';
 import {settleMeta} from './meta.js';
@@ -9,19 +10,30 @@ const MAIN = 'database';
 const DEMO_REPLAYS = 'database-replays';
 const DEMO_MARK = 'demo-store';
 
+const SYNCS_AT_ONCE = 32;
+
+const syncFile = async path => {
+  const file = await open(path, 'r+');
+  await file.sync().finally(() => file.close());
+};
+
+const syncFilesIn = async folder => {
+  const entries = await readdir(folder, {recursive: true, withFileTypes: true});
+  const paths = entries.filter(each => each.isFile()).map(each => join(each.parentPath, each.name));
+  while (paths.length > 0) await Promise.all(paths.splice(0, SYNCS_AT_ONCE).map(syncFile));
+};
+
 /**
  * A new database is set up beside its place and then moved in, so that a kill cannot leave half of
  * one. Closing it also frees the half gigabyte that setting up takes.
  */
-const ensureEmbedded = async (directory, name) => {
-  const place = join(directory, name);
-  if (!(await readdir(directory)).includes(name)) {
-    const draft = `${place}.new`;
-    await rm(draft, {recursive: true, force: true});
-    await (await openDatabase({directory: draft})).close();
-    await rename(draft, place);
-  }
-  return place;
+const createEmbedded = async (place, durable) => {
+  const draft = `${place}.new`;
+  await rm(draft, {recursive: true, force: true});
+  await mkdir(draft, {mode: 0o700});
+  await (await openDatabase({directory: draft})).close();
+  if (durable) await syncFilesIn(draft);
+  await rename(draft, place);
 };
 
 const wrongSide = (directory, demo) =>
@@ -41,17 +53,20 @@ export const openStore = async (directory, {url, demo = false, simulated = demo}
   let db;
   const close = async () => {
     await db?.close();
+    await removeAddress(directory);
     unlock();
   };
   try {
+    // A killed backend's address would send the token to whatever has its port now.
+    await removeAddress(directory);
     const name = demo && !simulated ? DEMO_REPLAYS : MAIN;
     const found = await readdir(directory);
     // A database knows its own side. The mark speaks for one that is not being opened.
     const clashes = found.includes(DEMO_MARK) ? !demo : name !== MAIN && found.includes(MAIN);
     if (clashes) throw wrongSide(directory, demo);
-    db = await openDatabase(
-      url ? {url} : {directory: await ensureEmbedded(directory, name), durable: !demo},
-    );
+    const embedded = {directory: join(directory, name), durable: !demo};
+    if (!url && !found.includes(name)) await createEmbedded(embedded.directory, embedded.durable);
+    db = await openDatabase(url ? {url} : embedded);
     if ((await settleMeta(db, 'demo', demo)) !== demo) throw wrongSide(directory, demo);
     if (demo) await writeFile(join(directory, DEMO_MARK), '');
   } catch (error) {

@@ -2,11 +2,14 @@ import {hash, timingSafeEqual} from 'node:crypto';
 import {decode, encode} from '@msgpack/msgpack';
 import express from 'express';
 import {Refusal} from '../errors.js';
-import {LIMITS} from '../limits.js';
 import {runOperation} from '../features.js';
-import {limitRate} from './rates.js';
+import {LIMITS} from '../limits.js';
+import {limitBody} from './bodies.js';
 
 const MSGPACK = 'application/msgpack';
+// The simulator uses these too, but from inside the process.
+const BRINGS_REAL_DATA = /^(season\.(import|locate)$|recording\.|replay\.)/;
+
 const digest = text => hash('sha256', text, 'buffer');
 
 const decodeBody = body => {
@@ -17,27 +20,32 @@ const decodeBody = body => {
   }
 };
 
-/** `POST /operator/:operation`, in MessagePack. The token is checked before the body is read. */
-export const createOperatorRouter = (context, token) => {
-  const expected = digest(`Bearer ${token}`);
-  const hasToken = request => timingSafeEqual(digest(request.get('Authorization') ?? ''), expected);
+const requireToken = (currentToken, rates) => async (request, _response, next) => {
+  const expected = digest(`Bearer ${await currentToken()}`);
+  if (timingSafeEqual(digest(request.get('Authorization') ?? ''), expected)) return next();
+  await rates.wrongToken(request);
+  throw new Refusal('The operator token is missing or wrong', {code: 'bad_token', status: 401});
+};
 
-  return express
+const keepDemoSimulated = context => (request, _response, next) => {
+  if (!context.demo || !BRINGS_REAL_DATA.test(request.params.operation)) return next();
+  throw new Refusal('This is the simulated demo; give real data a store of its own', {
+    code: 'demo_store',
+    status: 409,
+  });
+};
+
+/** `POST /operator/:operation`, in MessagePack. The token is checked before the body is read. */
+export const createOperatorRouter = (context, {currentToken, rates}) =>
+  express
     .Router()
-    .use(limitRate(LIMITS.wrongTokensPerMinute, {skip: hasToken}), (request, _response, next) => {
-      if (hasToken(request)) return next();
-      throw new Refusal('The operator token is missing or wrong', {code: 'bad_token', status: 401});
-    })
+    .use(requireToken(currentToken, rates))
     .post(
       '/:operation',
-      express.raw({type: MSGPACK, limit: LIMITS.operatorBodyBytes, inflate: false}),
-      async (request, response) => {
-        const result = await runOperation(
-          context,
-          request.params.operation,
-          decodeBody(request.body),
-        );
+      keepDemoSimulated(context),
+      limitBody(express.raw, {type: MSGPACK, limit: LIMITS.operatorBodyBytes}),
+      async ({params, body}, response) => {
+        const result = await runOperation(context, params.operation, decodeBody(body));
         response.type(MSGPACK).end(encode(result, {ignoreUndefined: true}));
       },
     );
-};

@@ -1,13 +1,36 @@
+import {STATUS_CODES} from 'node:http';
 import {Sender, WebSocketServer} from 'ws';
+import {notFound, Refusal} from '../errors.js';
 import {LIMITS} from '../limits.js';
 
 const BINARY = 2;
-const PING_EVERY_MS = 30_000;
+// Each phone is pinged every 30 s, a share of them each second, so that no frame waits for all.
+const PING_TURNS = 30;
+const MESSAGES_BETWEEN_PINGS = LIMITS.socketMessagesPerMinute * (PING_TURNS / 60);
 
 const socketFrameOf = bytes =>
   Buffer.concat(Sender.frame(Buffer.from(bytes), {fin: true, opcode: BINARY, mask: false}));
 
-/** The WebSocket at /live. `admit(request)` decides whether a connection is within the limits. */
+const refuse = (stream, {status = 400}) =>
+  stream.end(`HTTP/1.1 ${status} ${STATUS_CODES[status]}\r\nConnection: close\r\n\r\n`, () =>
+    stream.destroy(),
+  );
+
+/** A phone has nothing to say but pongs, so one that chatters is cut off. */
+const listenTo = phone => {
+  const {socket} = phone;
+  const count = () => ++phone.heard > MESSAGES_BETWEEN_PINGS && socket.terminate();
+  for (const event of ['message', 'ping', 'pong']) socket.on(event, count);
+  socket.on('error', () => socket.terminate());
+};
+
+const pingOrDrop = phone => {
+  if (phone.heard > 0) phone.socket.ping();
+  else phone.socket.terminate();
+  phone.heard = 0;
+};
+
+/** The WebSocket at /live. `admit(request)` throws for a connection that is over the rate limit. */
 export const attachSockets = (server, onAir, {admit}) => {
   const sockets = new WebSocketServer({
     noServer: true,
@@ -15,22 +38,29 @@ export const attachSockets = (server, onAir, {admit}) => {
     maxPayload: LIMITS.socketMessageBytes,
   });
   const phones = new Set();
+  let joined = 0;
+  let seconds = 0;
 
-  server.on('upgrade', async (request, stream, head) => {
+  const check = async request => {
+    await admit(request);
+    if (request.url.split('?')[0] !== '/live') throw notFound('such socket');
+    if (phones.size >= LIMITS.socketsPerBackend) throw new Refusal('Full', {status: 503});
+  };
+
+  const welcome = (socket, stream) => {
+    const phone = {socket, stream, heard: 1, turn: joined++ % PING_TURNS};
+    phones.add(phone);
+    listenTo(phone);
+    socket.on('close', () => phones.delete(phone));
+    socket.send(onAir.packet());
+  };
+
+  server.on('upgrade', (request, stream, head) => {
     stream.on('error', () => stream.destroy());
-    const refuse = status => stream.end(`HTTP/1.1 ${status}\r\nConnection: close\r\n\r\n`);
-    if (request.url.split('?')[0] !== '/live') return refuse('404 Not Found');
-    if (phones.size >= LIMITS.socketsPerBackend) return refuse('503 Service Unavailable');
-    if (!(await admit(request))) return refuse('429 Too Many Requests');
-
-    sockets.handleUpgrade(request, stream, head, socket => {
-      const phone = {socket, stream, answered: true};
-      phones.add(phone);
-      socket.on('pong', () => (phone.answered = true));
-      socket.on('error', () => socket.terminate());
-      socket.on('close', () => phones.delete(phone));
-      socket.send(onAir.packet());
-    });
+    check(request).then(
+      () => sockets.handleUpgrade(request, stream, head, socket => welcome(socket, stream)),
+      refusal => refuse(stream, refusal),
+    );
   });
 
   // The packet is framed once and the same bytes go to every stream. A phone that has not taken
@@ -43,16 +73,14 @@ export const attachSockets = (server, onAir, {admit}) => {
   });
 
   const pings = setInterval(() => {
-    for (const phone of phones) {
-      if (phone.answered) phone.socket.ping();
-      else phone.socket.terminate();
-      phone.answered = false;
-    }
-  }, PING_EVERY_MS).unref();
+    const turn = seconds++ % PING_TURNS;
+    for (const phone of phones) if (phone.turn === turn) pingOrDrop(phone);
+  }, 1000).unref();
 
   return {
     close: () => {
       clearInterval(pings);
+      sockets.close();
       for (const {socket} of phones) socket.terminate();
     },
   };

@@ -1,0 +1,26 @@
+import {Refusal} from '../errors.js';
+
+// What Express and its body parsers throw, by status.
+const REQUEST_FAULTS = {
+  400: {code: 'bad_input', message: 'The request is malformed'},
+  412: {code: 'bad_input', message: "The request's condition does not hold"},
+  413: {code: 'too_large', message: 'The request body is too large'},
+  415: {code: 'bad_input', message: 'The request body has an unsupported encoding'},
+  416: {code: 'bad_input', message: 'The range is outside the file'},
+};
+const OUR_FAULT = {code: 'internal', message: 'The backend failed; its log has the cause'};
+
+/** Answers with `{code, message}`. Only the route's pattern and our own stack are ever logged. */
+export const answerFailure = (error, response, pattern) => {
+  const known = error instanceof Refusal ? error : REQUEST_FAULTS[error.status];
+  if (!known) console.error(`${response.req.method} ${pattern}: ${error.stack}`);
+  if (response.headersSent) return void response.destroy();
+  const {code, message} = known ?? OUR_FAULT;
+  const body = JSON.stringify({code, message});
+  response.writeHead(known ? error.status : 500, {
+    'Content-Type': 'application/json; charset=utf-8',
+    'Content-Length': Buffer.byteLength(body),
+    'Cache-Control': 'no-store',
+  });
+  response.end(body);
+};
