@@ -2,7 +2,7 @@ import {Refusal} from '../errors.js';
 import {calendarOf, readF1db} from '../season/f1db/index.js';
 import {discover} from './discover.js';
 import {locate, nameless, namesItself, notThatSession} from './naming.js';
-import {processRecording} from './process.js';
+import {processInParallel} from './process.js';
 
 /** Leaves out the recordings that nothing names, unless that would leave one asked for undone. */
 const nameable = ({checkouts, recordings}, {sessionId, progress}) => {
@@ -35,21 +35,28 @@ const locateAll = async (recordings, {operate, sessionId, pending}) => {
 };
 
 /** Those with positions go first, so that the others are placed on the track learned from them. */
-const processAll = (items, progress) => {
+const processAll = async (items, progress) => {
   const learned = new Map();
+  const processed = [];
   const ordered = items.toSorted((a, b) => b.recording.hasPositions - a.recording.hasPositions);
-  return ordered.map(({path, recording, located}, index) => {
-    progress(`Reading ${located.sessionId} (${index + 1} of ${items.length}) from ${path}`);
-    const input = processRecording({
-      name: path,
-      info: located.info,
-      messages: recording.messages,
-      located: {...located, track: learned.get(located.layoutId) ?? located.track},
-    });
-    if (input.frames.length === 0) throw new Refusal(`${path} holds no timing data`);
-    if (input.head.track) learned.set(located.layoutId, input.head.track);
-    return {path, input, skipped: recording.skipped()};
-  });
+  for (const {path, recording, located} of ordered) {
+    const {sessionId, layoutId, info} = located;
+    progress(`Reading ${sessionId} (${processed.length + 1} of ${items.length}) from ${path}`);
+    const track = learned.get(layoutId) ?? located.track;
+    const settings = {name: path, info, located: {...located, track}};
+    const {input, skipped} = await processInParallel(recording, settings);
+    if (input.head.track?.source === 'learned') learned.set(layoutId, input.head.track);
+    processed.push({path, input, skipped});
+  }
+  return processed;
+};
+
+/** A recorder's file may end just as another session opens. A path with nothing else is refused. */
+const withCars = processed => {
+  const kept = processed.filter(({input}) => input.frames.length > 0);
+  const empty = processed.find(({path}) => !kept.some(item => item.path === path));
+  if (empty) throw new Refusal(`${empty.path} holds no timing data`);
+  return kept;
 };
 
 const describeCheckout = ({changed, years, events, classifications, skippedYears}) => {
@@ -89,7 +96,8 @@ export const importPaths = async (paths, {operate, sessionId, progress = () => {
     checkouts.push({path, dataset: readF1db(path)});
   }
   const pending = checkouts.length > 0 ? calendarOf(checkouts.at(-1).dataset) : undefined;
-  const processed = processAll(await locateAll(wanted, {operate, sessionId, pending}), progress);
+  const located = await locateAll(wanted, {operate, sessionId, pending});
+  const processed = withCars(await processAll(located, progress));
 
   for (const {dataset} of checkouts) {
     progress(describeCheckout({...dataset, ...(await operate('season.import', dataset))}));

@@ -8,6 +8,7 @@ import {
   saveFrames,
   saveTimeline,
 } from '../live/timelines.js';
+import {openPollForResult} from '../content/polls.js';
 import {
   attachRecording,
   cancelFromFeed,
@@ -73,6 +74,7 @@ const saveOutcome = async (tx, id, {classification, totalLaps, cancelled}, {live
   if (cancelled) return cancelFromFeed(tx, id);
   if (!classification?.length) return;
   await saveProvisionalResult(tx, id, classification, {live, totalLaps});
+  if (live) await openPollForResult(tx, id);
 };
 
 /** A recording of only the end adds its result to a stored one that broke off before it. */

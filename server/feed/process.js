@@ -1,3 +1,5 @@
+import {once} from 'node:events';
+import {Worker} from 'node:worker_threads';
 import {Refusal} from '../errors.js';
 import {LIMITS} from '../limits.js';
 import {learnTrack} from '../timing/engine.js';
@@ -18,9 +20,7 @@ const journalOf = messages => {
  */
 export const processRecording = recording => {
   const {info, messages, located, learn = true, name = 'The recording'} = recording;
-  const track = learn
-    ? learnTrack({...located, messages: messages.withoutCarData ?? messages})
-    : located.track;
+  const track = learn ? learnTrack({...located, messages}) : located.track;
   const run = startRun({...located, track});
   let firstTime;
   for (const message of messages) {
@@ -43,4 +43,26 @@ export const processRecording = recording => {
     outcome: run.outcome(),
     journal: run.isFinal() ? null : journalOf(messages),
   };
+};
+
+/**
+ * As `processRecording`, for one of `readRecordings`, giving `{input, skipped}`. Car data is a third
+ * of the work and frames do not need it, so another thread cuts it into laps meanwhile.
+ */
+export const processInParallel = async (recording, settings) => {
+  const processHere = () => processRecording({...settings, messages: recording.withoutCarData});
+  if (!recording.hasCarData) return {input: processHere(), skipped: recording.skipped()};
+
+  const {type, track} = settings.located;
+  const worker = new Worker(new URL('./telemetryWorker.js', import.meta.url), {
+    workerData: {source: recording.source, type},
+  });
+  try {
+    const input = processHere();
+    worker.postMessage((input.head.track ?? track)?.lengthM ?? null);
+    const [{telemetry, skipped}] = await once(worker, 'message');
+    return {input: {...input, telemetry}, skipped: recording.skippedLines + skipped};
+  } finally {
+    await worker.terminate();
+  }
 };

@@ -3,8 +3,8 @@ import {mergeUpdate} from '../timing/merge.js';
 import {
   ARCHIVE_SUFFIX,
   archiveOrigin,
+  hasTopic,
   messagesOf,
-  openArchive,
   timingTopicOf,
 } from './formats/archive.js';
 import {drain, unreadable} from './formats/lines.js';
@@ -15,7 +15,8 @@ import {
   openRecorderLines,
   undercutFileIn,
 } from './formats/recorder.js';
-import {createOrderer, createSessionSplitter, createStrayFilter} from './sequence.js';
+import {createSessionSplitter, createStrayFilter} from './sequence.js';
+import {messagesFrom} from './source.js';
 
 /** The path's `fs.Stats`, or a refusal if it cannot be a recording. */
 export const statRecording = path => {
@@ -35,38 +36,32 @@ export const statRecording = path => {
 export const infoAfter = (info, {topic, data, snapshot}) =>
   topic === 'SessionInfo' ? mergeUpdate(snapshot ? null : info, data) : info;
 
-/** `read` gives the messages afresh. The count of skips is whole once they were read. */
-const recordingOf = ({infos, read, skippedLines = 0, ...facts}) => {
+const recordingOf = (source, {infos, has, skippedLines = 0}) => {
   let skipped = 0;
-  function* ordered(leftOut) {
-    skipped = 0;
-    const inOrder = createOrderer();
-    for (const each of read({leftOut, onSkip: () => skipped++})) {
-      const message = inOrder(each);
-      if (message) yield message;
-    }
-  }
-  return {
-    ...facts,
-    info: [...infos].reduce(infoAfter, null),
-    messages: {
-      [Symbol.iterator]: ordered,
-      // Learning the track needs no car data, which takes the longest to unpack.
-      withoutCarData: {[Symbol.iterator]: () => ordered('CarData.z')},
+  const without = leftOut => ({
+    [Symbol.iterator]: () => {
+      skipped = 0;
+      return messagesFrom(source, {leftOut, onSkip: () => skipped++});
     },
+  });
+  return {
+    source,
+    origin: source.origin,
+    info: [...infos].reduce(infoAfter, null),
+    hasPositions: has('Position.z'),
+    hasCarData: has('CarData.z'),
+    messages: without(null),
+    withoutCarData: without('CarData.z'),
+    skippedLines,
     skipped: () => skippedLines + skipped,
   };
 };
 
-const readArchive = folder => {
-  const origin = archiveOrigin(folder);
-  return recordingOf({
-    origin,
-    hasPositions: !messagesOf(folder, 'Position.z').next().done,
-    infos: messagesOf(folder, 'SessionInfo'),
-    read: options => drain(openArchive(folder, {origin, ...options})),
-  });
-};
+const readArchive = folder =>
+  recordingOf(
+    {folder, origin: archiveOrigin(folder)},
+    {infos: messagesOf(folder, 'SessionInfo'), has: topic => hasTopic(folder, topic)},
+  );
 
 function* packedMessagesIn(file, onSkip) {
   const decoder = createLineDecoder(file, onSkip);
@@ -99,33 +94,30 @@ const readRecorderFile = file => {
   const kept = worthKeeping(sessions);
   if (kept.length === 0) throw notARecording(file, 'holds no timing data');
 
-  return kept.map((packed, index) =>
-    recordingOf({
-      origin: packed[0].time,
-      hasPositions: packed.some(message => message.topic === 'Position.z'),
-      infos: unpackAll(
-        packed.filter(message => message.topic === 'SessionInfo'),
-        () => {},
-      ),
-      read: ({leftOut, onSkip}) =>
-        unpackAll(
-          packed.filter(({topic}) => topic !== leftOut),
-          onSkip,
-        ),
-      skippedLines: index === 0 ? skippedLines : 0,
-    }),
-  );
+  return kept.map((packed, index) => {
+    const withTopic = topic => packed.filter(message => message.topic === topic);
+    return recordingOf(
+      {packed, origin: packed[0].time},
+      {
+        infos: unpackAll(withTopic('SessionInfo'), () => {}),
+        has: topic => withTopic(topic).length > 0,
+        skippedLines: index === 0 ? skippedLines : 0,
+      },
+    );
+  });
 };
 
 export const isRecordingFolder = folder => Boolean(timingTopicOf(folder) ?? undercutFileIn(folder));
 
 /**
- * The sessions in a recording of any format, each `{info, messages, origin, hasPositions, skipped()}`.
- * `info` is null if it does not say what it is, `messages` can be iterated again and again, and
- * `origin` is the instant of offset 0.
+ * The sessions in a recording of any format. Each has `info`, which is null if it does not say what
+ * it is; `origin`, the instant of offset 0; and `messages`, which can be iterated again and again.
+ * `skipped()` counts the corrupt lines, once the messages have been read.
  */
 export const readRecordings = async path => {
-  if (!statRecording(path).isDirectory()) return readRecorderFile(path);
+  const stats = statRecording(path);
+  if (stats.isFIFO()) throw notARecording(path, 'is a pipe, which only f1c follow reads');
+  if (!stats.isDirectory()) return readRecorderFile(path);
   if (!isRecordingFolder(path)) throw notARecording(path, 'holds no timing data');
   return timingTopicOf(path) ? [readArchive(path)] : readRecorderFile(undercutFileIn(path));
 };

@@ -1,10 +1,17 @@
 import {setTimeout as sleep} from 'node:timers/promises';
+import pRetry from 'p-retry';
 import {formatClock} from '../../core/times.js';
 import {Refusal} from '../errors.js';
 import {locate, namesItself, notThatSession} from './naming.js';
 import {patiently, unlessOutage} from './outages.js';
 import {processRecording} from './process.js';
 import {readRecordings} from './recording.js';
+
+// A replay that was killed keeps the air for a few seconds more.
+const WHILE_AIR_IS_TAKEN = {retries: 4, factor: 1, shouldRetry: ({code}) => code === 'air_taken'};
+
+const air = (operate, packet) =>
+  pRetry(() => operate('live.air', packet), WHILE_AIR_IS_TAKEN).catch(unlessOutage);
 
 /** Stores frames behind the airing, which must not wait for the database. */
 const createStorer = (operate, id) => {
@@ -61,7 +68,7 @@ export const airReplay = async ({timeline, frames, start}, options) => {
   const storer = createStorer(patiently(operate, options), id);
   for await (const {due, ended} of paced(frames.slice(start), {speed, signal})) {
     const {bytes, lagMs} = due.at(-1);
-    await operate('live.air', {...airing, frame: bytes, lagMs, ended}).catch(unlessOutage);
+    await air(operate, {...airing, frame: bytes, lagMs, ended});
     storer.add(due);
   }
   await storer.done();
@@ -94,5 +101,5 @@ const choose = async (recordings, {operate, name, sessionId}) => {
 export const replayPath = async (path, options) => {
   const settings = {...options, name: path};
   const recording = await choose(await readRecordings(path), settings);
-  await replayRecording({...recording, ...settings});
+  await replayRecording({...recording, ...settings, messages: recording.withoutCarData});
 };

@@ -33,12 +33,15 @@ export const deleteCars = (tx, sessionId) =>
 const LIST_COLUMNS = {laps: 'laps', stints: 'stints', pitStops: 'pit_stops'};
 
 /** One of the three lists of each car, as `{number, list}`. */
-export const readCarLists = (db, sessionId, name) =>
-  db.query(
-    `select number, ${LIST_COLUMNS[name]} as list from car_records
+export const readCarLists = async (db, sessionId, name) => {
+  // As text, which leaves the embedded database's thread faster than a thousand objects do.
+  const rows = await db.query(
+    `select number, ${LIST_COLUMNS[name]}::text as list from car_records
      where session_id = $1 order by number`,
     [sessionId],
   );
+  return rows.map(({number, list}) => ({number, list: JSON.parse(list)}));
+};
 
 /** Each lap is `{number, lap, bytes}`. */
 export const saveTelemetry = async (tx, sessionId, laps) => {

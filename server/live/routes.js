@@ -7,7 +7,7 @@ import {readMeta} from '../db/meta.js';
 import {notFound, Refusal} from '../errors.js';
 import {LIMITS} from '../limits.js';
 import {layoutTrack, sessionEntries, sessionExists} from '../season/recordings.js';
-import {readFrames, readTimeline} from './timelines.js';
+import {readFrames, readStart, readTimeline} from './timelines.js';
 
 const BYTES = 'application/octet-stream';
 const ById = z.object({id: Id});
@@ -30,15 +30,14 @@ const NamedFrame = Frame.extend({
   ),
 });
 
-const requireTimeline = async (db, id) => {
-  const timeline = await readTimeline(db, id);
-  if (!timeline) throw notFound(`frames are stored for ${id}`);
-  return timeline;
+const required = (row, id) => {
+  if (!row) throw notFound(`frames are stored for ${id}`);
+  return row;
 };
 
 /** The header, with drivers as the season names them now: F1DB may have come after the feed. */
 const describeTimeline = async (db, id) => {
-  const {layoutId, ...timeline} = await requireTimeline(db, id);
+  const {layoutId, ...timeline} = required(await readTimeline(db, id), id);
   const entries = await sessionEntries(db, timeline.sessionId);
   const roster = timeline.roster.map(car => ({
     ...car,
@@ -49,8 +48,7 @@ const describeTimeline = async (db, id) => {
 
 const trackOf = async (db, id) => {
   const [row] = await db.query('select track, layout_id from timelines where id = $1', [id]);
-  if (!row) throw notFound(`frames are stored for ${id}`);
-  return row.track ?? (await layoutTrack(db, row.layoutId));
+  return required(row, id).track ?? (await layoutTrack(db, row.layoutId));
 };
 
 const frameNamer = async (db, id) => {
@@ -76,7 +74,7 @@ const frameNamer = async (db, id) => {
 
 const framesIn = async (db, id, query) => {
   const longestMs = LIMITS.framesPerRequest * 1000;
-  const {fromT} = await requireTimeline(db, id);
+  const fromT = required(await readStart(db, id), id).t;
   const from = query.from ?? (query.to === undefined ? (fromT ?? 0) : query.to - 59_000);
   const to = query.to ?? from + 59_000;
   if (to < from || to - from > longestMs) {
@@ -157,8 +155,10 @@ export const liveRoutes = [
     response: z.array(NamedFrame),
     cacheMs: 1000,
     handler: async ({db, params, query, remember}) => {
-      if (!(await sessionExists(db, params.id))) throw notFound(`session ${params.id}`);
-      if (!(await readTimeline(db, params.id))) return [];
+      if (!(await readStart(db, params.id))) {
+        if (await sessionExists(db, params.id)) return [];
+        throw notFound(`session ${params.id}`);
+      }
       const name = await remember(`namer ${params.id}`, () => frameNamer(db, params.id));
       return (await framesIn(db, params.id, query)).map(frame => name(frame.bytes));
     },

@@ -63,6 +63,15 @@ export const deleteTimeline = async (tx, id) => {
 export const readRevision = async (db, id) =>
   (await db.query('select revision from timelines where id = $1', [id]))[0]?.revision ?? null;
 
+/** The time of a timeline's first frame, as `{t}`; undefined if there is no such timeline. */
+export const readStart = async (db, id) => {
+  const [start] = await db.query(
+    'select (select min(t) from frames where timeline_id = $1) as t from timelines where id = $1',
+    [id],
+  );
+  return start;
+};
+
 /** The stored row with its header's fields and the span of its frames, or null. */
 export const readTimeline = async (db, id) => {
   const [row] = await db.query(

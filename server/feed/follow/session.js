@@ -19,14 +19,19 @@ export const openLiveSession = async ({info: firstInfo, firstTime}, options) => 
   const progress = await operate('recording.progress', {id});
 
   const run = startRun(located);
+  const silence = watchSilence(run);
+  const hear = message => {
+    silence.hear(message.time, performance.now());
+    run.push(message);
+  };
   const journal = openJournal(progress.journal.splice(0), firstTime);
-  for (const message of journal.takeHistory()) run.push(message);
+  journal.takeHistory().forEach(hear);
+  // These were stored with the journal.
   run.takeFrames();
 
   let {info} = located;
   const sessionId = info ? undefined : id;
   const identity = () => ({info: namesItself(info) ? info : located.info, sessionId});
-  const silence = watchSilence(run);
   const publisher = createPublisher({
     run,
     saver: createSaver({run, journal, progress, identity, id, operate}),
@@ -39,8 +44,7 @@ export const openLiveSession = async ({info: firstInfo, firstTime}, options) => 
   return {
     push: message => {
       info = infoAfter(info, message);
-      silence.hear(message.time, performance.now());
-      run.push(message);
+      hear(message);
       if (!run.isFinal()) journal.push(message);
       return publisher.keepUp();
     },

@@ -31,7 +31,7 @@ const longestQuietMs = frames => {
 export const watchSilence = run => {
   let heard = null;
   let aliveAt = null;
-  let stalledAt = null;
+  let stalled = false;
   let stall = null;
 
   // A feed that has said `Finalised` owes us nothing more, and the last frames are still to come.
@@ -41,25 +41,28 @@ export const watchSilence = run => {
     return run.records.classification() !== null;
   };
 
+  // Told by the feed's own clock, so that it also shows in a backlog or across a restart.
+  const endsLongStall = time =>
+    time - heard?.time > LONGEST_QUIET_MS && longestQuietMs(run.latestFrames()) < LONGEST_QUIET_MS;
+
   return {
     hear: (time, now) => {
       aliveAt = now;
       // An idle feed's heartbeats all carry the time of its last real message.
       if (time <= heard?.time) return;
-      if (stalledAt !== null) stall = {from: stalledAt, to: time};
-      stalledAt = null;
+      if (endsLongStall(time)) stall = {from: heard.time, to: time};
+      stalled = false;
       heard = {time, now};
     },
 
     wait: now => {
       const time = Math.round(heard.time + now - heard.now - GRACE_MS);
-      if (stalledAt !== null || time <= heard.time) return;
+      if (stalled || time <= heard.time) return;
       if (now - aliveAt <= longestQuietMs(run.latestFrames()) || hasEnded()) run.advance(time);
-      else stalledAt = time;
+      else stalled = true;
     },
 
     /** Whether the frame of time `t` is one that the engine filled in for a long stall. */
-    isInvented: t =>
-      stall !== null && stall.to - stall.from > LONGEST_QUIET_MS && t > stall.from && t < stall.to,
+    isInvented: t => stall !== null && t > stall.from && t < stall.to,
   };
 };

@@ -1,5 +1,5 @@
 /* The timing archive's layout: a file for each topic, whose lines are an offset and then JSON. */
-import {existsSync, statSync} from 'node:fs';
+import {statSync} from 'node:fs';
 import {join} from 'node:path';
 import {parseDuration} from '../../../core/times.js';
 import {startUtcOf} from '../../season/sessionInfo.js';
@@ -23,12 +23,13 @@ const STAMP = /"(?:Utc|Timestamp)":"([^"]+)"/g;
 const CLOCK_SAMPLES = 40;
 
 const fileOf = (folder, topic) => join(folder, topic + ARCHIVE_SUFFIX);
-const hasLines = path => statSync(path, {throwIfNoEntry: false})?.size > 0;
+
+export const hasTopic = (folder, topic) =>
+  statSync(fileOf(folder, topic), {throwIfNoEntry: false})?.size > 0;
 
 const openTopic = (folder, topic, {origin = 0, growing, onSkip = () => {}}) => {
-  const path = fileOf(folder, topic);
-  if (!growing && !existsSync(path)) return () => null;
-  const nextLine = openLines(path, {growing});
+  if (!growing && !hasTopic(folder, topic)) return () => null;
+  const nextLine = openLines(fileOf(folder, topic), {growing});
   const strays = createStrayFilter(onSkip);
 
   return oneByOne(() => {
@@ -80,7 +81,7 @@ export const archiveOrigin = folder => {
 
 /** The topic that holds the timing, or undefined while there is none. */
 export const timingTopicOf = folder =>
-  ['TimingData', SPARE_TIMING].find(topic => hasLines(fileOf(folder, topic)));
+  ['TimingData', SPARE_TIMING].find(topic => hasTopic(folder, topic));
 
 /**
  * Returns `next()`, which gives the earliest unread message of any topic, null when there is none
