@@ -4,13 +4,14 @@ import {getLocales} from 'react-native-localize';
 import {FALLBACK_LOCALE, LOCALES} from '../../../core/locales';
 import en from './en.json';
 import content from './parts/content.json';
+import episodes from './parts/episodes.json';
 import live from './parts/live.json';
 import sessions from './parts/sessions.json';
 
 export const i18n = i18next.createInstance();
 
 i18n.use(initReactI18next).init({
-  resources: {en: {translation: {...en, ...live, ...sessions, ...content}}},
+  resources: {en: {translation: {...en, ...live, ...sessions, ...content, ...episodes}}},
   lng: FALLBACK_LOCALE,
   fallbackLng: FALLBACK_LOCALE,
   initAsync: false,
