@@ -2,7 +2,6 @@
  * A pipe that starts again has no history. So the timing messages of an unfinished session are
  * stored beside it, and a follower runs them through its engine before the first message it reads.
  */
-import {LIMITS} from '../limits.js';
 
 // Their frames and telemetry are stored already, and they are most of the feed's bytes.
 const LEFT_OUT = ['Position', 'CarData', 'Heartbeat'];
@@ -11,13 +10,12 @@ const LEFT_OUT = ['Position', 'CarData', 'Heartbeat'];
 export const openJournal = (pages = [], firstTime = 0) => {
   const stored = pages.flatMap(page => JSON.parse(page.messages));
   const storedUntil = stored.at(-1)?.time ?? -Infinity;
-  const isSameRun = firstTime - storedUntil <= LIMITS.sessionGapMs;
   let nextPage = (pages.at(-1)?.page ?? 0) + 1;
   let unwritten = [];
 
   return {
     /** The stored messages that lead up to the first. They are given once. */
-    takeHistory: () => stored.splice(0).filter(({time}) => isSameRun && time <= firstTime),
+    takeHistory: () => stored.splice(0).filter(({time}) => time <= firstTime),
 
     push: message => {
       if (message.time >= storedUntil && !LEFT_OUT.includes(message.topic)) unwritten.push(message);

@@ -7,7 +7,7 @@ import {isRace} from '../../../core/sessions.js';
 import {decodeTelemetry} from '../../timing/records/telemetryCodec.js';
 import {FINISHED_SESSIONS, LIVE_RACE} from '../calendar.js';
 import {recordSession} from '../finishedSessions.js';
-import {HEAD_START_MS} from '../liveRace.js';
+import {HEAD_START_MS} from '../pacing.js';
 import {CIRCUITS} from '../reference/index.js';
 import {simulateSession} from './index.js';
 
@@ -73,6 +73,17 @@ describe('the live race', () => {
     );
     assert.deepEqual([...new Set(frames.map(frame => frame.flag))], ['green', 'yellow', 'sc']);
     assert.ok(race.truth.every(car => car.retired || car.stops.length === 1));
+  });
+
+  test('Acceptance 3: in every frame, the order matches the gaps', () => {
+    for (const {t, cars} of joined) {
+      const gaps = cars.map(car => car.gapToLeaderMs).filter(gap => gap !== null);
+      assert.deepEqual(
+        gaps,
+        gaps.toSorted((a, b) => a - b),
+        `at ${t - LIVE_RACE.startT} ms`,
+      );
+    }
   });
 
   test('cars overtake before the first stop, and a fight is always on offer', () => {
