@@ -4,9 +4,11 @@ const HOUR_MS = 3_600_000;
 
 /** Every limit on what the backend takes in, each well above real use. */
 export const LIMITS = {
+  headerBytes: 16 * KB,
   publicBodyBytes: 4 * KB,
   operatorBodyBytes: 256 * MB,
   socketMessageBytes: 256,
+  socketMessagesPerMinute: 120,
   socketsPerBackend: 50_000,
   // A frame must fit in a PostgreSQL notification (8,000 bytes) as base64; 22 cars take under 900.
   frameBytes: 5000,
@@ -27,5 +29,9 @@ export const LIMITS = {
   sessionGapMs: 2 * HOUR_MS,
   recordingMs: 30 * HOUR_MS,
   csvBytes: 5 * MB,
+  // A phone keeps its language's questions in a row of storage, which Android caps at 2 MB.
+  quizBytesPerLanguage: 1 * MB,
   videoBytes: 200 * MB,
+  posterBytes: 4 * MB,
+  subtitleBytes: 1 * MB,
 };
