@@ -40,5 +40,7 @@ export const requestJson = async (path, schema, options) => {
   return schema.parse(await exchange(path, read, options));
 };
 
+export const requestText = path => exchange(path, response => response.text());
+
 export const requestBytes = async (path, options) =>
   new Uint8Array(await exchange(path, response => response.arrayBuffer(), options));
