@@ -3,7 +3,16 @@ import {Event} from '../../core/schemas/season.js';
 import {parseOrRefuse} from '../errors.js';
 import {Dataset, eventsOf} from './dataset.js';
 import {importDataset} from './importDataset.js';
+import {
+  addSession,
+  cancelSessions,
+  listSessions,
+  moveSession,
+  restoreSessions,
+} from './operator/calendar.js';
+import * as inputs from './operator/inputs.js';
 import {locateRecording} from './recordings.js';
+import {lockCalendar} from './sessionRows.js';
 
 const Locate = z.object({
   info: z.looseObject({}).nullish(),
@@ -33,7 +42,20 @@ const operation =
   ({db}, input) =>
     run(db, parseOrRefuse(schema, input));
 
+const change = (schema, run) =>
+  operation(schema, (db, input) =>
+    db.transaction(async tx => {
+      await lockCalendar(tx);
+      return run(tx, input);
+    }),
+  );
+
 export const seasonOperations = {
   'season.import': operation(Dataset, importAndCount),
   'season.locate': operation(Locate, locateRecording),
+  'session.list': operation(inputs.Scope, listSessions),
+  'session.move': change(inputs.Move, moveSession),
+  'session.cancel': change(inputs.Subject, cancelSessions),
+  'session.restore': change(inputs.Restoral, restoreSessions),
+  'session.add': change(inputs.Addition, addSession),
 };

@@ -18,7 +18,7 @@ export const listSeasons = db =>
   );
 
 /** A season's event rows in order, each with its session rows as `sessions`. */
-const readCalendar = async (db, year) => {
+export const readCalendar = async (db, year) => {
   const sessions = await seasonSessionRows(db, year);
   if (sessions.length === 0) throw notFound(`season ${year}`);
   return (await seasonEventRows(db, year))

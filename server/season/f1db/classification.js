@@ -1,4 +1,5 @@
 /* F1DB's rows of results as ours. */
+import {withLapGaps} from '../../../core/laps.js';
 import {parseDuration} from '../../../core/times.js';
 
 // Any other code (DNQ, DNPQ, DNP) is a car that did not take the start.
@@ -23,14 +24,6 @@ const resultOf = row => ({
   reason: row.reasonRetired,
   laps: row.laps ?? 0,
 });
-
-/** A lap from an earlier, drier part of qualifying can beat pole; it then has no gap. */
-const withLapGaps = results =>
-  results.map((result, index) => {
-    const best = results[0].time;
-    const hasGap = index > 0 && result.position && best && result.time >= best;
-    return hasGap ? {...result, gapMs: result.time - best} : result;
-  });
 
 export const practiceResults = rows => withLapGaps(withoutRepeats(rows).map(resultOf));
 
