@@ -2,7 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {useNavigation} from '@react-navigation/native';
-import {useEntrants} from '../../hooks/useEntrants';
+import {useFavouriteChoices} from '../../hooks/useFavouriteChoices';
 import {useSeason} from '../../hooks/useSeason';
 import {useStandings} from '../../hooks/useStandings';
 import {selectSettings} from '../../store/settings';
@@ -19,7 +19,7 @@ export const ChampionshipSection = ({year}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {favDriverId, favTeamId} = useSelector(selectSettings);
-  const {drivers, teams} = useEntrants();
+  const {drivers, teams} = useFavouriteChoices();
   const {data: season} = useSeason(year);
   const {data: standings = []} = useStandings(year);
 

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {useDispatch, useSelector} from 'react-redux';
-import {useEntrants} from '../../hooks/useEntrants';
+import {useFavouriteChoices} from '../../hooks/useFavouriteChoices';
 import {selectSettings, settingsChanged} from '../../store/settings';
 import {Notice} from '../Notice';
 import {ChoiceRow} from './ChoiceRow';
@@ -8,7 +8,7 @@ import {SettingsGroup} from './SettingsRows';
 
 export const FavouriteSettings = () => {
   const {t} = useTranslation();
-  const {drivers, teams, query} = useEntrants();
+  const {drivers, teams, query} = useFavouriteChoices();
   return (
     <SettingsGroup title={t('settings.favourites')}>
       <FavouriteRow title={t('settings.favouriteDriver')} field="favDriverId" entrants={drivers} />
