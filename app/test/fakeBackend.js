@@ -7,16 +7,20 @@ export const reply = (status, body) =>
 /**
  * Answers the app's requests from `routes`, keyed by path (with or without its query) or by
  * "METHOD path". A value is JSON, bytes, or a function of the request that gives either or a `reply`.
- * Tests change `routes`, `status` and `offline` as they go, and read `requests`.
+ * Tests change `routes`, `status`, `offline` and `clockOffsetMs` as they go, and read `requests`.
  */
 export const fakeBackend = routes => {
   const backend = {
     routes: {
-      '/status': () => ({serverTime: new Date().toISOString(), ...backend.status}),
+      '/status': () => ({
+        serverTime: new Date(Date.now() + backend.clockOffsetMs).toISOString(),
+        ...backend.status,
+      }),
       ...routes,
     },
     status: {demo: false, revision: 1, live: null},
     offline: false,
+    clockOffsetMs: 0,
     requests: [],
   };
 

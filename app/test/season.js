@@ -162,3 +162,28 @@ export const seasonRoutes = (season = makeSeason()) => ({
       ]),
   ),
 });
+
+const WEEKEND = [
+  ['FP1', 0],
+  ['FP2', 4],
+  ['FP3', 23],
+  ['Q', 27],
+  ['Race', 49],
+];
+
+/** 23 weekends of five sessions, ten days apart, beginning soon after NOW. */
+export const makeFullSeason = () =>
+  seasonOfEvents(
+    Array.from({length: 23}, (_, index) =>
+      eventOf({
+        id: `2026-round${index + 1}`,
+        round: index + 1,
+        name: `Grand Prix ${index + 1}`,
+        circuitId: 'suzuka',
+        sessions: WEEKEND.map(([type, hour]) => [
+          type,
+          new Date(NOW + (48 + index * 241 + hour) * 3_600_000).toISOString(),
+        ]),
+      }),
+    ),
+  );

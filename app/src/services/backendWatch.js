@@ -3,6 +3,7 @@ import {Status} from '../../../core/schemas/live';
 import {store} from '../store';
 import {backendDescribed, connectionChanged, selectDemo, selectOnline} from '../store/backend';
 import {requestJson} from './api';
+import {refreshCalendar} from './calendar';
 import {whileInForeground} from './foreground';
 import {clearOfflineCache} from './offlineCache';
 import {queryClient} from './queryClient';
@@ -42,6 +43,12 @@ export const checkBackend = async () => {
   return status;
 };
 
+const refreshAnswers = () => {
+  queryClient.invalidateQueries();
+  // That refetches what screens show, and alerts need the calendar whatever is shown.
+  refreshCalendar();
+};
+
 /** While the app is on screen, refreshes answers when the backend's data changes or it is back. */
 export const watchBackend = () => {
   let revision = null;
@@ -54,7 +61,7 @@ export const watchBackend = () => {
       const status = await checkBackend();
       if (status) {
         const changed = revision !== null && revision !== status.revision;
-        if (changed || !wasOnline) queryClient.invalidateQueries();
+        if (changed || !wasOnline) refreshAnswers();
         revision = status.revision;
       }
       if (!stopped) timer = setTimeout(poll, status ? ONLINE_EVERY_MS : OFFLINE_EVERY_MS);
