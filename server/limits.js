@@ -29,8 +29,8 @@ export const LIMITS = {
   sessionGapMs: 2 * HOUR_MS,
   recordingMs: 30 * HOUR_MS,
   csvBytes: 5 * MB,
-  // A phone keeps its language's questions in a row of storage, which Android caps at 2 MB.
-  quizBytesPerLanguage: 1 * MB,
+  // A pack must fit in a phone's offline cache; this is about 1,000 questions.
+  quizBytesPerLanguage: 250 * KB,
   videoBytes: 200 * MB,
   posterBytes: 4 * MB,
   subtitleBytes: 1 * MB,

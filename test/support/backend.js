@@ -11,7 +11,7 @@ import {startBackend} from '../../server/backend.js';
 import {openDatabase} from '../../server/db/database.js';
 import {ROOT} from './needs.js';
 
-const F1C = join(ROOT, 'server/cli/f1c.js');
+export const F1C = [process.execPath, join(ROOT, 'server/cli/f1c.js')];
 const MIGRATIONS = join(ROOT, 'server/db/migrations');
 
 const folders = [];
@@ -81,9 +81,12 @@ export const startTestBackend = async (options = {}) => {
 };
 
 /** Starts `f1c`. `done` resolves with `{code, stdout, stderr}`; `output` holds them so far. */
-export const spawnF1c = (args, {env, databaseUrl = '', prefix = []} = {}) => {
-  const [command, ...rest] = [...prefix, process.execPath, F1C, ...args];
-  const child = spawn(command, rest, {env: {...process.env, DATABASE_URL: databaseUrl, ...env}});
+export const spawnF1c = (args, {env, cwd, databaseUrl = '', program = F1C} = {}) => {
+  const [command, ...rest] = [...program, ...args];
+  const child = spawn(command, rest, {
+    cwd,
+    env: {...process.env, DATABASE_URL: databaseUrl, ...env},
+  });
   children.add(child);
   const output = {stdout: '', stderr: ''};
   for (const name of ['stdout', 'stderr']) {

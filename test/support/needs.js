@@ -33,6 +33,7 @@ const NEEDS = {
   data: ['the real recordings in ../shared/data', () => existsSync(DATA)],
   chromium: ['Chromium on PATH or in CHROMIUM', chromiumPath],
   ffmpeg: ['ffmpeg on PATH', () => findProgram('ffmpeg')],
+  nginx: ['nginx and openssl on PATH', () => findProgram('nginx') && findProgram('openssl')],
   strace: ['strace on PATH', () => findProgram('strace')],
   postgres: ["PostgreSQL's server programs", () => postgresProgram('initdb')],
 };

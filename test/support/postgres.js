@@ -8,7 +8,7 @@ import {join} from 'node:path';
 import {promisify} from 'node:util';
 import {postgresProgram} from './needs.js';
 
-const freePort = async () => {
+export const freePort = async () => {
   const server = createServer();
   await once(server.listen(0, '127.0.0.1'), 'listening');
   const {port} = server.address();
@@ -24,8 +24,8 @@ const clusterOwner = () => {
 };
 
 /**
- * A private PostgreSQL server on loopback: `{url, crash, start, remove}`. It is removed when the
- * process ends, at the latest.
+ * A private PostgreSQL server on loopback: `{url, log, crash, start, restart, remove}`. It is
+ * removed when the process ends, at the latest.
  */
 export const startCluster = async () => {
   const folder = mkdtempSync(join(tmpdir(), 'f1c-postgres-'));
@@ -52,8 +52,10 @@ export const startCluster = async () => {
   await start();
   return {
     url: `postgres://f1c:${password}@127.0.0.1:${port}/postgres`,
+    log: join(folder, 'log'),
     crash: () => run('pg_ctl', 'stop', '--mode=immediate'),
     start,
+    restart: () => run('pg_ctl', 'restart', '--log=log'),
     remove,
   };
 };
