@@ -10,8 +10,11 @@ import {
   moveSession,
   restoreSessions,
 } from './operator/calendar.js';
+import {setCircuit, showCircuit} from './operator/circuit.js';
+import {correctResults, removeCorrection} from './operator/correction.js';
 import * as inputs from './operator/inputs.js';
 import {locateRecording} from './recordings.js';
+import {readResults} from './results.js';
 import {lockCalendar} from './sessionRows.js';
 
 const Locate = z.object({
@@ -58,4 +61,9 @@ export const seasonOperations = {
   'session.cancel': change(inputs.Subject, cancelSessions),
   'session.restore': change(inputs.Restoral, restoreSessions),
   'session.add': change(inputs.Addition, addSession),
+  'result.show': operation(inputs.Subject, (db, {id}) => readResults(db, id)),
+  'result.correct': change(inputs.Correction, correctResults),
+  'result.remove': change(inputs.Subject, removeCorrection),
+  'circuit.show': operation(inputs.CircuitChoice, showCircuit),
+  'circuit.set': change(inputs.CircuitSetting, setCircuit),
 };

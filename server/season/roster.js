@@ -6,7 +6,7 @@ import {driverIdOf, slugOf, teamIdOf} from './names.js';
 const UNKNOWN_TEAM = 'Unknown team';
 
 // A feed without a driver list knows its cars by number only.
-const isName = text => /^\D+$/.test(text ?? '') && slugOf(text) !== '';
+export const isName = text => /^\D+$/.test(text ?? '') && slugOf(text) !== '';
 
 /** What the feed says of a car, with a stand-in for whatever it leaves out. */
 const saidOf = car => {

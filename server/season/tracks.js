@@ -1,7 +1,7 @@
 import {notFound} from '../errors.js';
-import {restartLoop} from './outline.js';
+import {nearestShare, restartLoop, runsClockwise} from './outline.js';
 
-/** A dataset's outline with the operator's `startShare` and `reversed`, or null. */
+/** A dataset's outline with the operator's `startPoint` and `clockwise`, or null. */
 export const findLayout = async (db, layoutId) =>
   (await db.query('select * from layouts where id = $1', [layoutId]))[0] ?? null;
 
@@ -27,8 +27,11 @@ export const layoutTrack = async (db, layoutId) => {
   if (!layout) return null;
   const miniSectorCount = layout.track.miniSectorCount || learned.miniSectorCount;
   const track = {...layout.track, miniSectorCount};
-  if (layout.startShare === null) return track;
-  return {...track, outline: restartLoop(track.outline, layout), lineKnown: true};
+  const outline = restartLoop(track.outline, {
+    startShare: layout.startPoint ? nearestShare(track.outline, layout.startPoint) : 0,
+    reversed: layout.clockwise === !runsClockwise(track.outline),
+  });
+  return {...track, outline, ...(layout.startPoint && {lineKnown: true})};
 };
 
 /** Keeps what a session showed of its layout, and says whether that was new. */

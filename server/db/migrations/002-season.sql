@@ -22,9 +22,9 @@ create table teams (
 create table layouts (
   id text primary key,
   track json not null,
-  -- Null until the operator has set the start line.
-  start_share double precision,
-  reversed boolean not null default false
+  -- The operator's. A point, unlike a share of the lap, holds when a drawing begins elsewhere.
+  start_point json,
+  clockwise boolean
 );
 
 create table events (
