@@ -1,0 +1,104 @@
+/* What an episode shows, scene by scene. Every name, lap and place is read from the stored race. */
+import {decodeFrames} from '../../../core/frameCodec.js';
+import {Refusal} from '../../errors.js';
+import {findPasses, mainPasses} from './passes.js';
+
+const SECONDS = {title: 4, grid: 5, firstLap: 4, finish: 5, podium: 6.5};
+const MIDDLE_SECONDS = 5.5;
+const MIDDLE_SCENES = 5;
+const CARS_IN_SHOT = 3;
+const GRAVEST_FIRST = ['red', 'sc', 'vsc'];
+const CHARGE_FROM_GRID = 5;
+
+const castOf = ({results, drivers, teams}) =>
+  new Map(
+    results.map(({number, driverId, teamId}) => {
+      const {code, lastName} = drivers.find(driver => driver.id === driverId);
+      const {name: team, colour} = teams.find(({id}) => id === teamId);
+      return [number, {number, code, name: lastName, team, colour}];
+    }),
+  );
+
+const frontOf = cars => cars.slice(0, CARS_IN_SHOT).map(car => car.number);
+const sceneAt = (kind, {t, lap, cars}) => ({kind, t, lap, numbers: frontOf(cars)});
+
+/** The first frame that has the order at the end of a lap: the front cars have all finished it. */
+const afterLap = (frames, lap) =>
+  frames.find(({cars}) => cars.slice(0, CARS_IN_SHOT).every(car => car.lap > lap));
+
+const gravestInterruption = racing =>
+  GRAVEST_FIRST.flatMap(flag => racing.find(frame => frame.flag === flag) ?? [])
+    .slice(0, 1)
+    .map(frame => sceneAt(frame.flag, frame));
+
+/** The main passes and interruption. A quiet race is filled out with its order at even steps. */
+const middleOf = (racing, passes) => {
+  const interruptions = gravestInterruption(racing);
+  const shown = mainPasses(passes, MIDDLE_SCENES - interruptions.length);
+  const length = MIDDLE_SCENES - interruptions.length - shown.length;
+  const orders = Array.from({length}, (_, index) =>
+    sceneAt('order', racing[Math.floor((racing.length * (index + 1)) / (length + 1))]),
+  );
+  const scenes = [...interruptions, ...shown.map(pass => ({kind: 'pass', ...pass})), ...orders];
+  return scenes.sort((a, b) => a.t - b.t);
+};
+
+const themeOf = ({winner, grid, firstLap, passes}) => {
+  const startedAt = grid.findIndex(car => car.number === winner) + 1;
+  if (startedAt >= CHARGE_FROM_GRID) return 'Charge';
+  if (passes.some(pass => pass.position === 1)) return 'Fight';
+  return startedAt === 1 && firstLap.cars[0].number === winner ? 'Plain' : 'Turn';
+};
+
+const onClock = scenes => {
+  let toS = 0;
+  return scenes.map(scene => {
+    const fromS = toS;
+    toS += SECONDS[scene.kind] ?? MIDDLE_SECONDS;
+    return {...scene, fromS, toS};
+  });
+};
+
+/**
+ * The story of a record from `readRaceRecord`. Each scene is `{kind, fromS, toS, lap, cars}`, with
+ * the cars in their order as it ends.
+ */
+export const tellRace = record => {
+  const {id, type, event, track, simulated, results} = record;
+  const cast = castOf(record);
+  const frames = decodeFrames(record.frames)
+    .map(frame => ({...frame, cars: frame.cars.filter(car => cast.has(car.number))}))
+    .filter(frame => frame.cars.length >= CARS_IN_SHOT);
+  const racing = frames.filter(({phase}) => phase === 'running' || phase === 'suspended');
+  const ended = frames.filter(({phase}) => phase === 'finished' || phase === 'final');
+  const firstLap = afterLap(racing, 1);
+  if (!firstLap || racing[0].cars[0].lap > 1 || ended.length === 0) {
+    throw new Refusal(`The recording of ${id} does not run from the start to the flag`);
+  }
+
+  const [{number: winner, laps: totalLaps}] = results;
+  const slotOf = car => results.find(({number}) => number === car.number).gridPosition ?? cast.size;
+  const grid = racing[0].cars.toSorted((a, b) => slotOf(a) - slotOf(b));
+  // The order on the road, before any penalty changes it.
+  const atFlag = ended.find(({cars}) => cars[CARS_IN_SHOT - 1].state === 'finished') ?? ended[0];
+  const passes = findPasses(racing);
+  const scenes = [
+    {kind: 'title', numbers: frontOf(grid)},
+    {kind: 'grid', numbers: frontOf(grid), standing: grid[0].path === 'track'},
+    {...sceneAt('firstLap', firstLap), lap: 1},
+    ...middleOf(racing, passes),
+    {...sceneAt('finish', atFlag), lap: totalLaps},
+    {kind: 'podium', numbers: frontOf(results)},
+  ].map(({numbers, ...scene}) => ({...scene, cars: numbers.map(number => cast.get(number))}));
+
+  return {
+    type,
+    event,
+    track,
+    simulated,
+    totalLaps,
+    winner: cast.get(winner),
+    theme: themeOf({winner, grid, firstLap, passes}),
+    scenes: onClock(scenes),
+  };
+};
