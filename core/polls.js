@@ -1,20 +1,45 @@
+/** How long a poll stays open unless the operator says otherwise. */
+export const POLL_HOURS = 24;
+
+export const isOpen = poll => poll?.state === 'open';
+
 /** A poll as it stands at `now`, however long ago it was fetched. */
 export const pollAt = (poll, now) =>
-  poll.state === 'open' && now >= Date.parse(poll.closesAt) ? {...poll, state: 'closed'} : poll;
+  isOpen(poll) && now >= Date.parse(poll.closesAt) ? {...poll, state: 'closed'} : poll;
 
-export const countVotes = tallies => Object.values(tallies).reduce((sum, votes) => sum + votes, 0);
+/** The results of those who can be voted for: everyone who took the start. */
+export const candidatesIn = results => results.filter(result => result.status !== 'DNS');
+
+const sumOf = numbers => numbers.reduce((sum, number) => sum + number, 0);
+
+export const countVotes = tallies => sumOf(Object.values(tallies));
+
+/**
+ * Counts, largest first, as tenths of a percent. Plain rounding of 22 can stray far from the whole,
+ * so the closest calls go the other way until the total is within one tenth of it.
+ */
+const tenthsOf = counts => {
+  const total = sumOf(counts);
+  const exact = counts.map(count => (1000 * count) / total);
+  const tenths = exact.map(Math.round);
+  const excess = () => sumOf(tenths) - 1000;
+  while (Math.abs(excess()) > 1) {
+    const errors = tenths.map((rounded, index) => rounded - exact[index]);
+    if (excess() > 0) tenths[errors.lastIndexOf(Math.max(...errors))] -= 1;
+    else tenths[errors.indexOf(Math.min(...errors))] += 1;
+  }
+  return tenths;
+};
 
 /** Each driver's percentage to one decimal, most votes first. Those level at the top all lead. */
 export const sharesOf = tallies => {
-  const total = countVotes(tallies);
-  const most = Math.max(...Object.values(tallies));
-  return Object.keys(tallies)
-    .sort((a, b) => tallies[b] - tallies[a] || (a < b ? -1 : 1))
-    .map(driverId => ({
-      driverId,
-      percentage: Math.round((1000 * tallies[driverId]) / total) / 10,
-      leads: tallies[driverId] === most,
-    }));
+  const ranked = Object.keys(tallies).sort((a, b) => tallies[b] - tallies[a] || (a < b ? -1 : 1));
+  const tenths = countVotes(tallies) > 0 ? tenthsOf(ranked.map(id => tallies[id])) : [];
+  return tenths.map((share, rank) => ({
+    driverId: ranked[rank],
+    percentage: share / 10,
+    leads: tallies[ranked[rank]] === tallies[ranked[0]],
+  }));
 };
 
 /**

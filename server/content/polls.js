@@ -1,9 +1,9 @@
+import {countVotes, POLL_HOURS} from '../../core/polls.js';
 import {eventIdOf, sessionIdOf} from '../../core/sessions.js';
 import {markChanged} from '../db/meta.js';
 import {notFound, Refusal} from '../errors.js';
 import {bestClassifications, readResults, withDrivers} from '../season/results.js';
 
-export const POLL_HOURS = 24;
 const HOUR_MS = 3_600_000;
 
 const raceOf = eventId => sessionIdOf(eventId, 'Race');
@@ -21,8 +21,13 @@ export const openPollForResult = async (tx, sessionId) => {
   if (opened.length > 0) await markChanged(tx);
 };
 
+const votesIn = async (tx, eventId) =>
+  countVotes((await readTallies(tx, [eventId])).get(eventId) ?? {});
+
 /** Opens a poll for so many hours from now. One that was open before keeps its votes. */
 export const openPoll = async (tx, {eventId, hours = POLL_HOURS}) => {
+  const races = await tx.query('select from sessions where id = $1', [raceOf(eventId)]);
+  if (races.length === 0) throw notFound(`event ${eventId} with a race; ids are like 2026-china`);
   if ((await readResults(tx, raceOf(eventId))).length === 0) {
     throw new Refusal(`The race of ${eventId} has no result yet, so there is no one to vote for`);
   }
@@ -33,20 +38,19 @@ export const openPoll = async (tx, {eventId, hours = POLL_HOURS}) => {
     [eventId, inHours(0), inHours(hours)],
   );
   await markChanged(tx);
-  return poll;
+  return {...poll, votes: await votesIn(tx, eventId)};
 };
 
 /** Ends the voting now, if it has not ended. With `publish`, the tallies are declared final. */
 export const closePoll = async (tx, {eventId, publish = false}) => {
   const [poll] = await tx.query(
     `update polls set closes_at = least(closes_at, $2), published = published or $3
-     where event_id = $1
-     returning (select coalesce(sum(votes), 0) from tallies where event_id = $1) as votes`,
+     where event_id = $1 returning published`,
     [eventId, inHours(0), publish],
   );
   if (!poll) throw notFound(`poll has been opened for ${eventId}`);
   await markChanged(tx);
-  return poll;
+  return {state: poll.published ? 'published' : 'closed', votes: await votesIn(tx, eventId)};
 };
 
 /** Removes an event's poll, if it has one, with its votes. */

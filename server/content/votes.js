@@ -1,18 +1,23 @@
 import {createHmac} from 'node:crypto';
 import {setTimeout as sleep} from 'node:timers/promises';
 import {Mutex} from 'async-mutex';
+import {candidatesIn} from '../../core/polls.js';
 import {markStale} from '../db/meta.js';
 import {notFound, Refusal} from '../errors.js';
 import {describePoll, readTallies, stateOf, storedPolls} from './polls.js';
 
 const GATHER_MS = 5;
 
-// Rows are taken in one order, so that two backends cannot deadlock over them.
+// The lock keeps a vote from landing in a poll that is being published. Rows are taken in one
+// order, so that two backends cannot deadlock over them.
 const COUNT_BALLOTS = `
-  with counted as (
+  with running as (
+    select event_id from polls where not published and closes_at > $2 for share
+  ), counted as (
     insert into votes
     select "eventId", voter, number
     from json_to_recordset($1::json) as ballot ("eventId" text, voter text, number int)
+    where "eventId" in (select event_id from running)
     order by voter
     on conflict do nothing returning *
   ), tallied as (
@@ -20,15 +25,18 @@ const COUNT_BALLOTS = `
     select event_id, number, count(*) from counted group by 1, 2 order by 1, 2
     on conflict (event_id, number) do update set votes = old.votes + excluded.votes
   )
-  select voter from counted`;
+  select (select json_agg(event_id) from running) as open_ids,
+    (select json_agg(voter) from counted) as voters`;
 
-/** Stores a map of ballots by voter. Gives those that were new, and the tallies with them in. */
+/** Stores a map of ballots by voter. Gives the polls still open, the new ballots and the tallies. */
 const countBallots = async (db, ballots) => {
   const list = [...ballots.values()];
-  const rows = await db.query(COUNT_BALLOTS, [JSON.stringify(list)]);
-  if (rows.length > 0) await markStale(db, '/polls');
+  const now = new Date().toISOString();
+  const [{openIds, voters}] = await db.query(COUNT_BALLOTS, [JSON.stringify(list), now]);
+  if (voters) await markStale(db, '/polls');
   return {
-    counted: new Set(rows.map(row => ballots.get(row.voter))),
+    openIds: new Set(openIds),
+    counted: new Set(voters?.map(voter => ballots.get(voter))),
     tallies: await readTallies(db, [...new Set(list.map(ballot => ballot.eventId))]),
   };
 };
@@ -58,6 +66,8 @@ const submit = (db, ballot) => {
   return ballotBoxes.get(db)(ballot);
 };
 
+const votingClosed = () => new Refusal('Voting closed', {code: 'voting_closed', status: 403});
+
 const requireOpenPoll = async (context, eventId) => {
   const poll = (await storedPolls(context)).find(each => each.eventId === eventId);
   if (poll && stateOf(poll) === 'open') return poll;
@@ -65,20 +75,21 @@ const requireOpenPoll = async (context, eventId) => {
     context.db.query('select id from events'),
   );
   if (!events.some(event => event.id === eventId)) throw notFound(`event ${eventId}`);
-  throw new Refusal('Voting closed', {code: 'voting_closed', status: 403});
+  throw votingClosed();
 };
 
 /** Counts a vote, and once it is committed gives the DotdPoll with it in. */
 export const castVote = async (context, {eventId, driverId, installId}) => {
   const poll = await requireOpenPoll(context, eventId);
-  const result = poll.results.find(each => each.driverId === driverId && each.status !== 'DNS');
+  const result = candidatesIn(poll.results).find(each => each.driverId === driverId);
   if (!result) throw new Refusal(`${driverId} did not race in ${eventId}`, {code: 'did_not_race'});
 
   const voter = createHmac('sha256', poll.voterKey)
     .update(installId.toLowerCase())
     .digest('base64url');
   const ballot = {eventId, voter, number: result.number};
-  const {counted, tallies} = await submit(context.db, ballot);
+  const {openIds, counted, tallies} = await submit(context.db, ballot);
+  if (!openIds.has(eventId)) throw votingClosed();
   if (!counted.has(ballot)) {
     throw new Refusal('Already voted in this race', {code: 'already_voted', status: 409});
   }

@@ -29,7 +29,7 @@ create table quiz_questions (
   category text not null,
   locale text not null,
   prompt text not null,
-  layout_id text,
+  circuit_id text,
   correct text not null,
   wrong json not null
 );

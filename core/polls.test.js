@@ -1,0 +1,57 @@
+import assert from 'node:assert/strict';
+import {test} from 'node:test';
+import fc from 'fast-check';
+import {countVotes, pollAt, sharesOf, verdictOf} from './polls.js';
+
+const talliesOf = counts => Object.fromEntries(counts.map((votes, n) => [`driver-${n}`, votes]));
+const percentagesOf = counts => sharesOf(talliesOf(counts)).map(share => share.percentage);
+
+test('percentages are rounded to one decimal, and may total 99.9 or 100.1', () => {
+  assert.deepEqual(percentagesOf([1, 1, 1]), [33.3, 33.3, 33.3]);
+  assert.deepEqual(percentagesOf([1, 4, 1]), [66.7, 16.7, 16.7]);
+  assert.deepEqual(percentagesOf([]), []);
+});
+
+test('on any grid, percentages total 99.9 to 100.1, keep their order and stay within 0.1', () => {
+  const grids = fc.array(fc.integer({min: 1, max: 5000}), {
+    minLength: 1,
+    maxLength: 22,
+    size: 'max',
+  });
+  const addsUp = counts => {
+    const tallies = talliesOf(counts);
+    const shares = sharesOf(tallies);
+    const tenths = shares.reduce((sum, {percentage}) => sum + Math.round(10 * percentage), 0);
+    assert.ok(Math.abs(tenths - 1000) <= 1, `${tenths}`);
+    shares.forEach(({driverId, percentage}, rank) => {
+      assert.ok(Math.abs(percentage - (100 * tallies[driverId]) / countVotes(tallies)) < 0.1);
+      assert.ok(rank === 0 || percentage <= shares[rank - 1].percentage);
+    });
+  };
+  fc.assert(fc.property(grids, addsUp), {
+    seed: 6,
+    numRuns: 500,
+    examples: [[Array(22).fill(1)], [Array(6).fill(1)]],
+  });
+});
+
+test('an open poll is closed from its closing time, and a published one stays published', () => {
+  const closesAt = '2026-03-16T09:00:00Z';
+  const stateAt = (state, ms) => pollAt({state, closesAt}, Date.parse(closesAt) + ms).state;
+  assert.deepEqual(
+    [stateAt('open', -1), stateAt('open', 0), stateAt('published', 1)],
+    ['open', 'closed', 'published'],
+  );
+});
+
+test('our poll decides if anyone voted, then the official vote; drivers level at the top all win', () => {
+  const official = [{driverId: 'driver-9', percentage: 30}];
+  const ours = verdictOf({tallies: talliesOf([2, 1, 2])}, official);
+  assert.deepEqual([ours.source, ours.total], ['poll', 5]);
+  assert.deepEqual(
+    ours.shares.filter(share => share.leads).map(share => share.driverId),
+    ['driver-0', 'driver-2'],
+  );
+  assert.equal(verdictOf({tallies: {}}, official).source, 'official');
+  assert.equal(verdictOf(undefined, []), null);
+});
