@@ -1,8 +1,112 @@
+import {useState} from 'react';
+import {AccessibilityInfo, ScrollView, StyleSheet, View} from 'react-native';
+import {useTranslation} from 'react-i18next';
+import {QUESTION_SECONDS} from '../../../core/quiz';
+import {AppText} from '../components/AppText';
 import {Page} from '../components/Page';
 import {PageHeader} from '../components/PageHeader';
+import {PillButton} from '../components/PillButton';
+import {MarkStrip} from '../components/quiz/MarkStrip';
+import {Question} from '../components/quiz/Question';
+import {RoundResult} from '../components/quiz/RoundResult';
+import {TimerRing} from '../components/quiz/TimerRing';
+import {useBottomInset} from '../hooks/useBottomInset';
+import {useQuizPack} from '../hooks/useQuizPack';
+import {useQuizRound} from '../hooks/useQuizRound';
+import {hapticTick} from '../services/haptics';
+import {space} from '../theme';
 
-export const QuizRoundScreen = () => (
-  <Page>
-    <PageHeader title="QuizRound" />
-  </Page>
-);
+const verdictOn = (given, {correctIndex}) => {
+  if (given === correctIndex) return 'right';
+  return given === null ? 'late' : 'wrong';
+};
+
+export const QuizRoundScreen = ({navigation, route}) => {
+  const {category} = route.params;
+  const {t} = useTranslation();
+  const paddingBottom = useBottomInset() + space.m;
+  // The pack that the Quiz tab offered: a refresh must not change a round in play.
+  const [pack] = useState(useQuizPack().data);
+  const round = useQuizRound(pack, category);
+  const {question, given, marks, index, total} = round;
+  const verdict = given === undefined ? null : verdictOn(given, question);
+
+  const answer = option => {
+    round.answer(option);
+    hapticTick();
+    const right = question.options[question.correctIndex];
+    AccessibilityInfo.announceForAccessibility(
+      t(`quiz.${verdictOn(option, question)}Spoken`, {answer: right}),
+    );
+  };
+
+  return (
+    <Page>
+      <PageHeader
+        back
+        title={t(`quiz.${category}`)}
+        subtitle={question && t('quiz.progress', {number: index + 1, total})}
+      >
+        {question && (
+          <TimerRing
+            key={index}
+            seconds={QUESTION_SECONDS}
+            stopped={Boolean(verdict)}
+            onTimeout={() => answer(null)}
+          />
+        )}
+      </PageHeader>
+      <MarkStrip marks={marks} total={total} style={styles.marks} />
+      <ScrollView key={index} tabIndex={0} contentContainerStyle={styles.body}>
+        {question ? (
+          <Question
+            question={question}
+            picture={pack.pictures[question.imageUrl]}
+            given={given}
+            onAnswer={answer}
+          />
+        ) : (
+          <RoundResult marks={marks} total={total} scoreToBeat={round.scoreToBeat} />
+        )}
+      </ScrollView>
+      {question ? (
+        <View style={[styles.foot, styles.row, {paddingBottom}]}>
+          <AppText
+            variant="section"
+            colour={verdict === 'right' ? 'good' : 'bad'}
+            style={styles.verdict}
+          >
+            {verdict && t(`quiz.${verdict}`)}
+          </AppText>
+          <PillButton
+            testID="quiz-next"
+            label={index + 1 < total ? t('quiz.next') : t('quiz.finish')}
+            kind={verdict ? 'main' : 'secondary'}
+            disabled={!verdict}
+            onPress={round.next}
+            style={styles.next}
+          />
+        </View>
+      ) : (
+        <View style={[styles.foot, {paddingBottom}]}>
+          <PillButton label={t('quiz.again')} onPress={round.restart} />
+          <PillButton
+            testID="quiz-done"
+            kind="secondary"
+            label={t('quiz.done')}
+            onPress={() => navigation.goBack()}
+          />
+        </View>
+      )}
+    </Page>
+  );
+};
+
+const styles = StyleSheet.create({
+  marks: {marginHorizontal: space.gutter, marginTop: space.xs, marginBottom: space.m},
+  body: {flexGrow: 1, gap: space.m, paddingHorizontal: space.gutter},
+  foot: {gap: space.s, paddingHorizontal: space.gutter, paddingTop: space.m},
+  row: {flexDirection: 'row', alignItems: 'center'},
+  verdict: {flex: 1},
+  next: {minWidth: '45%', maxWidth: '60%'},
+});

@@ -6,6 +6,8 @@ const LocalVote = z.object({
   eventId: Id,
   driverId: Id,
   votedAt: Instant,
+  // Tells a race's poll from an earlier one under the same id, such as the demo's.
+  pollOpensAt: Instant,
   // The backend had a vote from this install already, which may have been for another driver.
   repeated: z.boolean(),
 });
@@ -15,10 +17,17 @@ export const votesSlice = createSavedSlice({
   schema: z.object({byEvent: z.record(Id, LocalVote).catch({})}),
   reducers: {
     voteAcknowledged: (state, {payload}) => {
-      state.byEvent[payload.eventId] ??= payload;
+      const known = state.byEvent[payload.eventId];
+      if (known?.pollOpensAt === payload.pollOpensAt && payload.repeated) return;
+      state.byEvent[payload.eventId] = payload;
     },
   },
 });
 
 export const {voteAcknowledged} = votesSlice.actions;
-export const selectVote = eventId => state => state.votes.byEvent[eventId];
+
+/** This install's vote in a poll, if it has cast one. */
+export const selectVote = poll => state => {
+  const vote = state.votes.byEvent[poll?.eventId];
+  return vote?.pollOpensAt === poll?.opensAt ? vote : undefined;
+};

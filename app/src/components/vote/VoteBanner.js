@@ -2,6 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {useNavigation} from '@react-navigation/native';
+import {isOpen} from '../../../../core/polls';
 import {sessionIdOf} from '../../../../core/sessions';
 import {usePolls} from '../../hooks/usePolls';
 import {useSession} from '../../hooks/useSession';
@@ -16,9 +17,10 @@ import {Touchable} from '../Touchable';
 export const VoteBanner = () => {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const eventId = usePolls().data?.find(poll => poll.state === 'open')?.eventId;
+  const poll = usePolls().data?.find(isOpen);
+  const eventId = poll?.eventId;
   const {event, session} = useSession(eventId && sessionIdOf(eventId, 'Race'));
-  const vote = useSelector(selectVote(eventId));
+  const vote = useSelector(selectVote(poll));
   if (!session?.resultSource) return null;
 
   return (

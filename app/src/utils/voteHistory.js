@@ -1,0 +1,36 @@
+import {verdictOf} from '../../../core/polls';
+import {i18n} from '../i18n';
+import {sessionsOf} from './calendar';
+
+const ONE_DECIMAL = {minimumFractionDigits: 1, maximumFractionDigits: 1};
+
+export const isFinishedRace = ({type, state}) => type === 'Race' && state === 'finished';
+
+/** A race's `poll`, if it had one, and its `verdict`, if there is one. */
+const outcomeOf = ({eventId}, polls, fanVotes) => {
+  const poll = polls.find(each => each.eventId === eventId);
+  const official = fanVotes.filter(each => each.eventId === eventId);
+  return {poll, verdict: verdictOf(poll, official)};
+};
+
+/** A season's finished races, newest first, each as `{race, poll, verdict}`. */
+export const historyOf = (season, polls, fanVotes) =>
+  sessionsOf(season)
+    .filter(isFinishedRace)
+    .reverse()
+    .map(race => ({race, ...outcomeOf(race, polls, fanVotes)}));
+
+export const driverName = (season, driverId) =>
+  season.drivers.find(({id}) => id === driverId)?.name ?? driverId;
+
+/** Empty for an early official winner, whose share was never made public. */
+export const percentageText = value =>
+  value === null ? '' : i18n.t('vote.percentage', {value, formatParams: {value: ONE_DECIMAL}});
+
+/** Whose figures a verdict's are or, without one, why there are none. */
+export const sourceText = ({poll, verdict}) => {
+  if (!verdict) return poll ? i18n.t('vote.noVotes') : i18n.t('vote.none');
+  return verdict.source === 'poll'
+    ? i18n.t('vote.votes', {count: verdict.total})
+    : i18n.t('vote.official');
+};
