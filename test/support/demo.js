@@ -2,33 +2,43 @@ import {cp, readFile, rm, writeFile} from 'node:fs/promises';
 import {join} from 'node:path';
 import {lockStore} from '../../server/db/lock.js';
 import {fingerprintOf} from '../../server/demo/fingerprint.js';
-import {eventually, scratchFolder, spawnBackend} from './backend.js';
-import {ROOT} from './needs.js';
+import {eventually, runF1c, scratchFolder, spawnBackend, spawnF1c} from './backend.js';
+import {recordingPath} from './feed.js';
+import {DATA, ROOT} from './needs.js';
 
-const KEPT = join(ROOT, '.cache/demo');
-const STORE = join(KEPT, 'store');
-const STAMP = join(KEPT, 'sources');
+// A kept store is made again when the backend's code changes. With F1C_TEST_KEEP_STORES, which
+// saves that wait while the backend is being edited, only when its tables do.
+const SOURCES = process.env.F1C_TEST_KEEP_STORES ? ['server/db/migrations'] : ['core', 'server'];
 
-const seedIfStale = async () => {
-  const sources = fingerprintOf([join(ROOT, 'core'), join(ROOT, 'server')]);
-  if ((await readFile(STAMP, 'utf8').catch(() => null)) === sources) return;
-  for (const path of [STAMP, STORE]) await rm(path, {recursive: true, force: true});
-  await (await spawnBackend(['demo', '--store', STORE])).stop();
-  await writeFile(STAMP, sources);
-};
-
-/** A copy of a store with the simulated season, which is seeded once for all test files. */
-export const seededDemoStore = async () => {
-  const unlock = await eventually(() => lockStore(KEPT), {timeoutMs: 300_000});
+/** A copy of a store that `seed(store)` fills once for all test files. */
+const copyOfKeptStore = async (name, seed) => {
+  const folder = join(ROOT, '.cache', name);
+  const [kept, stamp] = [join(folder, 'store'), join(folder, 'sources')];
+  const unlock = await eventually(() => lockStore(folder), {timeoutMs: 300_000});
   try {
-    await seedIfStale();
+    const sources = fingerprintOf(SOURCES.map(path => join(ROOT, path)));
+    if ((await readFile(stamp, 'utf8').catch(() => null)) !== sources) {
+      for (const path of [stamp, kept]) await rm(path, {recursive: true, force: true});
+      await seed(kept);
+      await writeFile(stamp, sources);
+    }
     const store = scratchFolder();
-    await cp(STORE, store, {recursive: true});
+    await cp(kept, store, {recursive: true});
     return store;
   } finally {
     unlock();
   }
 };
+
+/** A store with the simulated season. */
+export const seededDemoStore = () =>
+  copyOfKeptStore('demo', async store => (await spawnBackend(['demo', '--store', store])).stop());
+
+const importedStore = () =>
+  copyOfKeptStore('imported', async store => {
+    const {code, stderr} = await runF1c(['import', DATA, '--store', store]);
+    if (code !== 0) throw new Error(stderr);
+  });
 
 /** Resolves with a frame of GET /live in which the leader is further on than in the one before. */
 export const untilCarsMove = async ({get}) => {
@@ -48,4 +58,25 @@ export const startDemo = async () => {
   const demo = await spawnBackend(['demo', '--store', store]);
   await untilCarsMove(demo);
   return {...demo, store};
+};
+
+/**
+ * A running `f1c serve` with F1DB and every real recording imported, and nothing on air. It is as
+ * `startDemo`'s, with `replay(name, {from, speed})`, which resolves with the `f1c replay` process
+ * once its first frame is on air. A test that uses it `needs('data')`.
+ */
+export const startWithRealData = async () => {
+  const store = await importedStore();
+  const backend = await spawnBackend(['serve', '--store', store]);
+  const onAir = async () => (await backend.get('/live')).timelineId;
+
+  const replay = async (name, {from = '00:00:00', speed = 1} = {}) => {
+    const before = await onAir();
+    const options = ['--from', from, '--speed', String(speed), '--store', store];
+    const run = spawnF1c(['replay', recordingPath(name), ...options]);
+    await eventually(async () => run.child.exitCode || (await onAir()) !== before);
+    if (run.child.exitCode) throw new Error((await run.done).stderr);
+    return run;
+  };
+  return {...backend, store, replay};
 };
