@@ -1,0 +1,3 @@
+<resources>
+    <string name="app_name">F1 Companion</string>
+</resources>
