@@ -55,8 +55,6 @@ export const serveMedia = async ({db, params: {file}, request, response}) => {
 
   response.type(extname(file)).set({
     'Accept-Ranges': 'bytes',
-    // The phone's player is a page with no origin, and without this it may not read subtitles.
-    'Access-Control-Allow-Origin': '*',
     'Cache-Control': 'public, max-age=31536000, immutable',
     'Content-Length': end - start + 1,
     ETag: `"${file}"`,

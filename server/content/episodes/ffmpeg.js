@@ -8,6 +8,7 @@ import {Refusal} from '../../errors.js';
 import {LIMITS} from '../../limits.js';
 
 const POSTER_WIDTH = 960;
+const RATE_WINDOW_S = 4;
 const execute = promisify(execFile);
 
 /** Runs ffmpeg or ffprobe with `input` on its standard input, and gives its output. */
@@ -32,18 +33,21 @@ const run = async (program, args, {input = [], failure}) => {
 // Naming the format and protocol keeps ffmpeg from following a playlist or an address.
 const localMp4 = path => ['-protocol_whitelist', 'file', '-f', 'mp4', '-i', `file:${path}`];
 
-/** `{durationS, codec, pixelFormat}` of an MP4 file; the last two are undefined with no picture. */
+/** `{durationS, picture, sound}` of an MP4 file, such as "h264 yuv420p" and "aac", or null for none. */
 export const probeVideo = async path => {
-  const entries = 'format=duration:stream=codec_name,pix_fmt';
-  const args = [...localMp4(path), '-select_streams', 'v:0', '-show_entries', entries];
+  const entries = 'format=duration:stream=codec_type,codec_name,pix_fmt';
+  const args = [...localMp4(path), '-show_entries', entries];
   const output = await run('ffprobe', [...args, '-of', 'json'], {
     failure: `${path} is not an MP4 video`,
   });
   const {format, streams} = JSON.parse(output);
+  const [video, audio] = ['video', 'audio'].map(type =>
+    streams.find(stream => stream.codec_type === type),
+  );
   return {
     durationS: Number(format.duration),
-    codec: streams[0]?.codec_name,
-    pixelFormat: streams[0]?.pix_fmt,
+    picture: video ? `${video.codec_name} ${video.pix_fmt}` : null,
+    sound: audio?.codec_name ?? null,
   };
 };
 
@@ -56,7 +60,7 @@ export const grabFrame = (path, atS) => {
 };
 
 /** The bytes of an H.264 MP4 made of RGBA frames. `crf` is x264's quality: higher is smaller. */
-export const encodeVideo = async (frames, {width, height, fps, crf, preset}) => {
+export const encodeVideo = async (frames, {width, height, fps, crf, preset, mostKbps}) => {
   const folder = await mkdtemp(join(tmpdir(), 'f1c-episode-'));
   const path = join(folder, 'episode.mp4');
   const args = [
@@ -64,6 +68,7 @@ export const encodeVideo = async (frames, {width, height, fps, crf, preset}) => 
     // Untagged video is given other colours by each player, and these are the teams' colours.
     ['-vf', 'scale=out_color_matrix=bt709', '-colorspace', 'bt709', '-pix_fmt', 'yuv420p'],
     ['-c:v', 'libx264', '-preset', preset, '-tune', 'animation', '-crf', crf],
+    ['-maxrate', `${mostKbps}k`, '-bufsize', `${mostKbps * RATE_WINDOW_S}k`],
     ['-movflags', '+faststart', path],
   ];
   try {

@@ -79,6 +79,7 @@ export const readRaceRecord = async ({db, demo}, subject) => {
     event: events.find(event => event.id === eventId),
     track: await layoutTrack(db, layoutId),
     frames: Buffer.concat(frames.map(frame => frame.bytes)),
+    messages: timeline.messages,
     results,
     drivers,
     teams,

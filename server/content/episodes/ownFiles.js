@@ -9,7 +9,8 @@ import {grabFrame, probeVideo} from './ffmpeg.js';
 import {tidyWebVtt} from './webVtt.js';
 
 const WITH_LANGUAGE = /^([a-z]{2}(?:[-_][a-z]{2,4})?)=(.*)$/is;
-const PLAYABLE_PIXELS = ['yuv420p', 'yuvj420p'];
+const PLAYABLE_PICTURES = ['h264 yuv420p', 'h264 yuvj420p'];
+const PLAYABLE_SOUNDS = [null, 'aac', 'mp3'];
 
 const readWithin = async (path, limit) => {
   const file = await stat(path).catch(() => null);
@@ -47,10 +48,10 @@ const readSubtitles = async values => {
 
 const readVideo = async path => {
   const video = await readWithin(path, LIMITS.videoBytes);
-  const {durationS, codec, pixelFormat} = await probeVideo(path);
-  if (codec !== 'h264' || !PLAYABLE_PIXELS.includes(pixelFormat)) {
+  const {durationS, picture, sound} = await probeVideo(path);
+  if (!PLAYABLE_PICTURES.includes(picture) || !PLAYABLE_SOUNDS.includes(sound)) {
     throw new Refusal(
-      `${path} would not play on every phone; convert it with ffmpeg's "-c:v libx264 -pix_fmt yuv420p"`,
+      `${path} would not play on every phone; convert it with ffmpeg's "-c:v libx264 -pix_fmt yuv420p -c:a aac"`,
     );
   }
   const poster = await grabFrame(path, Math.floor(durationS / 3));

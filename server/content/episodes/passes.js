@@ -3,7 +3,7 @@
 // Frames are a second apart.
 const HELD_FRAMES = 15;
 // Timing reports a pass at its next loop, which may be the line that begins a new lap.
-const REPORT_DELAY_FRAMES = 3;
+export const REPORT_DELAY_FRAMES = 3;
 const CLOSE_MS = 2000;
 // A car that loses more places than this at once has spun or broken.
 const MOST_PLACES_LOST = 2;
@@ -40,7 +40,7 @@ const wasHeld = (around, {passer, passed, position}) =>
   });
 
 /**
- * Every pass after the first lap, as `{t, lap, position, numbers, place}`, the passer's number
+ * Every pass, as `{t, lap, position, numbers, place}`, the passer's number
  * first. `place` is null if the recording has no positions to say where it happened.
  */
 export const findPasses = frames => {
@@ -53,7 +53,7 @@ export const findPasses = frames => {
       const cars = numbers.map(number => carIn(frames[index - REPORT_DELAY_FRAMES], number));
       const [{lap, place}] = cars;
       const pitted = [...cars, swap.passed].some(car => pitLaps.has(lapKey(car)));
-      if (lap <= 1 || pitted || (swap.passed.gapToAheadMs ?? Infinity) > CLOSE_MS) return [];
+      if (pitted || (swap.passed.gapToAheadMs ?? Infinity) > CLOSE_MS) return [];
       const {position} = swap;
       return {t: frame.t, lap, position, numbers, place: frame.estimated ? null : place};
     });

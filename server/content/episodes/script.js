@@ -6,9 +6,18 @@ import {writeWebVtt} from './webVtt.js';
 // A cue keeps clear of the wipes between scenes.
 const MARGIN_S = 0.2;
 
-const phraseKeyOf = ({kind, position, cars}, {type, winner}) => {
+const passKeyOf = ({position, cars: [passer], fromS}, scenes) => {
+  if (position > 1) return 'overtake';
+  const hasLed = scenes.some(
+    scene => scene.fromS < fromS && (scene.position ?? 1) === 1 && scene.cars[0] === passer,
+  );
+  return hasLed ? 'overtakeToRegainLead' : 'overtakeForLead';
+};
+
+const phraseKeyOf = (scene, {type, winner, scenes}) => {
+  const {kind, cars} = scene;
   if (kind === 'title') return `intro${type}`;
-  if (kind === 'pass') return position === 1 ? 'overtakeForLead' : 'overtake';
+  if (kind === 'pass') return passKeyOf(scene, scenes);
   return kind === 'finish' && cars[0] !== winner ? 'finishOverturned' : kind;
 };
 

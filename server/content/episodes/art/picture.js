@@ -13,6 +13,7 @@ const PAINTERS = {
   grid: drawGrid,
   firstLap: drawRunning,
   order: drawRunning,
+  lead: drawRunning,
   pass: drawOvertake,
   sc: drawInterruption,
   vsc: drawInterruption,
