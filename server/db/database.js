@@ -33,7 +33,7 @@ export const openDatabase = async ({url, directory, durable = false} = {}) => {
       const result = await driver.withConnection(async connection => {
         const notify = async (topic, data) => {
           pending.push([topic, data]);
-          await driver.announce?.(connection, topic, data);
+          await driver.announce?.(topic, data, connection);
         };
         await connection.script('begin');
         try {
@@ -53,7 +53,7 @@ export const openDatabase = async ({url, directory, durable = false} = {}) => {
     /** Tells every backend, this one at once. `tx.notify` does so when its transaction commits. */
     notify: async (topic, data) => {
       notices.emit(topic, data);
-      if (driver.announce) await driver.withConnection(c => driver.announce(c, topic, data));
+      await driver.announce?.(topic, data);
     },
     listen: (topic, listener) => void notices.on(topic, listener),
     close: driver.close,

@@ -9,6 +9,8 @@ const PATIENCE = {
   connectionTimeoutMillis: 5000,
   keepAlive: true,
   keepAliveInitialDelayMillis: 5000,
+  // A machine that vanishes in a transaction would otherwise hold its locks for hours.
+  idle_in_transaction_session_timeout: 30_000,
 };
 // SQLSTATE classes: a broken connection, and a server that is stopping or starting.
 const OUTAGE_CODE = /^(08|57P)/;
@@ -42,15 +44,36 @@ const connectionOf = client => {
   };
 };
 
+const createPool = config => {
+  const pool = new pg.Pool(config);
+  pool.on('error', ignore);
+  pool.on('connect', client => client.on('error', ignore));
+  return {
+    withConnection: async work => {
+      const client = await pool.connect().catch(unavailable);
+      try {
+        return await work(connectionOf(client));
+      } finally {
+        client.release();
+      }
+    },
+    end: () => pool.end(),
+  };
+};
+
 /**
  * A PostgreSQL server, which several backends may share. `onNotice` hears what the others
  * announce, and `onGap` is called when notices may have been missed.
  */
 export const connectPostgres = async ({url, onNotice, onGap}) => {
+  // pg would take any other text as a database on a host named "base", and look that up.
+  if (!/^postgres(ql)?:\/\//.test(url)) {
+    throw new Refusal('DATABASE_URL must begin with postgres:// or postgresql://');
+  }
   const config = {connectionString: url, types, ...PATIENCE};
-  const pool = new pg.Pool(config);
-  pool.on('error', ignore);
-  pool.on('connect', client => client.on('error', ignore));
+  const queries = createPool(config);
+  // On a connection of their own, frames stay in order and never wait behind a slow query.
+  const notices = createPool({...config, max: 1});
 
   const self = randomUUID();
   let listener;
@@ -66,32 +89,33 @@ export const connectPostgres = async ({url, onNotice, onGap}) => {
     });
     await listener.connect();
     await listener.query(`listen ${CHANNEL}`);
-    listener.once('end', listenAgain);
+    listener.once('end', () => {
+      if (!closed) console.error('Lost the database; trying until it answers');
+      listenAgain();
+    });
+  };
+  const regained = () => {
+    console.error('The database is back');
+    onGap();
   };
   const listenAgain = () => {
-    if (!closed) retry = setTimeout(() => listen().then(onGap, listenAgain), RELISTEN_MS);
+    if (!closed) retry = setTimeout(() => listen().then(regained, listenAgain), RELISTEN_MS);
   };
 
   await listen().catch(unreachable);
 
   return {
-    withConnection: async work => {
-      const client = await pool.connect().catch(unavailable);
-      try {
-        return await work(connectionOf(client));
-      } finally {
-        client.release();
-      }
+    withConnection: queries.withConnection,
+    /** Given a transaction's connection, the others hear when it commits. */
+    announce: (topic, data, connection) => {
+      const payload = JSON.stringify({from: self, topic, data});
+      const send = ({query}) => query('select pg_notify($1, $2)', [CHANNEL, payload]);
+      return connection ? send(connection) : notices.withConnection(send);
     },
-    announce: (connection, topic, data) =>
-      connection.query('select pg_notify($1, $2)', [
-        CHANNEL,
-        JSON.stringify({from: self, topic, data}),
-      ]),
     close: async () => {
       closed = true;
       clearTimeout(retry);
-      await Promise.all([listener.end(), pool.end()]);
+      await Promise.all([listener.end(), queries.end(), notices.end()]);
     },
   };
 };

@@ -1,27 +1,15 @@
-import {mkdir, open, readdir, rename, rm, writeFile} from 'node:fs/promises';
-import {join} from 'node:path';
+import {mkdir, readdir, rename, rm, writeFile} from 'node:fs/promises';
+import {dirname, join} from 'node:path';
 import {Refusal} from '../errors.js';
 import {removeAddress} from './address.js';
 import {openDatabase} from './database.js';
+import {syncFolder, syncTree} from './disk.js';
 import {lockStore} from './lock.js';
 import {settleMeta} from './meta.js';
 
 const MAIN = 'database';
 const DEMO_REPLAYS = 'database-replays';
 const DEMO_MARK = 'demo-store';
-
-const SYNCS_AT_ONCE = 32;
-
-const syncFile = async path => {
-  const file = await open(path, 'r+');
-  await file.sync().finally(() => file.close());
-};
-
-const syncFilesIn = async folder => {
-  const entries = await readdir(folder, {recursive: true, withFileTypes: true});
-  const paths = entries.filter(each => each.isFile()).map(each => join(each.parentPath, each.name));
-  while (paths.length > 0) await Promise.all(paths.splice(0, SYNCS_AT_ONCE).map(syncFile));
-};
 
 /**
  * A new database is set up beside its place and then moved in, so that a kill cannot leave half of
@@ -32,8 +20,9 @@ const createEmbedded = async (place, durable) => {
   await rm(draft, {recursive: true, force: true});
   await mkdir(draft, {mode: 0o700});
   await (await openDatabase({directory: draft})).close();
-  if (durable) await syncFilesIn(draft);
+  if (durable) await syncTree(draft);
   await rename(draft, place);
+  if (durable) syncFolder(dirname(place));
 };
 
 const wrongSide = (directory, demo) =>
