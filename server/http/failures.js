@@ -4,7 +4,6 @@ import {Refusal} from '../errors.js';
 const REQUEST_FAULTS = {
   400: {code: 'bad_input', message: 'The request is malformed'},
   412: {code: 'bad_input', message: "The request's condition does not hold"},
-  413: {code: 'too_large', message: 'The request body is too large'},
   415: {code: 'bad_input', message: 'The request body has an unsupported encoding'},
   416: {code: 'bad_input', message: 'The range is outside the file'},
 };
@@ -21,6 +20,7 @@ export const answerFailure = (error, response, pattern) => {
     'Content-Type': 'application/json; charset=utf-8',
     'Content-Length': Buffer.byteLength(body),
     'Cache-Control': 'no-store',
+    ...(code === 'rate_limited' && {'Retry-After': 60}),
   });
   response.end(body);
 };
