@@ -19,7 +19,6 @@ export const Track = z.object({
     .describe('Metres, y up, evenly spaced from the timing line in the direction of travel'),
   lengthM: z.number(),
   source: z.enum(['learned', 'f1db', 'schematic']),
-  lineKnown: z.boolean().optional().describe("The operator set the timing line on F1DB's outline"),
   sectorBounds: z.array(Share).length(3).describe('Where each sector ends; the last is 1'),
   miniSectorCount: z.int().describe('0 until a session has run there'),
   miniSectorEnds: z.array(Share).nullable().describe('Null until learned from positions'),

@@ -3,7 +3,13 @@ import {constants, openSync, readdirSync} from 'node:fs';
 import {Socket} from 'node:net';
 import {addAbortSignal} from 'node:stream';
 import {setTimeout as sleep} from 'node:timers/promises';
-import {ARCHIVE_SUFFIX, archiveOrigin, openArchive, timingTopicOf} from './formats/archive.js';
+import {
+  ARCHIVE_SUFFIX,
+  archiveOrigin,
+  openArchive,
+  timingTopicOf,
+  TOO_EARLY,
+} from './formats/archive.js';
 import {createLineSplitter, drain, RESTARTED} from './formats/lines.js';
 import {unpackAll} from './formats/payloads.js';
 import {
@@ -13,9 +19,11 @@ import {
   undercutFileIn,
 } from './formats/recorder.js';
 import {isRecordingFolder, statRecording} from './recording.js';
+import {LATEST_MS} from './sequence.js';
 
 // Files are polled, since change notices do not cross network mounts or containers.
 const POLL_MS = 50;
+const CATCH_UP_MS = 2000;
 // A recorder may log a few lines before its first record.
 const MOST_GREETING_LINES = 10;
 
@@ -44,24 +52,37 @@ async function* fileMessages(file, {onSkip, signal}) {
   }
 }
 
+/**
+ * Until a file begins again. Topics are written one file after another, so when one runs ahead of
+ * real time the others get a moment to catch up. What still comes late is taken as happening now.
+ */
 async function* archiveMessages(folder, {onSkip, signal}) {
-  let next = null;
+  const next = openArchive(folder, {origin: archiveOrigin(folder), growing: true, onSkip});
+  let [clock, heardAt, until] = [-Infinity, 0, -Infinity];
   while (!signal.aborted) {
-    if (!next && timingTopicOf(folder)) {
-      next = openArchive(folder, {origin: archiveOrigin(folder), growing: true, onSkip});
+    const message = next(until);
+    if (message === RESTARTED) return;
+    if (message === TOO_EARLY) {
+      await sleep(CATCH_UP_MS);
+      until = Infinity;
+    } else if (message) {
+      [clock, heardAt] = [Math.max(clock, message.time), performance.now()];
+      yield message.time < clock - LATEST_MS ? {...message, time: clock} : message;
+    } else {
+      await sleep(POLL_MS);
+      until = clock + performance.now() - heardAt + LATEST_MS;
     }
-    const message = next?.();
-    // New files may hold another session, with another origin.
-    if (message === RESTARTED) next = null;
-    else if (message) yield message;
-    else await sleep(POLL_MS);
   }
 }
 
 async function* folderMessages(folder, options) {
-  while (!options.signal.aborted && !isRecordingFolder(folder)) await sleep(POLL_MS);
-  const file = undercutFileIn(folder);
-  yield* file ? fileMessages(file, options) : archiveMessages(folder, options);
+  // An archive's new files may hold another session, with another origin.
+  while (!options.signal.aborted) {
+    const file = undercutFileIn(folder);
+    if (file) yield* fileMessages(file, options);
+    else if (timingTopicOf(folder)) yield* archiveMessages(folder, options);
+    else await sleep(POLL_MS);
+  }
 }
 
 const mayBecomeRecording = folder => {

@@ -1,6 +1,7 @@
 import {Refusal} from '../errors.js';
 import {calendarOf, readF1db} from '../season/f1db/index.js';
 import {discover} from './discover.js';
+import {storeImport} from './importStore.js';
 import {locate, nameless, namesItself, notThatSession} from './naming.js';
 import {processInParallel} from './process.js';
 
@@ -59,30 +60,8 @@ const withCars = processed => {
   return kept;
 };
 
-const describeCheckout = ({changed, years, events, classifications, skippedYears}) => {
-  const spanOf = list => [...new Set([Math.min(...list), Math.max(...list)])].join(' to ');
-  const facts = [
-    `${events} events and ${classifications} classifications of ${spanOf(years)}`,
-    !changed && 'nothing new',
-    skippedYears.length > 0 && `${spanOf(skippedYears)} left out`,
-  ];
-  return `Imported F1DB: ${facts.filter(Boolean).join(', ')}`;
-};
-
-const describeRecording = ({sessionId, stored, laps, telemetry, frames, final, skipped}) => {
-  if (!stored) return `Kept ${sessionId}: a fuller recording of it is stored`;
-  const facts = [
-    `${laps} laps`,
-    telemetry > 0 && `${telemetry} with telemetry`,
-    `${frames} frames`,
-    !final && 'ends before the result',
-    skipped > 0 && `${skipped} unreadable ${skipped === 1 ? 'line' : 'lines'} skipped`,
-  ];
-  return `Imported ${sessionId}: ${facts.filter(Boolean).join(', ')}`;
-};
-
 /**
- * Imports F1DB checkouts, recordings and folders of them. All are read before any is stored.
+ * Imports F1DB checkouts, recordings and folders of them, all or nothing.
  * `progress` is called with lines for the operator. Returns `{checkouts, recordings}`: the paths of
  * the former, and `{path, sessionId, stored, final, laps, telemetry, frames, skipped}` for the latter.
  */
@@ -99,13 +78,7 @@ export const importPaths = async (paths, {operate, sessionId, progress = () => {
   const located = await locateAll(wanted, {operate, sessionId, pending});
   const processed = withCars(await processAll(located, progress));
 
-  for (const {dataset} of checkouts) {
-    progress(describeCheckout({...dataset, ...(await operate('season.import', dataset))}));
-  }
-  const recordings = [];
-  for (const {path, input, skipped} of processed) {
-    recordings.push({path, skipped, ...(await operate('recording.save', input))});
-    progress(describeRecording(recordings.at(-1)));
-  }
+  const datasets = checkouts.map(({dataset}) => dataset);
+  const recordings = await storeImport({datasets, processed}, {operate, progress});
   return {checkouts: checkouts.map(({path}) => path), recordings};
 };

@@ -52,6 +52,12 @@ export const RecordingInput = z.object({
   journal: z.object({page: z.int32(), messages: z.string()}).nullable(),
 });
 
+/** Each item is checked as its turn comes, so that the checking never holds up a live frame. */
+export const ImportInput = z.object({
+  datasets: z.array(z.unknown()),
+  recordings: z.array(z.unknown()),
+});
+
 /** A follower sends the head and the outcome only when they have changed. */
 export const AppendInput = RecordingInput.partial({head: true, outcome: true});
 

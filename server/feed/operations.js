@@ -9,6 +9,7 @@ import {
   saveTimeline,
 } from '../live/timelines.js';
 import {openPollForResult} from '../content/polls.js';
+import {seasonOperations} from '../season/operations.js';
 import {
   attachRecording,
   cancelFromFeed,
@@ -18,6 +19,7 @@ import {
 } from '../season/recordings.js';
 import {
   AppendInput,
+  ImportInput,
   RecordingInput,
   ReplayFramesInput,
   ReplayInput,
@@ -100,6 +102,18 @@ const saveRecording = async (tx, recording) => {
   return {sessionId: id, stored: true, ...extent};
 };
 
+const saveImport = async (tx, {datasets, recordings}) => {
+  const withinThis = {db: {...tx, transaction: work => work(tx)}};
+  const saved = {datasets: [], recordings: []};
+  for (const dataset of datasets) {
+    saved.datasets.push(await seasonOperations['season.import'](withinThis, dataset));
+  }
+  for (const recording of recordings) {
+    saved.recordings.push(await saveRecording(tx, parseOrRefuse(RecordingInput, recording)));
+  }
+  return saved;
+};
+
 const openTimeline = async (tx, head) => {
   const timeline = await saveHead(tx, head);
   if (!(await readExtent(tx, timeline.id))) await saveRecordingRow(tx, timeline.id, {final: false});
@@ -163,6 +177,8 @@ const inTransaction = (schema, work) => (context, input) => {
 export const feedOperations = {
   /** Stores a whole recording in place of what its session had, unless that was fuller. */
   'recording.save': inTransaction(RecordingInput, saveRecording),
+  /** Stores F1DB datasets and then recordings: all of them, or none. */
+  'recording.import': inTransaction(ImportInput, saveImport),
   /** Adds what a follower has made since it last sent. Sending a part twice stores it once. */
   'recording.append': inTransaction(AppendInput, appendToRecording),
   /** What a follower needs to carry on from where a session's recording broke off. */

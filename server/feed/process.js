@@ -61,7 +61,7 @@ export const processInParallel = async (recording, settings) => {
     const input = processHere();
     worker.postMessage((input.head.track ?? track)?.lengthM ?? null);
     const [{telemetry, skipped}] = await once(worker, 'message');
-    return {input: {...input, telemetry}, skipped: recording.skippedLines + skipped};
+    return {input: {...input, telemetry}, skipped: recording.skipped() + skipped};
   } finally {
     await worker.terminate();
   }

@@ -8,7 +8,7 @@ import {
   timingTopicOf,
 } from './formats/archive.js';
 import {drain, unreadable} from './formats/lines.js';
-import {unpackAll} from './formats/payloads.js';
+import {FEED_TOPICS, MERGED_TOPICS, unpackAll} from './formats/payloads.js';
 import {
   createLineDecoder,
   notARecording,
@@ -38,10 +38,10 @@ export const infoAfter = (info, {topic, data, snapshot}) =>
 
 const recordingOf = (source, {infos, has, skippedLines = 0}) => {
   let skipped = 0;
-  const without = leftOut => ({
+  const messagesIn = topics => ({
     [Symbol.iterator]: () => {
       skipped = 0;
-      return messagesFrom(source, {leftOut, onSkip: () => skipped++});
+      return messagesFrom(source, {topics, onSkip: () => skipped++});
     },
   });
   return {
@@ -50,9 +50,8 @@ const recordingOf = (source, {infos, has, skippedLines = 0}) => {
     info: [...infos].reduce(infoAfter, null),
     hasPositions: has('Position.z'),
     hasCarData: has('CarData.z'),
-    messages: without(null),
-    withoutCarData: without('CarData.z'),
-    skippedLines,
+    messages: messagesIn(FEED_TOPICS),
+    withoutCarData: messagesIn([...MERGED_TOPICS, 'Position.z']),
     skipped: () => skippedLines + skipped,
   };
 };

@@ -1,16 +1,29 @@
 import {mergeUpdate} from '../timing/merge.js';
 import {createRecords} from '../timing/records/index.js';
+import {MERGED_TOPICS} from './formats/payloads.js';
+import {messagesFrom} from './source.js';
 
-/** A session's laps, telemetry and other records, without the work of making its frames. */
-export const recordsOf = (messages, type) => {
+/**
+ * A session's laps, telemetry and other `records`, without the work of making its frames, and how
+ * many lines of car data were `skipped`. Timing is read first: a feed opens up to an hour before
+ * any lap, and the samples of that hour need not be unpacked.
+ */
+export const readRecords = (source, type) => {
   const state = {};
   const records = createRecords({type, state});
-  for (const message of messages) {
+  for (const message of messagesFrom(source, {topics: MERGED_TOPICS})) {
     const {topic, data, snapshot} = message;
-    if (topic !== 'Position' && topic !== 'CarData')
-      state[topic] = mergeUpdate(snapshot ? null : state[topic], data);
+    state[topic] = mergeUpdate(snapshot ? null : state[topic], data);
     records.push(message);
   }
   records.finish();
-  return records;
+
+  let skipped = 0;
+  const span = records.telemetrySpan();
+  const addSamples = options => {
+    for (const message of messagesFrom(source, {...span, ...options})) records.pushSamples(message);
+  };
+  addSamples({topics: ['CarData.z'], onSkip: () => skipped++});
+  addSamples({topics: ['Position.z']});
+  return {records, skipped};
 };

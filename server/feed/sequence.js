@@ -8,7 +8,7 @@ import {startUtcOf} from '../season/sessionInfo.js';
 
 // A living feed sends a heartbeat every 15 s, and no message comes more than about 4 s late.
 const IN_STEP_MS = 20_000;
-const LATEST_MS = 4000;
+export const LATEST_MS = 4000;
 // More than a race has in 20 s.
 const MOST_RECENT = 500;
 // The feed opens about an hour early, and the session before began at least three hours earlier.
@@ -78,14 +78,15 @@ export const createSessionSplitter = () => {
   };
 };
 
+const isSameMessage = (a, b) => a.time === b.time && a.topic === b.topic && isDeepStrictEqual(a, b);
+
 /** Returns `inOrder(message)`: the message with a time that never falls, or null for a repeat. */
 export const createOrderer = () => {
   let clock = -Infinity;
   const recent = [];
 
   const isRepeat = message =>
-    !inStep(message.time, clock) ||
-    recent.some(seen => seen.time === message.time && isDeepStrictEqual(seen, message));
+    !inStep(message.time, clock) || recent.some(seen => isSameMessage(seen, message));
 
   return message => {
     if (message.time <= clock && isRepeat(message)) return null;

@@ -3,15 +3,16 @@ import {drain} from './formats/lines.js';
 import {unpackAll} from './formats/payloads.js';
 import {createOrderer} from './sequence.js';
 
-const unordered = ({folder, origin, packed}, {leftOut, onSkip}) => {
-  if (folder) return drain(openArchive(folder, {origin, leftOut, onSkip}));
-  const wanted = packed.filter(({topic}) => topic !== leftOut);
-  return unpackAll(wanted, onSkip);
+const unordered = ({folder, origin, packed}, options) => {
+  if (folder) return drain(openArchive(folder, {origin, ...options}));
+  const {topics, from = -Infinity, to = Infinity, onSkip = () => {}} = options;
+  const isWanted = ({topic, time}) => topics.includes(topic) && time >= from && time <= to;
+  return unpackAll(packed.filter(isWanted), onSkip);
 };
 
 /**
- * One session's messages, without the topic `leftOut`. A source is plain data, which can go to
- * another thread: an archive's `{folder, origin}`, or a recorder's `{packed}` messages.
+ * One session's messages of some `topics`, perhaps only `from` and `to` an instant. A source is plain
+ * data, which can go to another thread: an archive's `{folder, origin}`, or a recorder's `{packed}`.
  */
 export function* messagesFrom(source, options) {
   const inOrder = createOrderer();

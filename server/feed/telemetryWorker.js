@@ -1,10 +1,7 @@
 import {once} from 'node:events';
 import {parentPort, workerData} from 'node:worker_threads';
-import {recordsOf} from './recordsOnly.js';
-import {messagesFrom} from './source.js';
+import {readRecords} from './recordsOnly.js';
 
-let skipped = 0;
-const {source, type} = workerData;
-const records = recordsOf(messagesFrom(source, {onSkip: () => skipped++}), type);
+const {records, skipped} = readRecords(workerData.source, workerData.type);
 const [lengthM] = await once(parentPort, 'message');
 parentPort.postMessage({telemetry: records.takeTelemetry(lengthM), skipped});

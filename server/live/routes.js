@@ -1,15 +1,16 @@
+import {hash} from 'node:crypto';
 import {z} from 'zod';
 import {decodeFrame} from '../../core/frameCodec.js';
 import {EpochMs, Id} from '../../core/schemas/common.js';
 import {Airing, Frame, FrameCar, Status, Timeline, Track} from '../../core/schemas/live.js';
 import {pointAt} from '../../core/track.js';
-import {readMeta} from '../db/meta.js';
 import {notFound, Refusal} from '../errors.js';
 import {LIMITS} from '../limits.js';
 import {layoutTrack, sessionEntries, sessionExists} from '../season/recordings.js';
 import {readFrames, readStart, readTimeline} from './timelines.js';
 
 const BYTES = 'application/octet-stream';
+const NAMES_KEPT_MS = 3_600_000;
 const ById = z.object({id: Id});
 const Moment = z
   .string()
@@ -89,12 +90,12 @@ export const liveRoutes = [
     summary: "The backend's clock, and whether anything has changed or is on air",
     response: Status,
     cacheMs: 0,
-    handler: async ({db, demo, onAir, remember}) => {
+    handler: ({demo, onAir, revision}) => {
       const head = onAir.latest()?.head;
       return {
         serverTime: new Date().toISOString(),
         demo,
-        revision: await remember('revision', () => readMeta(db, 'revision')),
+        revision: revision(),
         live: head && !head.ended ? {sessionId: head.sessionId, kind: head.kind} : null,
       };
     },
@@ -110,8 +111,10 @@ export const liveRoutes = [
     handler: async ({db, onAir, remember}) => {
       const latest = onAir.latest();
       if (!latest) return {sessionId: null, cars: []};
-      const {timelineId} = latest.head;
-      const name = await remember(`namer ${timelineId}`, () => frameNamer(db, timelineId));
+      const {timelineId, revision} = latest.head;
+      // Under the plain id it would be dropped at each new lap, and then wait behind an import.
+      const key = `namer ${hash('sha1', timelineId)} ${revision}`;
+      const name = await remember(key, () => frameNamer(db, timelineId), NAMES_KEPT_MS);
       return {...name(latest.bytes), ...latest.head};
     },
   },

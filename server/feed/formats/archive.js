@@ -27,7 +27,8 @@ const fileOf = (folder, topic) => join(folder, topic + ARCHIVE_SUFFIX);
 export const hasTopic = (folder, topic) =>
   statSync(fileOf(folder, topic), {throwIfNoEntry: false})?.size > 0;
 
-const openTopic = (folder, topic, {origin = 0, growing, onSkip = () => {}}) => {
+const openTopic = (folder, topic, options) => {
+  const {origin = 0, from = -Infinity, to = Infinity, growing, onSkip = () => {}} = options;
   if (!growing && !hasTopic(folder, topic)) return () => null;
   const nextLine = openLines(fileOf(folder, topic), {growing});
   const strays = createStrayFilter(onSkip);
@@ -38,8 +39,9 @@ const openTopic = (folder, topic, {origin = 0, growing, onSkip = () => {}}) => {
     if (line === null) return strays.isHolding() ? strays.flush() : null;
     try {
       const [offset] = OFFSET.exec(line);
-      const data = JSON.parse(line.slice(offset.length));
-      return strays.push(unpack({topic, data, time: origin + parseDuration(offset)}));
+      const time = origin + parseDuration(offset);
+      if (time < from || time > to) return [];
+      return strays.push(unpack({topic, data: JSON.parse(line.slice(offset.length)), time}));
     } catch {
       onSkip();
       return [];
@@ -83,22 +85,24 @@ export const archiveOrigin = folder => {
 export const timingTopicOf = folder =>
   ['TimingData', SPARE_TIMING].find(topic => hasTopic(folder, topic));
 
+/** Given in place of a message that is later than was asked for. */
+export const TOO_EARLY = Symbol('too early');
+
 /**
- * Returns `next()`, which gives the earliest unread message of any topic, null when there is none
- * for now, or RESTARTED when a file has begun again.
+ * Returns `next(until)`, which gives the earliest unread message of the `topics`, null when there is
+ * none for now, TOO_EARLY if it is after `until`, or RESTARTED when a file has begun again.
  */
-export const openArchive = (folder, options) => {
+export const openArchive = (folder, {topics = FEED_TOPICS, ...options}) => {
   const timing = timingTopicOf(folder);
-  const readers = FEED_TOPICS.filter(topic => topic !== options.leftOut).map(topic =>
-    openTopic(folder, topic === 'TimingData' ? timing : topic, options),
-  );
+  const readers = topics.map(topic => ({
+    next: openTopic(folder, topic === 'TimingData' ? timing : topic, options),
+    message: null,
+  }));
   let heads = [];
 
-  return () => {
-    // A topic that has run dry is looked at again only when all have.
-    if (heads.length === 0) {
-      heads = readers.map(next => ({next, message: next()})).filter(head => head.message);
-    }
+  return (until = Infinity) => {
+    // A topic that has run dry is looked at again only when all have, or are made to wait.
+    if (heads.length === 0) heads = readers.filter(head => (head.message ??= head.next()));
     let first = heads[0];
     for (const head of heads) {
       if (head.message === RESTARTED) return RESTARTED;
@@ -106,6 +110,10 @@ export const openArchive = (folder, options) => {
     }
     if (!first) return null;
     const {message} = first;
+    if (message.time > until) {
+      heads = [];
+      return TOO_EARLY;
+    }
     first.message = first.next();
     if (!first.message) heads.splice(heads.indexOf(first), 1);
     return message;

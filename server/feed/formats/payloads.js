@@ -1,7 +1,8 @@
 import {inflateRawSync} from 'node:zlib';
 import {LIMITS} from '../../limits.js';
 
-const MERGED_TOPICS = [
+/** The topics whose messages are updates to a state. The others are samples. */
+export const MERGED_TOPICS = [
   'SessionInfo',
   'DriverList',
   'SessionData',

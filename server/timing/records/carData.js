@@ -45,8 +45,10 @@ export const createCarData = numbers => {
     isStuck: false,
     odometer: createOdometer(),
   }));
+  let hasReadings = false;
 
   const addReadings = ({data, time}) => {
+    hasReadings = true;
     for (const entry of itemsOf(data.Entries)) {
       const at = parseUtc(entry?.Utc);
       if (!(Math.abs(at - time) < LONGEST_SKEW_MS)) continue;
@@ -61,7 +63,7 @@ export const createCarData = numbers => {
   return {
     push: message => {
       if (message.topic === 'CarData') addReadings(message);
-      if (message.topic === 'Position') readSamples(message, addPositions);
+      if (message.topic === 'Position' && hasReadings) readSamples(message, addPositions);
     },
     of: number => cars[number],
     dropBefore: (number, time) => {

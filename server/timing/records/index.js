@@ -10,7 +10,7 @@ import {classifyRace} from './raceClassification.js';
 import {createRaceControl} from './raceControl.js';
 import {rosterOf} from './roster.js';
 import {stintsOf} from './stints.js';
-import {createTelemetry} from './telemetry.js';
+import {createTelemetry, spanOfLaps} from './telemetry.js';
 import {createTimingLog} from './timingLog.js';
 
 const lapRows = ({number, laps}) =>
@@ -73,6 +73,8 @@ export const createRecords = ({type, state}) => {
 
   return {
     push,
+    /** Takes car data or positions that were left out while timing was read. */
+    pushSamples: telemetry.push,
     finish: () => {
       now = Infinity;
     },
@@ -88,6 +90,7 @@ export const createRecords = ({type, state}) => {
       const messages = control.messages();
       return cars().flatMap(car => pits.stopsOf({...car, messages}));
     },
+    telemetrySpan: () => spanOfLaps(cars(), course.startT()),
     takeTelemetry: lengthM =>
       telemetry.take(cars(), {
         lengthM,

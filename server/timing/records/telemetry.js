@@ -18,6 +18,20 @@ const windowOf = (lap, before, startT) => {
   return {...end, from: before?.lap === lap.lap - 1 ? before.crossedAt : null, startsOnLine: true};
 };
 
+/** The stretch of the feed whose car data these laps need, with room for a silence at each end. */
+export const spanOfLaps = (cars, startT) => {
+  const span = {from: Infinity, to: -Infinity};
+  for (const {laps} of cars) {
+    laps.forEach((lap, index) => {
+      const {from, to} = windowOf(lap, laps[index - 1], startT);
+      if (!from || !to) return;
+      span.from = Math.min(span.from, from - 2 * MAX_SILENCE_MS);
+      span.to = Math.max(span.to, to + 2 * MAX_SILENCE_MS);
+    });
+  }
+  return span;
+};
+
 /** Whether all of a lap is in. A car in the pit lane may yet reach the line and be timed. */
 const isSettled = (lap, {readings}, now) => {
   const isCovered = lap.crossedAt !== null && readings.at(-1)?.at >= lap.crossedAt;
