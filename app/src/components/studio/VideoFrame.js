@@ -1,0 +1,33 @@
+import {StyleSheet} from 'react-native';
+import {WebView} from 'react-native-webview';
+import {addressOf} from '../../services/api';
+import {colours} from '../../theme';
+
+// iOS may put its own caption setting before a track's `default`, so that track is switched on here.
+const WATCH_VIDEO = `
+  var video = document.querySelector('video');
+  var chosen = video.querySelector('track[default]');
+  if (chosen) chosen.track.mode = 'showing';
+  video.onerror = () => window.ReactNativeWebView.postMessage('failed');
+  if (video.error) video.onerror();
+  true;`;
+
+/** Shows a `playerPage`. It is given the backend's origin, from which alone subtitles can be read. */
+export const VideoFrame = ({html, title, onFail}) => (
+  <WebView
+    aria-label={title}
+    source={{html, baseUrl: addressOf('')}}
+    injectedJavaScript={WATCH_VIDEO}
+    onMessage={onFail}
+    onError={onFail}
+    onRenderProcessGone={onFail}
+    onContentProcessDidTerminate={onFail}
+    allowsFullscreenVideo
+    allowsInlineMediaPlayback
+    mediaPlaybackRequiresUserAction={false}
+    scrollEnabled={false}
+    style={styles.frame}
+  />
+);
+
+const styles = StyleSheet.create({frame: {backgroundColor: colours.shell}});
