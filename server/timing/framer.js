@@ -59,7 +59,5 @@ export const createFramer = surveyor => {
     },
 
     lagMs: currentLagMs,
-    learnedTrack: placer.learnedTrack,
-    isTrackConfirmed: placer.isTrackConfirmed,
   };
 };

@@ -12,3 +12,13 @@ export const quantile = (values, share) =>
 export const median = values => quantile(values, 0.5);
 
 export const sum = values => values.reduce((total, value) => total + value, 0);
+
+/** The last whole number from `low` to below `high` that passes a test which fails only after it. */
+export const lastWhere = (low, high, passes) => {
+  while (high - low > 1) {
+    const middle = (low + high) >> 1;
+    if (passes(middle)) low = middle;
+    else high = middle;
+  }
+  return low;
+};

@@ -101,6 +101,7 @@ export const moveDot = (dot, row, {spot, laps}, scene) => {
     row.place = dot.isShown ? nextPlace(dot, aim) : firstPlace(dot, aim);
   } else if (row.path === 'pit') {
     row.path = 'garage';
+    dot.movedAt = -Infinity;
   }
   dot.isShown = row.place !== null;
   dot.place = row.place ?? dot.place;

@@ -1,3 +1,4 @@
+import {lastWhere} from '../maths.js';
 import {isFix, readSamples} from '../places/fixes.js';
 import {headingOf} from './projection.js';
 import {distanceBetween} from './trail.js';
@@ -35,14 +36,9 @@ export const createPositions = cars => {
 
   /** The sample that begins the step holding t, or -1. */
   const sampleBefore = t => {
-    let low = Math.max(0, count - KEPT_SAMPLES);
-    if (count - low < 2 || t < timeOf(low) || t > newestAt()) return -1;
-    for (let high = count - 1; high - low > 1;) {
-      const middle = (low + high) >> 1;
-      if (timeOf(middle) <= t) low = middle;
-      else high = middle;
-    }
-    return low;
+    const oldest = Math.max(0, count - KEPT_SAMPLES);
+    if (count - oldest < 2 || t < timeOf(oldest) || t > newestAt()) return -1;
+    return lastWhere(oldest, count - 1, sample => timeOf(sample) <= t);
   };
 
   const pointOf = (ring, sample) => {

@@ -4,11 +4,13 @@
  * and seconds; only their proportions matter.
  */
 import {lapShare, resampleLoop} from '../../../core/track.js';
+import {lastWhere} from '../maths.js';
 
 const STEP_M = 8;
-const BEND_STEPS = 3;
+// A racing line rounds corners off, so a bend is measured over 40 m either way.
+const BEND_STEPS = 5;
 const TOP_SPEED = 90;
-const CORNER_GRIP = 17;
+const CORNER_GRIP = 20;
 const BRAKING_GRIP = 15;
 const TRACTION = 11;
 // Grip from the wings, and drag, for each unit of speed squared.
@@ -61,22 +63,17 @@ export const createSpeedProfile = track => {
   for (const speed of speeds) elapsed.push(elapsed.at(-1) + 1 / speed);
   const times = elapsed.map(time => time / elapsed.at(-1));
 
-  return {
-    timeAt: place => {
-      const position = lapShare(place) * speeds.length;
-      const index = Math.min(speeds.length - 1, Math.floor(position));
-      return times[index] + (times[index + 1] - times[index]) * (position - index);
-    },
-
-    shareAt: lapTime => {
-      const time = lapShare(lapTime);
-      let low = 0;
-      for (let high = speeds.length; high - low > 1;) {
-        const middle = (low + high) >> 1;
-        if (times[middle] <= time) low = middle;
-        else high = middle;
-      }
-      return (low + (time - times[low]) / (times[low + 1] - times[low])) / speeds.length;
-    },
+  const timeAt = place => {
+    const position = lapShare(place) * speeds.length;
+    const index = Math.min(speeds.length - 1, Math.floor(position));
+    return times[index] + (times[index + 1] - times[index]) * (position - index);
   };
+
+  const shareAt = lapTime => {
+    const time = lapShare(lapTime);
+    const step = lastWhere(0, speeds.length, each => times[each] <= time);
+    return (step + (time - times[step]) / (times[step + 1] - times[step])) / speeds.length;
+  };
+
+  return {timeAt, shareAt};
 };
