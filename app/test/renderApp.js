@@ -35,6 +35,11 @@ export const press = async (name, role = /button|tab|radio|checkbox|link/) => {
   await wait(0);
 };
 
+export const turnOn = async name => {
+  fireEvent(screen.getByLabelText(name), 'valueChange', true);
+  await wait(100);
+};
+
 /** Starts the whole app against a fake backend that has the test season and `routes`. */
 export const renderApp = async ({routes, settings} = {}) => {
   const backend = fakeBackend({...seasonRoutes(), ...routes});

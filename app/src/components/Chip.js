@@ -1,6 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {radii, usePalette} from '../theme';
 import {AppText} from './AppText';
+import {Icon} from './Icon';
 import {Touchable} from './Touchable';
 
 /** A pill that is on or off, inside a full-size target. `dot` is a colour to show before the label. */
@@ -14,6 +15,7 @@ export const Chip = ({label, dot, selected = false, ...rest}) => {
     <Touchable role="checkbox" aria-checked={selected} style={styles.target} {...rest}>
       <View style={[styles.chip, look]}>
         {dot && <View style={[styles.dot, {backgroundColor: dot}]} />}
+        {selected && !dot && <Icon name="check" size={14} colour="page" />}
         <AppText variant="value" colour={selected ? 'page' : 'text'}>
           {label}
         </AppText>

@@ -1,18 +1,13 @@
 import {AppState, Linking} from 'react-native';
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {region} from '../../test/fakeLocalize';
 import {notifeeModule, phone} from '../../test/fakePhone';
-import {press, renderApp, wait} from '../../test/renderApp';
+import {press, renderApp, turnOn, wait} from '../../test/renderApp';
 
 const openSettings = async settings => {
   await renderApp({settings});
   await press(/^More, tab/);
   await press(/^Settings/);
-};
-
-const turnOn = async name => {
-  fireEvent(screen.getByLabelText(name), 'valueChange', true);
-  await wait(100);
 };
 
 /** The fan goes to the system's settings, does something there, and comes back. */

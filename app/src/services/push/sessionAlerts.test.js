@@ -130,6 +130,16 @@ test('alerts follow the chosen session types, the language and the toggle', asyn
   expect(phone.triggers.size).toBe(0);
 });
 
+test('R9: when a race is called off and later rounds renumber, alerts stay with their event', async () => {
+  const season = makeFullSeason();
+  const {app} = await alertScene({season});
+  const later = phone.armed().slice(5);
+  season.events.shift();
+  season.events.forEach(event => (event.round -= 1));
+  await app.visit();
+  expect(phone.armed().slice(0, later.length)).toEqual(later);
+});
+
 test('alerts reach across the turn of the season', async () => {
   const {app, backend} = await alertScene();
   const opener = {id: '2027-australia', round: 1, name: 'Opener', circuitId: 'melbourne'};
