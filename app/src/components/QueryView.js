@@ -16,13 +16,14 @@ const SLOW_AFTER_MS = 2000;
 
 /**
  * Draws a query's answer with `children(data)`. With no answer it shows a spinner, or the error
- * with a retry. An answer that could not be refreshed, or not soon, comes with its age.
+ * with a retry. An answer that could not be refreshed, or not soon, comes with its age, unless
+ * it is `ageless` because another QueryView on the page already tells that.
  */
-export const QueryView = ({query, children}) => {
+export const QueryView = ({query, ageless = false, children}) => {
   if (query.data === undefined) return query.isError ? <Failure query={query} /> : <Spinner />;
   return (
     <>
-      <CopyAge query={query} />
+      {!ageless && !query.isPlaceholderData && <CopyAge query={query} />}
       {children(query.data)}
     </>
   );

@@ -1,4 +1,4 @@
-import {useCallback} from 'react';
+import {useCallback, useMemo} from 'react';
 import {useSelector} from 'react-redux';
 import {useQuery} from '@tanstack/react-query';
 import {SeasonDetail} from '../../../core/schemas/season';
@@ -22,7 +22,8 @@ export const seasonQuery = year => ({
 export const useSeason = year => {
   const delayMs = useSelector(selectTvDelayMs);
   const {data: season} = useQuery(seasonQuery(year));
-  const now = useLatestPassed(season ? turningPoints(season, delayMs) : []);
+  const instants = useMemo(() => (season ? turningPoints(season, delayMs) : []), [season, delayMs]);
+  const now = useLatestPassed(instants);
   const select = useCallback(raw => seasonAsSeen(raw, now, delayMs), [now, delayMs]);
   return useQuery({...seasonQuery(year), select});
 };

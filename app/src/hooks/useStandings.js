@@ -2,7 +2,7 @@ import {useSelector} from 'react-redux';
 import {useQuery} from '@tanstack/react-query';
 import {z} from 'zod';
 import {Standing} from '../../../core/schemas/season';
-import {isRace} from '../../../core/sessions';
+import {isRace, seasonOf} from '../../../core/sessions';
 import {requestJson} from '../services/api';
 import {selectOnline} from '../store/backend';
 import {selectTvDelayMs} from '../store/settings';
@@ -28,3 +28,12 @@ export const useStandings = year => {
       : null;
   return useQuery({...standingsQuery(year, running?.id), enabled: !season.isPending});
 };
+
+/** Both tables as they stood after an earlier event; idle without one. */
+export const useStandingsAfter = eventId =>
+  useQuery({
+    queryKey: ['standingsAfter', eventId],
+    queryFn: () =>
+      requestJson(`/seasons/${seasonOf(eventId)}/standings?after=${eventId}`, Standings),
+    enabled: Boolean(eventId),
+  });

@@ -1,0 +1,70 @@
+import {StyleSheet, View} from 'react-native';
+import {useTranslation} from 'react-i18next';
+import {formatDate} from '../../i18n/dates';
+import {eventName} from '../../i18n/names';
+import {radii, space, usePalette} from '../../theme';
+import {isCancelled, isLive, isToCome} from '../../utils/agenda';
+import {dotted} from '../../utils/phrases';
+import {AppText} from '../AppText';
+import {ColourBar} from '../ColourBar';
+import {Icon} from '../Icon';
+import {Touchable} from '../Touchable';
+import {SessionRow} from './SessionRow';
+
+const newsOf = (event, isNext, t) => {
+  if (isLive(event)) return {text: t('agenda.live'), colour: 'bad'};
+  if (isCancelled(event)) return {text: t('agenda.cancelled')};
+  return isToCome(event) ? {text: isNext && t('agenda.next'), colour: 'link'} : {};
+};
+
+/** A weekend beside the day of its race. It opens to its sessions. */
+export const EventRow = ({event, isNext, open, onToggle, onLayout}) => {
+  const {t} = useTranslation();
+  const palette = usePalette();
+  const news = newsOf(event, isNext, t);
+  const days = [event.startDate, event.raceDate].map(day => formatDate(day, 'date'));
+
+  return (
+    <View onLayout={onLayout} style={styles.row}>
+      <View aria-hidden style={styles.date}>
+        <AppText variant="title" tabular colour={news.colour ? 'text' : 'ghost'}>
+          {Number(event.raceDate.slice(-2))}
+        </AppText>
+        <AppText variant="caps" colour="muted">
+          {formatDate(event.raceDate, 'month')}
+        </AppText>
+      </View>
+      <View style={[styles.card, {backgroundColor: palette.surface}]}>
+        <Touchable aria-expanded={open} onPress={onToggle} style={styles.heading}>
+          <ColourBar colour={palette[news.colour]} style={styles.bar} />
+          <View style={styles.texts}>
+            <AppText variant="caps" colour={(news.text && news.colour) || 'muted'}>
+              {dotted(event.round && t('agenda.round', {round: event.round}), news.text)}
+            </AppText>
+            <AppText variant="button">{eventName(event)}</AppText>
+            <AppText variant="meta" colour="muted">
+              {dotted(event.circuitName, [...new Set(days)].join(' – '))}
+            </AppText>
+          </View>
+          <Icon name={open ? 'up' : 'down'} size={16} colour="muted" />
+        </Touchable>
+        {open && event.sessions.map(session => <SessionRow key={session.id} session={session} />)}
+      </View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    gap: space.s,
+    paddingLeft: space.m,
+    paddingRight: space.gutter,
+    paddingVertical: space.xs,
+  },
+  date: {minWidth: 48, alignItems: 'center', paddingTop: space.m},
+  card: {flex: 1, borderRadius: radii.tile},
+  heading: {flexDirection: 'row', alignItems: 'center', gap: space.m, padding: space.m},
+  bar: {height: 'auto', alignSelf: 'stretch'},
+  texts: {flex: 1, gap: 2},
+});

@@ -1,0 +1,16 @@
+import {i18n} from '../../i18n';
+import {segmentName} from '../../utils/classification';
+
+export const sectorNames = () => [1, 2, 3].map(sector => i18n.t('sectors.short', {sector}));
+
+export const lapName = ({lap}) => i18n.t('laps.numbered', {lap});
+
+/** What there is to say of a lap in a session of that `type`, besides its times. */
+export const lapRemarks = ({position, qSegment, deleted, pitOut, pitIn}, type) =>
+  [
+    position && i18n.t('home.position', {position}),
+    qSegment && segmentName(qSegment, type),
+    deleted && i18n.t('laps.deleted'),
+    pitOut && i18n.t('laps.pitOut'),
+    pitIn && i18n.t('laps.pitIn'),
+  ].filter(Boolean);

@@ -1,0 +1,45 @@
+import {useContext} from 'react';
+import {ScrollView, StyleSheet} from 'react-native';
+import {useTranslation} from 'react-i18next';
+import {useFirstRows} from '../../../hooks/useFirstRows';
+import {space} from '../../../theme';
+import {spoken} from '../../../utils/phrases';
+import {Chip} from '../../Chip';
+import {SwipeLock} from '../../SwipeLock';
+
+const IN_VIEW = 6;
+
+/** A chip for each driver, on for those `picked`. Scrolling them does not turn the page. */
+export const DriverChips = ({drivers, onToggle}) => {
+  const {t} = useTranslation();
+  const lockSwipe = useContext(SwipeLock);
+  return (
+    <ScrollView
+      horizontal
+      role="toolbar"
+      aria-label={t('laps.pickOut')}
+      showsHorizontalScrollIndicator={false}
+      onTouchStart={() => lockSwipe(true)}
+      onTouchEnd={() => lockSwipe(false)}
+      onTouchCancel={() => lockSwipe(false)}
+      style={styles.scroller}
+      contentContainerStyle={styles.chips}
+    >
+      {useFirstRows(drivers, IN_VIEW).map(({id, code, name, colour, picked}) => (
+        <Chip
+          key={id}
+          label={code}
+          aria-label={spoken(code, name)}
+          dot={colour}
+          selected={picked}
+          onPress={() => onToggle(id)}
+        />
+      ))}
+    </ScrollView>
+  );
+};
+
+const styles = StyleSheet.create({
+  scroller: {flexGrow: 0},
+  chips: {gap: 6, paddingHorizontal: space.gutter},
+});

@@ -1,0 +1,35 @@
+import {useMemo} from 'react';
+import {StyleSheet} from 'react-native';
+import {useTranslation} from 'react-i18next';
+import {bestsOf, lapsOf} from '../../../../../core/laps';
+import {useFirstRows} from '../../../hooks/useFirstRows';
+import {space} from '../../../theme';
+import {driverOption} from '../../../utils/entrants';
+import {PickerButton} from '../../PickerButton';
+import {LapHeads, LapRow} from './LapRow';
+
+const IN_VIEW = 5;
+
+/** Every lap of one driver, who is picked above it. */
+export const LapList = ({laps, drivers, driverId, onChangeDriver, onOpenLap}) => {
+  const {t} = useTranslation();
+  const own = useMemo(() => lapsOf(laps, driverId), [laps, driverId]);
+  const bests = useMemo(() => ({purple: bestsOf(laps), green: bestsOf(own)}), [laps, own]);
+  return (
+    <>
+      <PickerButton
+        title={t('detail.driver')}
+        options={drivers.map(driverOption)}
+        value={driverId}
+        onChange={onChangeDriver}
+        style={styles.picker}
+      />
+      <LapHeads />
+      {useFirstRows(own, IN_VIEW).map(lap => (
+        <LapRow key={lap.lap} lap={lap} bests={bests} onOpen={onOpenLap} />
+      ))}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({picker: {marginHorizontal: space.gutter, marginTop: space.m}});

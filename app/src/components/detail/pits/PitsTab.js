@@ -1,0 +1,73 @@
+import {memo, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useTranslation} from 'react-i18next';
+import {usePits} from '../../../hooks/usePits';
+import {space} from '../../../theme';
+import {dotted} from '../../../utils/phrases';
+import {AppText} from '../../AppText';
+import {QueryView} from '../../QueryView';
+import {SegmentedControl} from '../../SegmentedControl';
+import {NothingYet} from '../NothingYet';
+import {useSessionScope} from '../SessionScope';
+import {SessionScroll} from '../SessionScroll';
+import {TyreKey} from './StintBar';
+import {StopRanking} from './StopRanking';
+import {Strategies} from './Strategies';
+
+export const PitsTab = memo(() => {
+  const pits = usePits(useSessionScope().session);
+  return (
+    <SessionScroll>
+      <QueryView query={pits.stops}>
+        {stops => (
+          <QueryView query={pits.stints} ageless>
+            {stints => <Pits stops={stops} stints={stints} laps={pits.laps} />}
+          </QueryView>
+        )}
+      </QueryView>
+    </SessionScroll>
+  );
+});
+
+const Pits = memo(({stops, stints, laps}) => {
+  const {t} = useTranslation();
+  const [order, setOrder] = useState('driver');
+  if (stops.length + stints.length === 0) {
+    return <NothingYet icon="stopwatch" title={t('pits.none')} message={t('pits.noneHint')} />;
+  }
+  const ranked = order === 'duration' && stops.length > 0;
+  const orders = [
+    {value: 'driver', label: t('pits.byDriver')},
+    {value: 'duration', label: t('pits.quickest')},
+  ];
+
+  return (
+    <>
+      <View style={styles.top}>
+        {stops.length > 0 && (
+          <>
+            <SegmentedControl
+              label={t('pits.order')}
+              options={orders}
+              value={order}
+              onChange={setOrder}
+            />
+            <AppText variant="meta" colour="muted">
+              {dotted(t('pits.stops', {count: stops.length}), t('pits.hint'))}
+            </AppText>
+          </>
+        )}
+        {!ranked && <TyreKey stints={stints} />}
+      </View>
+      {ranked ? (
+        <StopRanking stops={stops} />
+      ) : (
+        <Strategies stops={stops} stints={stints} laps={laps} />
+      )}
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  top: {gap: space.s, marginHorizontal: space.gutter, marginVertical: space.xs},
+});

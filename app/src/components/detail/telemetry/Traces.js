@@ -1,0 +1,95 @@
+import {memo, useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {deltaCurve, sampleAt, sectorDistances, thinSamples} from '../../../../../core/telemetry';
+import {roundTicks} from '../../../utils/chartScale';
+import {NO_VALUE} from '../../../utils/timeText';
+import {tracePoints} from '../../../utils/traces';
+import {Chart} from '../../charts/Chart';
+import {ChartArea} from '../../charts/ChartArea';
+import {DeltaChart} from '../../charts/DeltaChart';
+import {Lines} from '../../charts/Lines';
+
+const SCRUB_STEP_M = 5;
+const TOP_GEAR = 8;
+
+/** Car data against distance for one or two `runs`, each `{lap, samples, name, colour, dashed}`. */
+export const Traces = memo(({runs}) => {
+  const {t} = useTranslation();
+  const drawn = useMemo(() => runs.map(run => ({...run, thin: thinSamples(run.samples)})), [runs]);
+  const [a, b] = runs;
+  const delta = b
+    ? deltaCurve(a, b).map(({distanceM, deltaMs}) => ({x: distanceM, y: deltaMs}))
+    : [];
+  const lengthM = Math.max(1, ...runs.map(({samples}) => samples.at(-1)?.distanceM ?? 0));
+  const tops = runs.map(({samples}) => Math.max(0, ...samples.map(sample => sample.speedKph)));
+  const placeOf = distance => t('telemetry.metres', {distance});
+  const brakeText = on => (on ? t('telemetry.on') : t('telemetry.off'));
+  const shared = {placeOf, marks: a.samples.length > 0 ? sectorDistances(a).filter(Boolean) : []};
+
+  return (
+    <ChartArea to={lengthM} step={SCRUB_STEP_M}>
+      <Trace
+        {...shared}
+        runs={drawn}
+        field="speedKph"
+        title={t('telemetry.speed')}
+        note={t('telemetry.topSpeed', {speeds: tops.join(' / ')})}
+        textOf={speed => `${speed} ${t('telemetry.kph')}`}
+        height={150}
+        y={{from: 0, to: Math.max(300, ...tops), ticks: [0, 100, 200, 300]}}
+      />
+      {delta.length > 0 && (
+        <DeltaChart {...shared} points={delta} names={[a.name, b.name]} height={96} />
+      )}
+      <Trace
+        {...shared}
+        runs={drawn}
+        field="throttle"
+        title={t('telemetry.throttle')}
+        textOf={share => `${share}%`}
+        height={60}
+        y={{from: 0, to: 100, ticks: [0, 100], format: share => `${share}%`}}
+      />
+      <Trace
+        {...shared}
+        runs={drawn}
+        field="brake"
+        title={t('telemetry.brake')}
+        textOf={brakeText}
+        height={38}
+        y={{from: 0, to: 1, ticks: [0, 1], format: brakeText}}
+      />
+      <Trace
+        {...shared}
+        runs={drawn}
+        field="gear"
+        title={t('telemetry.gear')}
+        textOf={String}
+        height={84}
+        x={{ticks: roundTicks(0, lengthM * 0.95, 4), format: placeOf}}
+        y={{from: 0, to: TOP_GEAR, ticks: [2, 5, TOP_GEAR]}}
+      />
+    </ChartArea>
+  );
+});
+
+const Trace = ({runs, field, textOf, placeOf, ...chart}) => {
+  const {t} = useTranslation();
+  const lines = useMemo(
+    () => runs.map(run => ({...run, points: tracePoints(run, field)})),
+    [runs, field],
+  );
+  const readout = distanceM => ({
+    label: placeOf(distanceM),
+    values: runs.map(({samples, name, colour}, id) => {
+      const sample = sampleAt(samples, distanceM);
+      const y = sample && Number(sample[field]);
+      return {id, name, colour, y, text: sample ? textOf(y) : NO_VALUE};
+    }),
+  });
+  return (
+    <Chart label={t('telemetry.chart', {trace: chart.title})} readout={readout} {...chart}>
+      {plot => <Lines plot={plot} lines={lines} />}
+    </Chart>
+  );
+};

@@ -1,0 +1,70 @@
+import {useMemo, useState} from 'react';
+import {StyleSheet} from 'react-native';
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+import {useStandings, useStandingsAfter} from '../../hooks/useStandings';
+import {eventName} from '../../i18n/names';
+import {selectSettings} from '../../store/settings';
+import {space} from '../../theme';
+import {scoredEvents, standingRows} from '../../utils/championship';
+import {dotted} from '../../utils/phrases';
+import {EmptyState} from '../EmptyState';
+import {PickerButton} from '../PickerButton';
+import {QueryView} from '../QueryView';
+import {PointsChart} from './PointsChart';
+import {StandingsTable} from './StandingsTable';
+
+/** A season's table of one `kind` with its chart, as it stands or after any earlier round. */
+export const Championship = ({season, kind}) => {
+  const {t} = useTranslation();
+  const [after, setAfter] = useState(null);
+  const latest = useStandings(season.year);
+  const earlier = useStandingsAfter(after);
+  const rounds = scoredEvents(season, latest.data ?? [])
+    .map(event => ({
+      value: event.id,
+      label: dotted(event.round && t('standings.after', {round: event.round}), eventName(event)),
+    }))
+    .reverse();
+
+  return (
+    <>
+      {rounds.length > 0 && (
+        <PickerButton
+          title={t('standings.round')}
+          options={rounds}
+          value={after ?? rounds[0].value}
+          onChange={id => setAfter(id === rounds[0].value ? null : id)}
+          style={styles.picker}
+        />
+      )}
+      <QueryView query={after ? earlier : latest}>
+        {standings => <Standings season={season} standings={standings} kind={kind} />}
+      </QueryView>
+    </>
+  );
+};
+
+const Standings = ({season, standings, kind}) => {
+  const {t} = useTranslation();
+  const settings = useSelector(selectSettings);
+  const [rows, events] = useMemo(
+    () => [standingRows(season, standings, kind, settings), scoredEvents(season, standings)],
+    [season, standings, kind, settings],
+  );
+  if (rows.length === 0) {
+    return (
+      <EmptyState icon="trophy" title={t('standings.none')} message={t('standings.noneHint')} />
+    );
+  }
+  return (
+    <>
+      <PointsChart rows={rows} events={events} />
+      <StandingsTable key={kind} rows={rows} kind={kind} />
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  picker: {marginHorizontal: space.gutter, marginVertical: space.xs},
+});

@@ -1,0 +1,52 @@
+/* Which laps the Telemetry tab shows, and how it draws them. */
+import {bestLap, lapsOf} from '../../../core/laps';
+import {colours, palettes} from '../theme';
+
+const STEPPED_FIELDS = ['brake', 'gear'];
+
+/**
+ * The lap that a choice `{driverId, lap?}` means: without a number the driver's best, and without a
+ * choice anyone's. The lap that is `taken` by the other trace is never the default.
+ */
+export const chosenLap = (laps, choice, taken) => {
+  const own = lapsOf(laps, choice?.driverId);
+  const free = (own.length > 0 ? own : laps).filter(lap => lap !== taken);
+  return own.find(({lap}) => lap === choice.lap) ?? bestLap(free) ?? free[0] ?? taken;
+};
+
+const isPale = (colour = colours.white) => /^#([89a-f].){3}$/i.test(colour);
+
+/**
+ * A name and a line for each of one or two laps. Two traces mostly overlap, and teams' colours can
+ * be alike, so the second is dashed in a colour that stands out from the first's.
+ */
+export const traceLooks = (laps, entrantOf) => {
+  const [first, second] = laps.map(lap => entrantOf(lap.driverId));
+  const contrast = isPale(first.colour) ? palettes.dark.warning : colours.white;
+  return laps.map((lap, index) => {
+    const {code} = index === 0 ? first : second;
+    return {
+      lap,
+      name: first.id === second?.id ? `${code} ${lap.lap}` : code,
+      colour: index === 0 ? first.colour : contrast,
+      width: index === 0 ? 2 : 1.25,
+      dashed: index > 0,
+    };
+  });
+};
+
+const steps = (samples, field) =>
+  samples.flatMap((sample, index) => {
+    const at = ({[field]: value}) => ({x: sample.distanceM, y: Number(value)});
+    const before = samples[index - 1];
+    if (before && before[field] !== sample[field]) return [at(before), at(sample)];
+    return before && index < samples.length - 1 ? [] : [at(sample)];
+  });
+
+/** A trace's points: from the `thin` samples, or as steps at each change in all the `samples`. */
+export const tracePoints = ({samples, thin}, field) =>
+  STEPPED_FIELDS.includes(field)
+    ? steps(samples, field)
+    : thin
+        .map(sample => ({x: sample.distanceM, y: sample[field]}))
+        .filter(({y}, index, all) => y !== all[index - 1]?.y || y !== all[index + 1]?.y);
