@@ -7,7 +7,7 @@ import {postVote, seasonWithResults} from '../../test/support/content.js';
 import {seedDemoContent} from './content.js';
 import {stageRace} from './liveRace.js';
 
-test('every start has one open and one published poll, dated from today, and keeps the votes', async t => {
+test('every start has an episode, an open and a published poll dated from today, and keeps the votes', async t => {
   const backend = await startTestBackend({demo: true});
   t.after(backend.close);
   await backend.operate('season.import', seasonWithResults('2026-australia', '2026-china'));
@@ -19,6 +19,8 @@ test('every start has one open and one published poll, dated from today, and kee
       polls.map(({eventId, state}) => `${eventId} ${state}`),
       ['2026-china open', '2026-australia published'],
     );
+    const [episode, ...others] = await backend.get('/episodes');
+    assert.deepEqual([episode.id, others], ['2026-australia-race', []]);
     return polls;
   };
 
