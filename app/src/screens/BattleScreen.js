@@ -1,8 +1,26 @@
+import {useFocusEffect} from '@react-navigation/native';
+import {BattleView} from '../components/battle/BattleView';
+import {useBattle} from '../components/battle/useBattle';
 import {Page} from '../components/Page';
-import {PageHeader} from '../components/PageHeader';
+import {Player, usePlayback} from '../hooks/usePlayback';
+import {livePlayer} from '../services/live/livePlayer';
+import {watchPlayer} from '../services/live/watchPlayer';
 
-export const BattleScreen = () => (
-  <Page>
-    <PageHeader title="Battle" />
-  </Page>
-);
+/** Takes over the playhead of the screen that opened it, which `source` names. */
+export const BattleScreen = ({route: {params}}) => {
+  const player = params.source === watchPlayer.source ? watchPlayer : livePlayer;
+  useFocusEffect(player.hold);
+  return (
+    <Page tone="dark">
+      <Player value={player}>
+        <Fight opening={params.battle} />
+      </Player>
+    </Page>
+  );
+};
+
+const Fight = ({opening}) => {
+  const playback = usePlayback();
+  const battle = useBattle(opening, playback);
+  return battle && <BattleView battle={battle} playback={playback} />;
+};

@@ -1,0 +1,30 @@
+import {memo, useMemo} from 'react';
+import {colours, tint} from '../../theme';
+import {CarMarkers} from '../live/CarMarkers';
+import {MapFrame} from '../live/MapFrame';
+import {TrackLines} from '../live/TrackLines';
+import {useMapScene} from '../live/useMapScene';
+
+const TRACK_WIDTH = 22;
+
+/** The track from close up, following the cars with these `numbers`. */
+export const BattleMap = memo(({track, ...rest}) => (
+  <MapFrame track={track}>{stage => <CloseUp stage={stage} {...rest} />}</MapFrame>
+));
+
+const CloseUp = ({stage, roster, numbers, warning}) => {
+  const view = useMemo(() => ({...stage, followed: numbers, closeUp: true}), [stage, numbers]);
+  const {scene, fit} = useMapScene(view);
+  return (
+    <>
+      <TrackLines
+        track={stage.track}
+        size={stage.size}
+        fit={fit}
+        width={TRACK_WIDTH}
+        colour={warning ? tint(warning, 0.5) : colours.sectors.none}
+      />
+      <CarMarkers entries={roster} marked={numbers} scene={scene} />
+    </>
+  );
+};

@@ -1,0 +1,115 @@
+import {memo} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useTranslation} from 'react-i18next';
+import {useNavigation} from '@react-navigation/native';
+import {isRace} from '../../../../core/sessions';
+import {formatClock} from '../../../../core/times';
+import {useSession} from '../../hooks/useSession';
+import {eventName, sessionName} from '../../i18n/names';
+import {space} from '../../theme';
+import {partName, statusOf} from '../../utils/liveStatus';
+import {dotted, spoken} from '../../utils/phrases';
+import {NO_VALUE} from '../../utils/timeText';
+import {AppText} from '../AppText';
+import {IconButton} from '../IconButton';
+import {StatusPill} from '../StatusPill';
+
+/** Which session this is, how far it has got and its flag. */
+export const LiveHeader = ({timeline, frame, replay, back}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <View style={styles.header}>
+      {back && (
+        <IconButton icon="back" label={t('common.back')} onPress={() => navigation.goBack()} />
+      )}
+      <View style={styles.texts}>
+        <Title timeline={timeline} replay={replay} />
+        <View style={styles.progress}>
+          {isRace(timeline.type) ? (
+            <LapCounter lap={frame.lap} total={frame.totalLaps} />
+          ) : (
+            <Clock part={partName(timeline, frame)} remainingMs={frame.remainingMs} />
+          )}
+          <FlagPill {...statusOf(frame)} />
+        </View>
+      </View>
+    </View>
+  );
+};
+
+export const FlagPill = memo(({name, colour}) => {
+  const {t} = useTranslation();
+  return (
+    <StatusPill testID="flag" aria-live="polite" label={t(`liveStatus.${name}`)} colour={colour} />
+  );
+});
+
+const Title = memo(({timeline, replay}) => {
+  const {t} = useTranslation();
+  const {event} = useSession(timeline.sessionId);
+  return (
+    <View style={styles.title}>
+      {replay && (
+        <AppText variant="caps" colour="link">
+          {t('live.replay')}
+        </AppText>
+      )}
+      <AppText role="heading" variant="value" colour="muted" numberOfLines={1} style={styles.texts}>
+        {dotted(sessionName(timeline.type), event ? eventName(event) : timeline.eventName)}
+      </AppText>
+    </View>
+  );
+});
+
+const LapCounter = memo(({lap, total}) => {
+  const {t} = useTranslation();
+  const shown = lap === null ? NO_VALUE : Math.min(lap, total ?? lap);
+  const label = total ? t('live.lapOf', {lap: shown, total}) : t('live.lapNumber', {lap: shown});
+  return (
+    <Figure label={label} before={t('live.lap')} value={shown} after={total && `/ ${total}`} />
+  );
+});
+
+const Clock = ({part, remainingMs}) => {
+  const {t} = useTranslation();
+  const time = remainingMs === null ? NO_VALUE : formatClock(remainingMs);
+  return <Figure label={spoken(part, t('live.timeLeft', {time}))} before={part} value={time} />;
+};
+
+const Figure = ({label, before, value, after}) => (
+  <View testID="progress" accessible role="group" aria-label={label} style={styles.figure}>
+    {before && (
+      <AppText variant="word" colour="muted">
+        {before}
+      </AppText>
+    )}
+    <AppText variant="figure" tabular>
+      {value}
+    </AppText>
+    {after && (
+      <AppText variant="word" colour="muted" tabular>
+        {after}
+      </AppText>
+    )}
+  </View>
+);
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.m,
+    paddingHorizontal: space.gutter,
+    paddingTop: space.s,
+  },
+  texts: {flex: 1},
+  title: {flexDirection: 'row', alignItems: 'center', gap: space.s},
+  progress: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.s,
+  },
+  figure: {flexDirection: 'row', alignItems: 'baseline', gap: 5},
+});

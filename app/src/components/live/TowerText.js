@@ -1,0 +1,19 @@
+import {useWindowDimensions} from 'react-native';
+import {AppText} from '../AppText';
+
+// The tower shares the screen's width with the map, so it grows only so far with the text size.
+const MOST_GROWTH = 1.3;
+
+export const useTowerScale = () =>
+  Math.max(1, Math.min(useWindowDimensions().fontScale, MOST_GROWTH));
+
+/** One line of figures in a cell of fixed size. */
+export const TowerText = ({variant = 'meta', ...rest}) => (
+  <AppText
+    variant={variant}
+    tabular
+    numberOfLines={1}
+    maxFontSizeMultiplier={MOST_GROWTH}
+    {...rest}
+  />
+);

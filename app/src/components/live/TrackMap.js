@@ -1,0 +1,45 @@
+import {memo, useEffect, useMemo} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {GestureDetector} from 'react-native-gesture-handler';
+import {usePalette} from '../../theme';
+import {CarMarkers} from './CarMarkers';
+import {MapFrame} from './MapFrame';
+import {TrackLines} from './TrackLines';
+import {useMapGestures} from './useMapGestures';
+import {useMapScene} from './useMapScene';
+
+const TRACK_WIDTH = 6;
+const FOLLOW_ZOOM = 2.5;
+
+/** The whole field on the track. The `chosen` car stands out, and is kept in view if `following`. */
+export const TrackMap = memo(({track, ...rest}) => (
+  <MapFrame track={track}>{stage => <Field stage={stage} {...rest} />}</MapFrame>
+));
+
+const Field = ({stage, roster, warning, chosen, following, onTap}) => {
+  const palette = usePalette();
+  const marked = useMemo(() => [chosen], [chosen]);
+  const view = useMemo(
+    () => ({...stage, followed: following ? marked : []}),
+    [stage, following, marked],
+  );
+  const {scene, fit, zoom, centre} = useMapScene(view);
+  const gesture = useMapGestures({...stage, scene, zoom, centre, onTap});
+
+  useEffect(() => zoom.set(following ? FOLLOW_ZOOM : 1), [following, zoom]);
+
+  return (
+    <GestureDetector gesture={gesture}>
+      <View collapsable={false} style={StyleSheet.absoluteFill}>
+        <TrackLines
+          track={stage.track}
+          size={stage.size}
+          fit={fit}
+          width={TRACK_WIDTH}
+          colour={warning ?? palette.ghost}
+        />
+        <CarMarkers entries={roster} marked={marked} scene={scene} />
+      </View>
+    </GestureDetector>
+  );
+};

@@ -1,0 +1,136 @@
+import {clamp} from 'react-native-reanimated';
+import {store, watchStore} from '../../store';
+import {selectTvDelayMs} from '../../store/settings';
+import {steadyNow} from '../../utils/steadyNow';
+import {createAiring} from './airing';
+import {connectLive} from './connection';
+import {LONGEST_STEP_MS} from './frameBuffer';
+import {createRunner} from './runner';
+import {delaysToMatchTv} from './tvMatch';
+
+// A playhead that is off its target runs a little fast or slow. One that is far off jumps.
+const CATCH_UP_MS = 4000;
+const MOST_RATE_CHANGE = 0.25;
+const JUMP_OVER_MS = 4000;
+// A backend that has just restarted says that nothing is on air until its feed is back.
+const OFF_AIR_AFTER_MS = 30_000;
+
+// The airing on screen, and the one on air. They differ while the fan's TV finishes the first.
+let airing = null;
+let onAir = null;
+let offAir = false;
+let connectedAt = 0;
+// `live` keeps to the target, and `joining` is about to jump there. `paused` and `behind` are the
+// fan's doing.
+let mode = 'joining';
+
+const nothing = status => ({status, frame: null, motion: null});
+
+/** Where to run from, and how fast, to be at `targetT` or to get there gently. */
+const steer = targetT => {
+  const {playhead, newest} = airing;
+  const t = playhead.position();
+  if (mode === 'paused') return {t, rate: 0};
+  if (mode === 'behind' && playhead.onward() < targetT) {
+    return {t: playhead.onward(), rate: newest.speed};
+  }
+
+  const offMs = (targetT - t) / Math.max(1, newest.speed);
+  const isHeldUp = playhead.starvedMs() !== null && offMs > 0;
+  const jumps = mode === 'joining' || isHeldUp || Math.abs(offMs) > JUMP_OVER_MS;
+  mode = 'live';
+  if (jumps) return {t: targetT, rate: newest.speed};
+  const change = clamp(offMs / CATCH_UP_MS, -MOST_RATE_CHANGE, MOST_RATE_CHANGE);
+  return {t, rate: newest.speed * (1 + change)};
+};
+
+const statusAt = t => {
+  const {playhead, newest, patienceMs} = airing;
+  const starvedMs = playhead.starvedMs();
+  if (starvedMs === null) return 'playing';
+  if (t < newest.frame.t) return starvedMs > patienceMs ? 'reconnecting' : 'playing';
+  if (newest.ended || (offAir && airing.silentMs() > OFF_AIR_AFTER_MS)) return 'idle';
+  return airing.silentMs() > patienceMs ? 'reconnecting' : 'playing';
+};
+
+const beforeFirstPacket = () => {
+  if (offAir) return nothing('idle');
+  const isLate = steadyNow() - connectedAt > LONGEST_STEP_MS;
+  return isLate ? {status: 'reconnecting', motion: null} : {motion: null};
+};
+
+const step = () => {
+  const delayMs = selectTvDelayMs(store.getState());
+  if (airing !== onAir && !airing?.isAheadOfTv(delayMs)) {
+    airing = onAir;
+    mode = 'joining';
+  }
+  if (!airing?.clock.isSet()) return beforeFirstPacket();
+  const {kind, speed, ended} = airing.newest;
+  const isOver = (ended || offAir) && !airing.isAheadOfTv(delayMs);
+  if (mode === 'joining' && isOver) return nothing('idle');
+
+  const header = airing.header();
+  if (!header) return nothing(airing.silentMs() > airing.patienceMs ? 'reconnecting' : 'loading');
+  const span = airing.span();
+  const targetT = airing.clock.targetT(delayMs);
+  if (span.fromT - targetT > JUMP_OVER_MS) return nothing('early');
+  if (span.fromT > targetT) return nothing('loading');
+
+  const {t, rate} = steer(targetT);
+  const shown = airing.playhead.runFrom(t, rate, span);
+  const status = statusAt(shown.motion.t);
+  if (status === 'idle') return nothing(status);
+  const [paused, behind] = [mode === 'paused', mode !== 'live'];
+  return {...header, ...shown, status, kind, speed, paused, behind};
+};
+
+const hear = packet => {
+  offAir = !packet;
+  if (packet && !onAir?.isContinuedBy(packet)) onAir = createAiring(packet, runner.refresh);
+  if (packet) onAir.hear(packet);
+  runner.refresh();
+};
+
+const switchTo = next => {
+  mode = next;
+  runner.refresh();
+};
+
+const connect = () => {
+  connectedAt = steadyNow();
+  offAir = false;
+  airing?.wake();
+  onAir?.wake();
+  if (mode === 'live') mode = 'joining';
+
+  let delayMs = selectTvDelayMs(store.getState());
+  const stopWatching = watchStore(selectTvDelayMs, newDelayMs => {
+    if (newDelayMs === delayMs) return;
+    delayMs = newDelayMs;
+    switchTo('joining');
+  });
+  const disconnect = connectLive(hear);
+  return () => {
+    stopWatching();
+    disconnect();
+  };
+};
+
+const runner = createRunner('live', {step, connect});
+
+/** Plays what is on air, in step with the fan's TV unless they pause or go back. */
+export const livePlayer = {
+  source: 'live',
+  hold: runner.hold,
+  buffer: () => airing.playhead.buffer,
+  pause: () => switchTo('paused'),
+  play: () => switchTo('behind'),
+  backToLive: () => switchTo('joining'),
+  delaysToMatchTv: () => delaysToMatchTv(airing),
+
+  rewind: ms => {
+    airing.playhead.runFrom(airing.playhead.position() - ms, 0, airing.span());
+    switchTo(mode === 'paused' ? mode : 'behind');
+  },
+};

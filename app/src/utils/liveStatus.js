@@ -1,0 +1,24 @@
+import {colours} from '../theme';
+
+/** What the status pill says: `{name, colour}`, the flag while cars run and otherwise the phase. */
+export const statusOf = ({phase, flag}) => {
+  if (phase === 'running' || (phase === 'suspended' && flag === 'red')) {
+    return {name: flag, colour: colours.flags[flag]};
+  }
+  return {name: phase, colour: phase === 'suspended' ? colours.flags.red : colours.white};
+};
+
+/** The colour that tints the track and the tower, or null when there is nothing to warn of. */
+export const warningOf = frame => {
+  const {colour} = statusOf(frame);
+  return colour === colours.white || colour === colours.flags.green ? null : colour;
+};
+
+/** How many of race control's messages, which are in order, the playhead has reached. */
+export const messageCountAt = ({messages}, frame) => {
+  const firstToCome = messages.findIndex(message => message.t > frame.t);
+  return firstToCome < 0 ? messages.length : firstToCome;
+};
+
+/** "Q2" or "SQ2"; null outside qualifying. */
+export const partName = (timeline, frame) => frame.part && `${timeline.type}${frame.part}`;

@@ -1,0 +1,136 @@
+/* The rules of Battle Mode, on the frames of a race or sprint (see schemas/live.js). */
+
+export const BATTLE_WITHIN_MS = 1000;
+export const BATTLE_OVER_MS = 1500;
+const BATTLE_OVER_LAPS = 2;
+
+// More cars than this do not fit a zoomed map; on lap 1 the whole field is one train.
+const MOST_CARS = 4;
+const RACING_FLAGS = ['green', 'yellow'];
+// Well under half of any lap, so two crossings this close belong to the same one.
+const SAME_LAP_WITHIN_MS = 25_000;
+
+const isRacing = car => car.state === 'running' && car.path === 'track';
+// A car's interval is to the nearest of these ahead of it.
+const hasInterval = car => car.state === 'running' || car.state === 'finished';
+
+/** Cuts a list before each item that `isCut(item, previous)`, and keeps the parts of two or more. */
+const groupsOf = (items, isCut) => {
+  const groups = [];
+  items.forEach((item, index) => {
+    if (index === 0 || isCut(item, items[index - 1])) groups.push([]);
+    groups.at(-1).push(item);
+  });
+  return groups.filter(group => group.length > 1);
+};
+
+const numbersOf = cars => cars.map(car => car.number);
+
+const isFighting = (car, ahead) =>
+  isRacing(car) && isRacing(ahead) && (car.gapToAheadMs ?? Infinity) <= BATTLE_WITHIN_MS;
+
+/** The trains of cars that are fighting for position, each as car numbers in running order. */
+export const findBattles = frame => {
+  const isRaceOn = frame.phase === 'running' || frame.phase === 'finished';
+  if (!isRaceOn || !RACING_FLAGS.includes(frame.flag)) return [];
+  const cars = frame.cars.filter(hasInterval);
+  return groupsOf(cars, (car, ahead) => !isFighting(car, ahead)).map(numbersOf);
+};
+
+/**
+ * The battle of the first `preferred` car that is in one, or else the one furthest up; or null. Its
+ * `numbers` are in running order, and if they split up it stays with the car that is its `focus`.
+ */
+export const chooseBattle = (frame, preferred = []) => {
+  const trains = findBattles(frame);
+  if (trains.length === 0) return null;
+  const focus = preferred.find(number => trains.flat().includes(number)) ?? trains[0][0];
+  const train = trains.find(numbers => numbers.includes(focus));
+  const centred = train.indexOf(focus) - MOST_CARS / 2;
+  const first = Math.max(0, Math.min(centred, train.length - MOST_CARS));
+  return {numbers: train.slice(first, first + MOST_CARS), focus, adrift: {}, end: null};
+};
+
+/** The gap from a car to one further down the order; null if an interval between is unknown. */
+export const gapBetween = (frame, aheadNumber, behindNumber) => {
+  const order = numbersOf(frame.cars);
+  const intervals = frame.cars
+    .slice(order.indexOf(aheadNumber) + 1, order.indexOf(behindNumber) + 1)
+    .filter(hasInterval)
+    .map(car => car.gapToAheadMs);
+  return intervals.includes(null) ? null : intervals.reduce((sum, ms) => sum + ms, 0);
+};
+
+const reasonToLeave = car => {
+  if (car.state === 'finished') return 'finished';
+  if (car.state !== 'running') return car.state === 'stopped' ? 'stopped' : 'retired';
+  return car.path === 'track' ? null : 'pit';
+};
+
+/** Without places, only the laps that were certainly run in full count. */
+const lapsBetween = (then, now) =>
+  then.place === null || now.place === null ? now.lap - then.lap - 1 : now.place - then.place;
+
+/** For each car that is out of touch with the one ahead: the car as it was when it lost touch. */
+const noteAdrift = (adrift, cars, frame) => {
+  const noted = {};
+  cars.slice(1).forEach((car, index) => {
+    const gapMs = gapBetween(frame, cars[index].number, car.number);
+    const isAdrift = gapMs === null ? car.number in adrift : gapMs > BATTLE_OVER_MS;
+    if (isAdrift) noted[car.number] = adrift[car.number] ?? car;
+  });
+  return noted;
+};
+
+/**
+ * A battle one frame on. Cars leave it one by one, and when no two are left it has an `end`:
+ * `{reason, number?}`, where the reason is gap, pit, stopped, retired or finished.
+ */
+export const advanceBattle = (battle, frame) => {
+  if (battle.end) return battle;
+  const cars = frame.cars.filter(car => battle.numbers.includes(car.number));
+  const racing = cars.filter(isRacing);
+  const adrift = noteAdrift(battle.adrift, racing, frame);
+  const isDropped = car =>
+    car.number in adrift && lapsBetween(adrift[car.number], car) >= BATTLE_OVER_LAPS;
+  const groups = groupsOf(racing, isDropped).map(numbersOf);
+  const group = groups.find(numbers => numbers.includes(battle.focus)) ?? groups[0];
+  // The same list is kept while it holds, so that the map has nothing to redo.
+  const numbers = group?.join() === battle.numbers.join() ? battle.numbers : group;
+  if (numbers) return {...battle, numbers, adrift};
+
+  const leaver = cars.find(reasonToLeave);
+  const end = leaver ? {reason: reasonToLeave(leaver), number: leaver.number} : {reason: 'gap'};
+  return {...battle, end};
+};
+
+const crossingsOf = (frames, number) =>
+  frames.flatMap(frame => frame.cars.find(car => car.number === number)?.crossings ?? []);
+
+/**
+ * The mini-sectors that both cars completed in `frames`, oldest first: `{miniSector, at, gapMs,
+ * deltaMs}`. The delta is the chaser's time there minus the other's, so negative means it gained.
+ */
+export const miniSectorDeltas = (frames, aheadNumber, chaserNumber) => {
+  const ahead = crossingsOf(frames, aheadNumber);
+  const gaps = crossingsOf(frames, chaserNumber).map(({miniSector, at}) => {
+    const same = ahead.find(
+      other => other.miniSector === miniSector && Math.abs(at - other.at) < SAME_LAP_WITHIN_MS,
+    );
+    return same && {miniSector, at, gapMs: at - same.at};
+  });
+  const count = Math.max(...ahead.map(crossing => crossing.miniSector)) + 1;
+
+  return gaps.flatMap((gap, index) => {
+    const before = gaps[index - 1];
+    const follows = gap && before && (before.miniSector + 1) % count === gap.miniSector;
+    return follows ? {...gap, deltaMs: gap.gapMs - before.gapMs} : [];
+  });
+};
+
+/** How much the gap grew over the last lap of those deltas; null if they do not go back so far. */
+export const changeOverLap = deltas => {
+  const now = deltas.at(-1);
+  const lapAgo = deltas.findLast(delta => delta !== now && delta.miniSector === now.miniSector);
+  return lapAgo ? now.gapMs - lapAgo.gapMs : null;
+};
