@@ -1,4 +1,5 @@
 import {BACKEND_URL} from '../src/constants/backendUrl';
+import {fakeSocketFor} from './fakeSocket';
 
 /** An answer with a status of its own, for `routes`. */
 export const reply = (status, body) =>
@@ -16,14 +17,18 @@ export const fakeBackend = routes => {
         serverTime: new Date(Date.now() + backend.clockOffsetMs).toISOString(),
         ...backend.status,
       }),
+      '/live/packet': () => new Uint8Array(0),
       ...routes,
     },
     status: {demo: false, revision: 1, live: null},
     offline: false,
     clockOffsetMs: 0,
     requests: [],
+    sockets: [],
+    socketsBlocked: false,
   };
 
+  global.WebSocket = fakeSocketFor(backend);
   global.fetch = async (url, {method = 'GET', body} = {}) => {
     if (backend.offline) throw new TypeError('Network request failed');
     const path = url.slice(BACKEND_URL.length);
