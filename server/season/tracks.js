@@ -31,7 +31,7 @@ export const layoutTrack = async (db, layoutId) => {
     startShare: layout.startPoint ? nearestShare(track.outline, layout.startPoint) : 0,
     reversed: layout.clockwise === !runsClockwise(track.outline),
   });
-  return {...track, outline, ...(layout.startPoint && {lineKnown: true})};
+  return {...track, outline};
 };
 
 /** Keeps what a session showed of its layout, and says whether that was new. */
