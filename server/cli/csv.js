@@ -6,14 +6,18 @@ import {LIMITS} from '../limits.js';
 const SEPARATORS = [',', ';', '\t', '|'];
 const MOST_TITLE_ROWS = 20;
 const NOT_TEXT = /[\0\uFFFD]/;
+const REASONS = {
+  ENOENT: 'there is no such file',
+  EISDIR: 'it is a folder',
+  EACCES: 'no permission',
+};
 
 /** "Car No.", "car_no" and "CARNO" are one heading. */
 const headingKey = text => text.toLowerCase().replace(/[^\p{L}\p{N}#]/gu, '');
 
 const readBytes = async path => {
   const refuse = cause => {
-    const reason = cause.code === 'ENOENT' ? 'there is no such file' : cause.code;
-    throw new Refusal(`Cannot read ${path}: ${reason}`, {cause});
+    throw new Refusal(`Cannot read ${path}: ${REASONS[cause.code] ?? cause.code}`, {cause});
   };
   if ((await stat(path).catch(refuse)).size > LIMITS.csvBytes) {
     throw new Refusal(`${path} is too large: the limit is ${LIMITS.csvBytes} bytes`);
