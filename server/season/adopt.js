@@ -39,6 +39,13 @@ const moveEvent = async (tx, id, newId) => {
     [id, newId],
   );
   for (const session of sessions) await moveSession(tx, session, newId);
+  for (const table of ['polls', 'episodes']) {
+    await tx.query(
+      `update ${table} set event_id = $2
+       where event_id = $1 and not exists (select from ${table} where event_id = $2)`,
+      [id, newId],
+    );
+  }
 };
 
 /** Before `listed` events are stored, gives their ids to the feed's events that are the same. */

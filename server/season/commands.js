@@ -43,8 +43,9 @@ const resultAction = async (id, path, {remove, ...options}) => {
     await operate(options, 'result.remove', {id});
     return console.log(`Removed your classification of ${id}`);
   }
-  if (!path)
+  if (!path) {
     return console.log(resultCells(await operate(options, 'result.show', {id})).join('\n'));
+  }
   const results = await operate(options, 'result.correct', {id, rows: await readResultFile(path)});
   const extras = [{points: 'points', reason: 'reason'}, ...results];
   const withExtras = (cells, index) => [...cells, extras[index].points, extras[index].reason];
@@ -56,7 +57,6 @@ const circuitAction =
   async (id, {svg, ...options}) => {
     const circuit = await operate(options, name, {id});
     const {layoutId, lengthM, start, clockwise, learned} = circuit;
-    if (svg) await writeFile(svg, drawCircuit(circuit));
     console.log(
       tableOf([
         ['Layout', `${layoutId} (${circuit.name}), ${lengthM} m`],
@@ -71,6 +71,7 @@ const circuitAction =
         ],
       ]),
     );
+    if (svg) await writeFile(svg, drawCircuit(circuit));
   };
 
 const parsePercent = text => {

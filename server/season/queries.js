@@ -110,15 +110,22 @@ const eventsUpTo = (calendar, eventId) => {
   return calendar.slice(0, index + 1);
 };
 
-/** Standing[] after the event `after`, or so far, as if the session `without` had no result. */
+const sessionsBefore = (calendar, sessionId) => {
+  const rows = calendar.flatMap(event => event.sessions);
+  const index = sessionId ? rows.findIndex(row => row.id === sessionId) : rows.length;
+  if (index < 0) throw notFound(`session ${sessionId} in that season`);
+  return rows.slice(0, index);
+};
+
+/** Standing[] after the event `after`, or so far, leaving out session `without` and all later. */
 export const readStandings = async (db, year, {after, without} = {}) => {
-  const events = eventsUpTo(await readCalendar(db, year), after);
-  const counts = row =>
-    isRace(row.type) && row.resultSource && !isCancelled(row) && row.id !== without;
-  const ids = events.flatMap(event => event.sessions.filter(counts).map(row => row.id));
+  const calendar = await readCalendar(db, year);
+  const ids = sessionsBefore(calendar, without)
+    .filter(row => isRace(row.type) && !isCancelled(row))
+    .map(row => row.id);
   const classifications = await bestClassifications(db, ids);
   const results = new Map(classifications.map(best => [best.sessionId, withDrivers(best)]));
-  const rounds = events
+  const rounds = eventsUpTo(calendar, after)
     .map(({id, deductions, sessions}) => ({
       eventId: id,
       deductions,

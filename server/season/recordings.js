@@ -96,13 +96,13 @@ export const attachRecording = async (tx, recording) => {
 
 /** Call it whenever live frames are stored: a session is live for as long as they keep coming. */
 export const noteLiveFrame = async (tx, sessionId) => {
-  const now = new Date();
+  const now = Date.now();
   const session = await requireSessionRow(tx, sessionId);
   await tx.query('update sessions set last_frame_at = $2 where id = $1', [
     sessionId,
-    now.toISOString(),
+    new Date(now).toISOString(),
   ]);
-  if (!hasRecentFrame(session, now.getTime())) await markChanged(tx);
+  if (!hasRecentFrame(session, now)) await markChanged(tx);
 };
 
 export const cancelFromFeed = async (tx, sessionId) => {

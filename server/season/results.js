@@ -73,7 +73,7 @@ export const saveClassification = async (tx, {sessionId, source, results}) => {
 };
 
 /** Results with points by the rules, for those that have none. */
-export const withPoints = (results, {season, type}, totalLaps) => {
+const withPoints = (results, {season, type}, totalLaps) => {
   const leaderLaps = results[0].laps || undefined;
   const race = {year: season, type, leaderLaps, totalLaps};
   return results.map(result => ({...result, points: result.points ?? pointsFor(result, race)}));

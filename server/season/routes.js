@@ -41,7 +41,7 @@ export const seasonRoutes = [
     params: ByYear,
     query: z.object({
       after: Id.optional().describe('An event: the standings as they were after it'),
-      without: Id.optional().describe('A session: as if it had no result yet'),
+      without: Id.optional().describe('A session: the standings as they were before it'),
     }),
     response: z.array(Standing),
     handler: ({db, params, query}) => readStandings(db, params.year, query),

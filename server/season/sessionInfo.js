@@ -36,8 +36,9 @@ export const startUtcOf = info => {
   return new Date(Date.parse(`${localStartOf(info)}Z`) - sign * offsetMs).toISOString();
 };
 
-/** The archive's path holds the race's date; without it, the race is on the coming Sunday. */
+/** The archive's path holds the race's date; without it, a race to come is on the Sunday. */
 const raceDateOf = (info, date) => {
+  if (sessionTypeOf(info) === 'Race') return date;
   const inPath = /^\d{4}\/([\d-]{10})_/.exec(info?.Path)?.[1];
   const daysToSunday = (7 - new Date(date).getUTCDay()) % 7;
   const isPlausible = inPath >= date && inPath <= addDays(date, 3);

@@ -14,9 +14,11 @@ export const inFile = (path, read) => {
 
 /** A YAML file, checked against a zod schema. Values stay text, so "07:00" or NO is not mangled. */
 export const readYaml = (path, schema) =>
-  inFile(path, () =>
-    parseOrRefuse(schema, yaml.load(readFileSync(path, 'utf8'), {schema: yaml.FAILSAFE_SCHEMA})),
-  );
+  inFile(path, () => {
+    const content = yaml.load(readFileSync(path, 'utf8'), {schema: yaml.FAILSAFE_SCHEMA});
+    if (!content) throw new Refusal('the file is empty');
+    return parseOrRefuse(schema, content);
+  });
 
 /** The same for a list whose file may be absent, which gives no rows. */
 export const readList = (path, schema) => (existsSync(path) ? readYaml(path, schema) : []);

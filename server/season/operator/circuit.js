@@ -42,6 +42,11 @@ export const setCircuit = async (tx, {id, start, direction, reset}) => {
     startPoint && JSON.stringify(startPoint),
     direction ? direction === 'clockwise' : kept.clockwise,
   ]);
+  await tx.query(
+    `update timelines set revision = revision + 1, track_revision = track_revision + 1
+     where layout_id = $1 and track is null`,
+    [layout.id],
+  );
   await markChanged(tx);
   return showCircuit(tx, {id});
 };

@@ -1,6 +1,6 @@
 /*
  * The operator's rows as results. Each row has `stored`, that car's result before the correction.
- * A column that the file leaves out, or leaves empty throughout, keeps the stored values.
+ * What the file leaves out is kept from it, but an empty cell in a column of times means no time.
  */
 import {withLapGaps} from '../../../core/laps.js';
 import {pointsFor} from '../../../core/points.js';
@@ -9,18 +9,13 @@ import {Refusal} from '../../errors.js';
 
 // One distance, in per cent, from each band in which the rules give other points.
 const DISTANCES = [100, 70, 40, 20];
+const TIMES = ['time', 'gapMs'];
+const SEGMENTS = ['q1Ms', 'q2Ms', 'q3Ms'];
 
-const isUsed = (rows, ...fields) =>
-  fields.some(field => rows.some(row => row[field] !== undefined));
+const isUsed = (rows, fields) => fields.some(field => rows.some(row => row[field] !== undefined));
 
-/** The fields of `defaults` for one of the rows. */
-const valuesOf = (rows, row, defaults) =>
-  Object.fromEntries(
-    Object.entries(defaults).map(([field, none]) => [
-      field,
-      (isUsed(rows, field) ? row : row.stored)[field] ?? none,
-    ]),
-  );
+/** Where a row's times come from: the file if it has any of these fields, or else the store. */
+const sourceOf = (rows, row, fields) => (isUsed(rows, fields) ? row : row.stored);
 
 /** A spreadsheet drops the plus from "+4.630", but no car takes under half the leader's time. */
 const withGapsApart = rows => {
@@ -32,11 +27,11 @@ const withGapsApart = rows => {
 
 /** `{time, gapMs}` for each row. Without the leader's time, only the gaps are known. */
 const timingsOf = rows => {
-  const sourceOf = row => (isUsed(rows, 'time', 'gapMs') ? row : row.stored);
+  const sources = rows.map(row => sourceOf(rows, row, TIMES));
   const gapOf = ({position, gapMs}) => (position === 1 ? 0 : (gapMs ?? null));
-  const leader = sourceOf(rows[0]);
+  const [leader] = sources;
   const leaderMs = leader.time ?? rows[0].stored.time ?? null;
-  return rows.map(sourceOf).map(row => {
+  return sources.map(row => {
     if (row.time && leaderMs) return {time: row.time, gapMs: row.time - leaderMs};
     if (gapOf(row) === null || gapOf(leader) === null) return {time: row.time ?? null, gapMs: null};
     const gapMs = gapOf(row) - gapOf(leader);
@@ -59,7 +54,7 @@ const mostOutOfOrder = results => {
 const withTimesInOrder = (results, rows) => {
   const odd = mostOutOfOrder(results);
   if (!odd) return results;
-  if (isUsed(rows, 'time', 'gapMs')) {
+  if (isUsed(rows, TIMES)) {
     const {origin} = rows[results.indexOf(odd)];
     throw new Refusal(
       `${origin}: car ${odd.number}'s time does not fit position ${odd.position}; correct it or empty the cell`,
@@ -76,22 +71,39 @@ const raceRunOf = (rows, {season, type}) => {
   return runs.find(run => winner && pointsFor(winner, run) === winner.points) ?? runs[0];
 };
 
+/** A disqualified car's fastest lap passes to the next quickest. */
+const fastestRowOf = rows =>
+  rows
+    .filter(({status, stored}) => status !== 'DSQ' && (stored.fastestLap || stored.bestLapMs))
+    .sort(
+      ({stored: a}, {stored: b}) => b.fastestLap - a.fastestLap || a.bestLapMs - b.bestLapMs,
+    )[0];
+
+const pointsOf = (rows, {origin, position, points}, byRules) => {
+  if (points === undefined && byRules > 0 && isUsed(rows, ['points'])) {
+    throw new Refusal(`${origin}: position ${position} usually scores; give its points, or 0`);
+  }
+  return points ?? byRules;
+};
+
 const raceResults = (results, rows, session) => {
   const [winner] = results;
   const run = raceRunOf(rows, session);
+  const fastest = fastestRowOf(rows);
   const resultOf = (result, index) => {
     const row = rows[index];
     const laps = row.lapsDown && !row.laps ? Math.max(0, winner.laps - row.lapsDown) : result.laps;
     const ranToEnd = result.position !== null || result.status === 'NC';
     const lapsDown = ranToEnd ? (row.lapsDown ?? Math.max(0, laps && winner.laps - laps)) : 0;
-    const extras = valuesOf(rows, row, {gridPosition: null, bestLapMs: null, fastestLap: false});
+    const {gridPosition = null, bestLapMs = null} = {...row.stored, ...row};
+    const extras = {gridPosition, bestLapMs, fastestLap: row === fastest};
     return {
       ...result,
       ...extras,
       laps,
       lapsDown,
       gapMs: index > 0 && result.position && lapsDown === 0 ? result.gapMs : null,
-      points: isUsed(rows, 'points') ? (row.points ?? 0) : pointsFor({...result, ...extras}, run),
+      points: pointsOf(rows, row, pointsFor({...result, ...extras}, run)),
     };
   };
   return withTimesInOrder(results.map(resultOf), rows);
@@ -99,8 +111,8 @@ const raceResults = (results, rows, session) => {
 
 const withSegments = (results, rows) =>
   results.map((result, index) => {
-    const {q1Ms, q2Ms, q3Ms} = valuesOf(rows, rows[index], {q1Ms: null, q2Ms: null, q3Ms: null});
-    const time = isUsed(rows, 'q1Ms', 'q2Ms', 'q3Ms') ? (q3Ms ?? q2Ms ?? q1Ms) : result.time;
+    const {q1Ms = null, q2Ms = null, q3Ms = null} = sourceOf(rows, rows[index], SEGMENTS);
+    const time = isUsed(rows, SEGMENTS) ? (q3Ms ?? q2Ms ?? q1Ms) : result.time;
     return {...result, q1Ms, q2Ms, q3Ms, time};
   });
 
@@ -115,7 +127,7 @@ export const resultsFrom = (typedRows, session) => {
     reason: row.reason ?? (row.status === row.stored.status ? row.stored.reason : null),
     lapsDown: 0,
     points: 0,
-    ...valuesOf(rows, row, {laps: 0}),
+    laps: row.laps ?? row.stored.laps ?? 0,
     ...timings[index],
   }));
   if (isRace(session.type)) return raceResults(results, rows, session);

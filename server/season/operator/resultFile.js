@@ -29,7 +29,7 @@ const STATUS_WORDS = {
   DSQ: ['dsq', 'dq', 'ex', 'disqualified', 'excluded'],
   NC: ['nc', 'not-classified'],
 };
-const NOTHING = /^(|[-–—]+|#?n\/?a|null|none|nan|no time)$/i;
+const NOTHING = /^(|[-–—]+|#?n\/?a|null|none|nan|no time|leader|winner)$/i;
 const PIT_LANE = /^(pl|pit ?(lane)?)$/i;
 
 const statusOf = text =>
@@ -106,10 +106,12 @@ const settleStatus = (position, said) => {
 
 const rowOf = ({line, ...cells}) => {
   const fields = Object.entries(cells)
+    .map(([column, text]) => [column, text.normalize('NFKC').replace(/^'/, '')])
     .filter(([, text]) => !NOTHING.test(text))
-    .map(([column, text]) => naming(column, () => CELLS[column](text.replace(/^'/, ''))));
+    .map(([column, text]) => naming(column, () => CELLS[column](text)));
   const {statusInTime, statusInPosition, ...row} = Object.assign({}, ...fields);
   if (row.number === undefined && !row.driver) throw new Refusal('it has no number and no driver');
+  if (row.position === 1 && row.reason) throw unreadable(row.reason, "a winner's time");
   return {
     ...row,
     status: settleStatus(row.position, row.status ?? statusInTime ?? statusInPosition),

@@ -12,7 +12,8 @@ const OFFSET = /^(?:z|utc|gmt)?\s*(?:([+-])(\d\d?):?([0-5]\d)?)?$/;
 const NUMERIC_DATE = /(?<![\d:])(\d{4}|\d\d?)([-/.])(\d\d?)\2(\d{4}|\d\d?)(?![\d:])t?/;
 const CLOCK =
   /(?<![\d+])(\d\d?)(?:[:.h](\d\d)(?::(\d\d)(?:\.(\d+))?)?|h\b|(?=\s*[ap]\.?m\b))\s*(?:([ap])\.?m\b\.?)?/;
-const AFTER_CLOCK = /^\s*(?:(?:utc|gmt)?\s*[+-][\d:]+|(?:z|utc|gmt)\b)/;
+const NAMED_OFFSET = /\b(?:utc|gmt)\b(?:\s*[+-][\d:]+)?/;
+const OFFSET_AFTER_CLOCK = /^\s*(?:[+-][\d:]+|z\b)/;
 
 const indexIn = (names, word) =>
   word.length < 3 ? -1 : names.split(' ').findIndex(name => name.startsWith(word));
@@ -56,7 +57,7 @@ const partsOf = text => {
   const clock = take(CLOCK);
   if (!clock) throw new Refusal('has no time of day like 15:00 or 3pm');
   rest = `${rest.slice(clock.index)} ${rest.slice(0, clock.index)}`;
-  const offset = take(AFTER_CLOCK)?.[0].trim();
+  const offset = (take(OFFSET_AFTER_CLOCK) ?? take(NAMED_OFFSET))?.[0].trim();
 
   const words = rest.split(/[\s,./()[\]-]+/).filter(word => !/^(at|on|of|the|)$/.test(word));
   const weekday = words.find(word => indexIn(WEEKDAYS, word) >= 0);
@@ -75,6 +76,7 @@ const offsetMsOf = text => {
 
 /** A function from an instant to the offset from UTC that holds then. */
 const zoneOf = ({zoneName, offset}) => {
+  if (offset && zoneName) throw new Refusal('has two time zones; keep one');
   if (offset) return () => offsetMsOf(offset);
   if (!zoneName) throw new Refusal(`could be the circuit's time, yours or UTC; add ${ZONES}`);
   try {

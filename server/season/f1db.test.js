@@ -1,0 +1,250 @@
+/* The real F1DB, imported by the command and read back through the routes. */
+import assert from 'node:assert/strict';
+import {existsSync, readdirSync, readFileSync} from 'node:fs';
+import {join} from 'node:path';
+import {after, before, describe, test} from 'node:test';
+import yaml from 'js-yaml';
+import {pointsFor} from '../../core/points.js';
+import {Circuit, Result, SeasonDetail, Standing} from '../../core/schemas/season.js';
+import {lineLength} from '../../core/track.js';
+import {DATA, needs} from '../../test/support/needs.js';
+import {assertHas, columnsOf, startSeasonBackend} from '../../test/support/season.js';
+import {markChanged} from '../db/meta.js';
+import {runsClockwise} from './outline.js';
+
+const F1DB = join(DATA, 'f1db');
+const YEARS = [2023, 2024, 2025, 2026];
+const FILES = {
+  fp1: 'free-practice-1',
+  fp2: 'free-practice-2',
+  fp3: 'free-practice-3',
+  sq: 'sprint-qualifying',
+  sprint: 'sprint-race',
+  q: 'qualifying',
+  race: 'race',
+};
+
+/** `{year, eventId, rows}` for each race that has this file, read apart from the importer. */
+const published = name =>
+  YEARS.flatMap(year => {
+    const races = join(F1DB, `src/data/seasons/${year}/races`);
+    return readdirSync(races)
+      .filter(race => existsSync(join(races, race, name)))
+      .map(race => ({
+        year,
+        eventId: `${year}-${race.slice(3)}`,
+        rows: yaml.load(readFileSync(join(races, race, name), 'utf8')),
+      }));
+  });
+
+describe('F1DB, 2023 to 2026', needs('data'), () => {
+  let backend;
+  const resultOf = async (sessionId, driverId) =>
+    (await backend.results(sessionId)).find(result => result.driverId === driverId);
+  const driverOf = async (year, id) =>
+    (await backend.get(`/seasons/${year}`)).drivers.find(driver => driver.id === id);
+
+  before(async () => {
+    backend = await startSeasonBackend();
+    await backend.f1c('import', F1DB);
+  });
+  after(() => backend.close());
+
+  test("all 407 classifications have F1DB's order, numbers, teams and points", async () => {
+    let count = 0;
+    for (const [suffix, file] of Object.entries(FILES)) {
+      for (const {eventId, rows} of published(`${file}-results.yml`)) {
+        const id = `${eventId}-${suffix}`;
+        const expected = rows
+          .filter(row => row === rows.findLast(other => other.driverId === row.driverId))
+          .map(row => ({...row, position: Number(row.position) || null, points: row.points ?? 0}));
+        const results = Result.array().parse(await backend.results(id));
+        assert.deepEqual(
+          columnsOf(results, 'position', 'driverId', 'number', 'teamId', 'points'),
+          columnsOf(expected, 'position', 'driverId', 'driverNumber', 'constructorId', 'points'),
+          id,
+        );
+        assert.ok(!results.some(result => result.provisional || result.gapMs < 0), id);
+        count++;
+      }
+    }
+    assert.equal(count, 407);
+  });
+
+  for (const [kind, name] of Object.entries({driver: 'driver', team: 'constructor'})) {
+    test(`${kind} standings equal the published ones after each of 81 rounds`, async () => {
+      const rounds = published(`${name}-standings.yml`);
+      assert.equal(rounds.length, 81);
+      for (const {year, eventId, rows} of rounds) {
+        const all = await backend.get(`/seasons/${year}/standings?after=${eventId}`);
+        const ours = Standing.array()
+          .parse(all)
+          .filter(row => row.kind === kind);
+        const scored = list => list.filter(row => row.points > 0);
+        assert.deepEqual(
+          columnsOf(scored(ours), 'position', 'refId', 'points'),
+          columnsOf(scored(rows), 'position', `${name}Id`, 'points'),
+        );
+        const missing = rows.filter(row => !ours.some(own => own.refId === row[`${name}Id`]));
+        assert.deepEqual(missing, [], eventId);
+      }
+    });
+  }
+
+  test('the standings without a session are those from before it began', async () => {
+    const standings = query => backend.get(`/seasons/2026/standings?${query}`);
+    assert.deepEqual(
+      await standings('without=2026-china-sprint'),
+      await standings('after=2026-australia'),
+    );
+    assertHas((await standings('without=2026-china-race'))[0], {points: 25 + 8});
+  });
+
+  test('the rules that score a provisional result give every published point', async () => {
+    for (const type of ['Race', 'Sprint']) {
+      for (const {year, eventId} of published(`${FILES[type.toLowerCase()]}-results.yml`)) {
+        for (const result of await backend.results(`${eventId}-${type.toLowerCase()}`)) {
+          assert.equal(pointsFor(result, {year, type}), result.points, result.sessionId);
+        }
+      }
+    }
+  });
+
+  test('every timed pit stop comes back', async () => {
+    for (const {eventId, rows} of published('pit-stops.yml')) {
+      const stops = await backend.get(`/sessions/${eventId}-race/pit-stops`);
+      const timed = rows.filter(row => row.time);
+      assert.deepEqual(
+        columnsOf(stops, 'driverId', 'lap').sort(),
+        columnsOf(timed, 'driverId', 'lap').sort(),
+        eventId,
+      );
+    }
+  });
+
+  test('every event has its round, and an outline of the right length and direction', async () => {
+    assert.deepEqual(columnsOf(await backend.get('/seasons'), 'year', 'rounds'), [
+      [2026, 23],
+      [2025, 24],
+      [2024, 24],
+      [2023, 22],
+    ]);
+    for (const year of YEARS) SeasonDetail.parse(await backend.get(`/seasons/${year}`));
+    for (const {eventId, rows: race} of published('race.yml')) {
+      const {round, circuitId, layoutId} = await backend.event(eventId);
+      const circuit = await backend.get(`/circuits/${circuitId}?layout=${layoutId}`);
+      const {outline} = Circuit.parse(circuit);
+      assert.deepEqual([round, layoutId], [race.round, race.circuitLayoutId]);
+      assert.equal(runsClockwise(outline), race.direction === 'CLOCKWISE', eventId);
+      assert.ok(Math.abs(lineLength(outline, {closed: true}) - race.courseLength * 1000) < 20);
+    }
+  });
+
+  test("Spa's outline starts just before the La Source hairpin, not on its longest straight", async () => {
+    const {outline, lengthM} = await backend.get('/circuits/spa-francorchamps');
+    const heights = outline.map(point => point.y);
+    const toHairpinM = (heights.indexOf(Math.max(...heights)) / outline.length) * lengthM;
+    assert.ok(toHairpinM > 200 && toHairpinM < 500, `${toHairpinM} m`);
+  });
+
+  test('R1: lapped, unclassified, retired and non-starting cars', async () => {
+    const expected = {
+      'oliver-bearman': {status: 'Finished', lapsDown: 1, gapMs: null},
+      'sergio-perez': {status: 'Finished', lapsDown: 3},
+      'lance-stroll': {status: 'NC', position: null, laps: 43},
+      'fernando-alonso': {status: 'DNF', position: null},
+      'oscar-piastri': {status: 'DNS', gridPosition: 5},
+      'nico-hulkenberg': {status: 'DNS'},
+    };
+    for (const [driverId, fields] of Object.entries(expected)) {
+      assertHas(await resultOf('2026-australia-race', driverId), fields);
+    }
+  });
+
+  test('R2: gaps count from the winner, not from a disqualified first car home', async () => {
+    const results = await backend.results('2024-belgium-race');
+    assertHas(results[0], {driverId: 'lewis-hamilton', gapMs: null});
+    assertHas(results[1], {driverId: 'oscar-piastri', gapMs: 647});
+    assertHas(await resultOf('2024-belgium-race', 'george-russell'), {status: 'DSQ', points: 0});
+  });
+
+  test('R3: a disqualified qualifier is last whatever his time', async () => {
+    const results = await backend.results('2026-miami-q');
+    assertHas(results.at(-1), {driverId: 'isack-hadjar', status: 'DSQ', q3Ms: 88_789, gapMs: null});
+    const places = results.map(result => result.position).filter(Boolean);
+    assert.equal(new Set(places).size, places.length);
+  });
+
+  test('R6: a car number belongs to its season', async () => {
+    assertHas(await resultOf('2025-china-race', 'max-verstappen'), {number: 1});
+    assertHas(await resultOf('2026-china-race', 'lando-norris'), {number: 1});
+    assertHas(await driverOf(2025, 'lando-norris'), {number: 4});
+    assertHas(await driverOf(2026, 'lando-norris'), {number: 1});
+  });
+
+  test('R7: a reserve has his practice result and no standing', async () => {
+    assertHas(await resultOf('2025-bahrain-fp1', 'ayumu-iwasa'), {number: 37, teamId: 'red-bull'});
+    assertHas(await driverOf(2025, 'ayumu-iwasa'), {reserve: true});
+    const standings = await backend.get('/seasons/2025/standings');
+    assert.ok(!standings.some(row => row.refId === 'ayumu-iwasa'));
+  });
+
+  test('R8: a driver changes team, and his points stay with the old one', async () => {
+    assertHas(await resultOf('2025-china-race', 'liam-lawson'), {teamId: 'red-bull'});
+    assertHas(await resultOf('2025-japan-race', 'liam-lawson'), {teamId: 'racing-bulls'});
+    assertHas(await driverOf(2025, 'liam-lawson'), {teamId: 'racing-bulls'});
+    const standings = await backend.get('/seasons/2025/standings?after=2025-japan');
+    // Three of these are Tsunoda's, from before he took Lawson's seat.
+    assert.equal(standings.find(row => row.refId === 'racing-bulls').points, 7);
+  });
+
+  test("R10: the 2026 Bahrain Grand Prix has Sepang's outline", async () => {
+    assertHas(await backend.event('2026-bahrain'), {circuitId: 'sepang', layoutId: 'sepang-1'});
+    assertHas(await backend.get('/circuits/sepang'), {layoutId: 'sepang-1', lengthM: 5543});
+    assertHas(await backend.event('2025-bahrain'), {circuitId: 'bahrain'});
+  });
+
+  test('R12: rounds long past without results are finished, and the standings remain', async t => {
+    t.mock.method(Date, 'now', () => Date.parse('2027-01-15'));
+    await backend.db.transaction(markChanged);
+    const sessions = (await backend.get('/seasons/2026')).events.flatMap(event => event.sessions);
+    assert.deepEqual([...new Set(sessions.map(session => session.state))], ['finished']);
+    assertHas(sessions.at(-1), {id: '2026-abu-dhabi-race', resultSource: null, resultsAt: null});
+    assert.deepEqual(await backend.results('2026-abu-dhabi-race'), []);
+    const [leader] = await backend.get('/seasons/2026/standings');
+    assert.equal(leader.history.at(-1).eventId, '2026-hungary');
+  });
+
+  test('R13: a driver listed twice appears once, as the later row', async () => {
+    const results = await backend.results('2023-great-britain-q');
+    const own = results.filter(result => result.driverId === 'valtteri-bottas');
+    assert.deepEqual(columnsOf(own, 'status', 'position'), [['DSQ', null]]);
+  });
+
+  test('sessions without start times keep the order of their weekend', async () => {
+    assert.deepEqual(
+      columnsOf((await backend.event('2023-azerbaijan')).sessions, 'type', 'startUtc'),
+      ['FP1', 'Q', 'SQ', 'Sprint', 'Race'].map(type => [type, null]),
+    );
+  });
+
+  test('an unknown season, event, session or circuit is 404', async () => {
+    for (const path of [
+      '/seasons/2027',
+      '/seasons/soon',
+      '/seasons/2026/standings?after=2025-china',
+      '/sessions/2026-china-fp2/results',
+      '/circuits/nowhere',
+      '/circuits/monza?layout=baku-1',
+    ]) {
+      const response = await backend.request(path);
+      assert.deepEqual([response.status, (await response.json()).code], [404, 'not_found'], path);
+    }
+  });
+
+  test('importing twice changes nothing', async () => {
+    const first = await backend.digest();
+    assert.match(await backend.f1c('import', join(F1DB, 'src/data')), /nothing new/);
+    assert.deepEqual(await backend.digest(), first);
+  });
+});
