@@ -10,8 +10,9 @@ import {addServeCommand} from './serve.js';
 import {addTokenCommands} from './token.js';
 
 const {version} = createRequire(import.meta.url)('../../package.json');
+// A message may quote a file, whose line breaks and escape codes must not reach the terminal.
 const report = message =>
-  process.stderr.write(`f1c: ${message.trim().replace(/\s*\n\s*/g, ' ')}\n`);
+  process.stderr.write(`f1c: ${message.replace(/\p{Cc}[\p{Cc}\s]*/gu, ' ').trim()}\n`);
 
 const program = new Command('f1c')
   .description('The backend and operator tools of Formula One Companion')
