@@ -4,7 +4,7 @@ const ENGLISH_NAMES = new Intl.DisplayNames('en', {type: 'language'});
 
 /** The locale that an operator means by "de", "DE", "de-AT", "German" or "Deutsch", if any. */
 export const localeNamed = text => {
-  const [name] = text.toLowerCase().split(/[-_]/);
+  const [name] = text.normalize('NFKC').toLowerCase().split(/[-_]/);
   return LOCALES.find(locale =>
     [locale, LANGUAGE_NAMES[locale], ENGLISH_NAMES.of(locale)].some(
       known => known.toLowerCase() === name,

@@ -24,11 +24,17 @@ const CATEGORIES = new Map([
   ...['driverteam', 'driverbyteam'].map(name => [name, 'driverTeam']),
 ]);
 
+// Chinese and Japanese keyboards type full-width letters.
+const folded = text => text.normalize('NFKC').toLowerCase();
+
+// Text pasted from a page has line breaks, and no-break spaces at which a phone cannot wrap it.
+const plain = text => text.replace(/\s+/g, ' ');
+
 const unknown = (column, value, known) =>
   new Refusal(`${column}: "${value}" is none of ${known.join(', ')}`);
 
 const questionOf = (row, origin) => {
-  const category = CATEGORIES.get(row.category.toLowerCase().replace(/[^a-z]/g, ''));
+  const category = CATEGORIES.get(folded(row.category).replace(/[^a-z]/g, ''));
   if (!category) throw unknown('category', row.category, QUESTION_CATEGORIES);
   const locale = localeNamed(row.locale || FALLBACK_LOCALE);
   if (!locale) throw unknown('locale', row.locale, LOCALES);
@@ -39,10 +45,10 @@ const questionOf = (row, origin) => {
     origin,
     category,
     locale,
-    prompt: row.prompt,
-    circuitId: row.circuit.toLowerCase().replace(/[\s_]+/g, '-') || null,
-    correct: row.correct,
-    wrong: [row.wrong1, row.wrong2, row.wrong3],
+    prompt: plain(row.prompt),
+    circuitId: folded(row.circuit).replace(/[\s_]+/g, '-') || null,
+    correct: plain(row.correct),
+    wrong: [row.wrong1, row.wrong2, row.wrong3].map(plain),
   });
 };
 
