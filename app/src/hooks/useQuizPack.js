@@ -29,5 +29,7 @@ export const useQuizPack = () => {
   const {i18n} = useTranslation();
   const own = useQuery(packQuery(i18n.language));
   const english = useQuery({...packQuery(FALLBACK_LOCALE), enabled: false});
-  return own.isError && !own.data && english.data ? english : own;
+  // Unlike `isError`, this holds while the download is tried again.
+  const failed = !own.data && own.errorUpdateCount > 0;
+  return failed && english.data ? english : own;
 };

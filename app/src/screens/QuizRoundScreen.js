@@ -6,6 +6,7 @@ import {AppText} from '../components/AppText';
 import {Page} from '../components/Page';
 import {PageHeader} from '../components/PageHeader';
 import {PillButton} from '../components/PillButton';
+import {CATEGORIES} from '../components/quiz/categories';
 import {MarkStrip} from '../components/quiz/MarkStrip';
 import {Question} from '../components/quiz/Question';
 import {RoundResult} from '../components/quiz/RoundResult';
@@ -16,9 +17,13 @@ import {useQuizRound} from '../hooks/useQuizRound';
 import {hapticTick} from '../services/haptics';
 import {space} from '../theme';
 
+const RIGHT = {colour: 'good', shown: 'quiz.right', spoken: 'quiz.rightSpoken'};
+const WRONG = {colour: 'bad', shown: 'quiz.wrong', spoken: 'quiz.wrongSpoken'};
+const LATE = {colour: 'bad', shown: 'quiz.late', spoken: 'quiz.lateSpoken'};
+
 const verdictOn = (given, {correctIndex}) => {
-  if (given === correctIndex) return 'right';
-  return given === null ? 'late' : 'wrong';
+  if (given === correctIndex) return RIGHT;
+  return given === null ? LATE : WRONG;
 };
 
 export const QuizRoundScreen = ({navigation, route}) => {
@@ -36,7 +41,7 @@ export const QuizRoundScreen = ({navigation, route}) => {
     hapticTick();
     const right = question.options[question.correctIndex];
     AccessibilityInfo.announceForAccessibility(
-      t(`quiz.${verdictOn(option, question)}Spoken`, {answer: right}),
+      t(verdictOn(option, question).spoken, {answer: right}),
     );
   };
 
@@ -44,7 +49,7 @@ export const QuizRoundScreen = ({navigation, route}) => {
     <Page>
       <PageHeader
         back
-        title={t(`quiz.${category}`)}
+        title={t(CATEGORIES[category].title)}
         subtitle={question && t('quiz.progress', {number: index + 1, total})}
       >
         {question && (
@@ -71,12 +76,8 @@ export const QuizRoundScreen = ({navigation, route}) => {
       </ScrollView>
       {question ? (
         <View style={[styles.foot, styles.row, {paddingBottom}]}>
-          <AppText
-            variant="section"
-            colour={verdict === 'right' ? 'good' : 'bad'}
-            style={styles.verdict}
-          >
-            {verdict && t(`quiz.${verdict}`)}
+          <AppText variant="section" colour={verdict?.colour} style={styles.verdict}>
+            {verdict && t(verdict.shown)}
           </AppText>
           <PillButton
             testID="quiz-next"

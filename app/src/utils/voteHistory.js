@@ -13,11 +13,15 @@ const outcomeOf = ({eventId}, polls, fanVotes) => {
   return {poll, verdict: verdictOf(poll, official)};
 };
 
-/** A season's finished races, newest first, each as `{race, poll, verdict}`. */
+/**
+ * A season's finished races, newest first, each as `{race, poll, verdict}`. Those whose result is
+ * not in come last, so that they do not bury the winners.
+ */
 export const historyOf = (season, polls, fanVotes) =>
   sessionsOf(season)
     .filter(isFinishedRace)
     .reverse()
+    .sort((a, b) => !a.resultSource - !b.resultSource)
     .map(race => ({race, ...outcomeOf(race, polls, fanVotes)}));
 
 export const driverName = (season, driverId) =>

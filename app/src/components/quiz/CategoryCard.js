@@ -6,13 +6,13 @@ import {radii, space, usePalette} from '../../theme';
 import {AppText} from '../AppText';
 import {Card} from '../Card';
 import {Icon} from '../Icon';
+import {CATEGORIES} from './categories';
 import {ScoreFigure} from './ScoreFigure';
-
-const ICONS = {circuit: 'circuit', driverTeam: 'helmet', mixed: 'swap'};
 
 export const CategoryCard = ({category, playable, onPress}) => {
   const {t} = useTranslation();
   const palette = usePalette();
+  const {icon, title, hint} = CATEGORIES[category];
   const scores = useSelector(selectQuizScores);
   const figureOf = (label, {score, total}) => (
     <ScoreFigure label={label} score={score} total={total} style={styles.column} />
@@ -23,12 +23,12 @@ export const CategoryCard = ({category, playable, onPress}) => {
     <Card testID={`quiz-${category}`} disabled={!playable} onPress={onPress} style={styles.card}>
       <View style={styles.head}>
         <View style={[styles.tile, {backgroundColor: palette.highlight}]}>
-          <Icon name={ICONS[category]} size={28} colour="link" />
+          <Icon name={icon} size={28} colour="link" />
         </View>
         <View style={styles.column}>
-          <AppText variant="section">{t(`quiz.${category}`)}</AppText>
+          <AppText variant="section">{t(title)}</AppText>
           <AppText variant="value" colour="muted">
-            {playable ? t(`quiz.${category}Hint`) : t('quiz.tooFew')}
+            {playable ? t(hint) : t('quiz.tooFew')}
           </AppText>
         </View>
         <Icon name="forward" size={18} colour="muted" />

@@ -28,7 +28,13 @@ export const Question = ({question: {prompt, options, correctIndex}, picture, gi
           {prompt}
         </AppText>
         {picture && (
-          <View accessible role="img" aria-label={t('quiz.picture')} style={styles.picture}>
+          <View
+            testID="quiz-picture"
+            accessible
+            role="img"
+            aria-label={t('quiz.picture')}
+            style={styles.picture}
+          >
             <SvgXml
               xml={picture}
               color={colours.white}
