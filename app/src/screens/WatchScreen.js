@@ -49,7 +49,7 @@ const Recording = ({query}) => {
   }
   return (
     <>
-      <PageHeader back title={t('watch.title')} />
+      <PageHeader back title={t('live.replay')} />
       <QueryView query={query}>
         {stored =>
           stored ? (

@@ -6,8 +6,7 @@ import {boundsOf, fitToBox} from '../../../core/track';
 // bearing when a card opens, and in Battle.
 const USUAL_BOX = {width: 230, height: 440};
 const TURN_STEP_DEGREES = 5;
-// Room for the codes of cars on the outermost corners.
-const EDGE = 34;
+const EDGE = 16;
 const EASE_MS = 160;
 const AT_REST_POINTS = 0.05;
 const AT_REST_SCALE = 0.0005;
@@ -37,11 +36,10 @@ export const turnToFit = track => {
 /** The camera that shows the whole track, and how far from there the track reaches. */
 export const overviewOf = (track, size) => {
   const {minX, maxX, minY, maxY} = boundsOf(track.outline);
-  const padding = Math.min(EDGE, size.width / 8, size.height / 8);
   return {
     x: (minX + maxX) / 2,
     y: (minY + maxY) / 2,
-    scale: fitToBox(track.outline, {...size, padding}).scale,
+    scale: fitToBox(track.outline, {...size, padding: EDGE}).scale,
     reachX: (maxX - minX) / 2,
     reachY: (maxY - minY) / 2,
   };

@@ -1,22 +1,28 @@
 /*
- * Where the drivers' codes go, so that those of a train of cars can all be read. A label sits
- * square to the track in a lane: 1 and -1 are next to the dot on either side, 2 and -2 beyond.
+ * Where the drivers' codes go, so that those of a train of cars can all be read. Each label takes
+ * one of a fixed set of slots around its dot, and keeps it until another is clearly better.
  */
 
-export const LABEL = {width: 32, height: 15};
+export const LABEL = {width: 29, height: 14};
 
-const LANES = [1, -1, 2, -2, 3, -3];
-const DOT_CLEARANCE = 7;
-// Costs, as square points of overlap: of each lane further out, and of changing lanes.
-const OUTER_LANE_COST = 45;
-const MOVE_COST = 35;
+const DOT_SIZE = 13;
+const BESIDE = (LABEL.width + DOT_SIZE) / 2 + 3;
+const COLUMNS = [BESIDE, -BESIDE, 0, BESIDE + LABEL.width, -BESIDE - LABEL.width];
+const ROWS = [0, -1, 1, -2, 2, -3, 3, -4, 4].map(row => row * (LABEL.height + 2));
+// Costs, as square points of overlap: of each point away from the dot, of changing slots, and of a
+// tether that strikes through another label.
+const DISTANCE_COST = 1.5;
+const MOVE_COST = 30;
+const STRIKE_COST = 80;
+const TRACK_SIZE = 5;
 
-const offsetIn = (lane, normal) => {
-  'worklet';
-  const depth = Math.abs(normal.x) * LABEL.width + Math.abs(normal.y) * LABEL.height;
-  const distance = Math.sign(lane) * (DOT_CLEARANCE + depth * (Math.abs(lane) - 0.5));
-  return {x: normal.x * distance, y: normal.y * distance};
-};
+/** The offsets from a dot at which its label can be, nearest first. */
+export const SLOTS = COLUMNS.flatMap(x => ROWS.map(y => ({x, y})))
+  .filter(({x, y}) => x !== 0 || y !== 0)
+  .map(({x, y}) => ({x, y, cost: Math.hypot(0.6 * x, y) * DISTANCE_COST}))
+  .sort((a, b) => a.cost - b.cost);
+
+const REACH = Math.max(...COLUMNS) + LABEL.width;
 
 const overlapOf = (x, y, box) => {
   'worklet';
@@ -26,35 +32,59 @@ const overlapOf = (x, y, box) => {
   return Math.min(across, LABEL.width, box.width) * Math.min(down, LABEL.height, box.height);
 };
 
-/** How much of a label at a point would be covered by `boxes`, or lie outside the map. */
-const hiddenArea = (x, y, boxes, size) => {
+const isLabelAt = (x, y, box) => {
   'worklet';
-  const map = {x: size.width / 2, y: size.height / 2, width: size.width, height: size.height};
-  let area = LABEL.width * LABEL.height - overlapOf(x, y, map);
-  for (let index = 0; index < boxes.length; index++) area += overlapOf(x, y, boxes[index]);
-  return area;
+  const isLabel = box.width === LABEL.width;
+  return isLabel && Math.abs(x - box.x) < box.width / 2 && Math.abs(y - box.y) < box.height / 2;
+};
+
+/** What a dot's label should not cover: other labels, dots and the track, as far as it can reach. */
+const obstaclesNear = (dot, {dots, labels, trackPoints}) => {
+  'worklet';
+  const boxes = [];
+  const add = (x, y, width, height) => {
+    if (Math.abs(x - dot.x) < REACH && Math.abs(y - dot.y) < REACH)
+      boxes.push({x, y, width, height});
+  };
+  for (const other of dots) {
+    add(other.x, other.y, DOT_SIZE, DOT_SIZE);
+    const slot = other !== dot && SLOTS[labels[other.number]];
+    if (slot) add(other.x + slot.x, other.y + slot.y, LABEL.width, LABEL.height);
+  }
+  for (const point of trackPoints) add(point.x, point.y, TRACK_SIZE, TRACK_SIZE);
+  return boxes;
 };
 
 /**
- * Gives each of the dots (`{number, x, y, normal}`, the most important first) the lane where its
- * label is least hidden. Returns `{lane, x, y}` by car number, with x and y counted from the dot.
+ * The index of the slot where the label of `dot` hides least. `map` is `{size, dots, labels,
+ * trackPoints}`, all on screen; `labels` holds the slots taken so far, by car number.
  */
-export const placeLabels = (dots, previous, size) => {
+export const bestSlot = (dot, map) => {
   'worklet';
-  const taken = dots.map(({x, y}) => ({x, y, width: DOT_CLEARANCE, height: DOT_CLEARANCE}));
-  const labels = {};
-  for (const dot of dots) {
-    let best = null;
-    for (const lane of LANES) {
-      const laneCost = Math.abs(lane) * OUTER_LANE_COST;
-      if (best && best.cost <= laneCost) break;
-      const {x, y} = offsetIn(lane, dot.normal);
-      const moveCost = lane === previous[dot.number]?.lane ? 0 : MOVE_COST;
-      const cost = laneCost + moveCost + hiddenArea(dot.x + x, dot.y + y, taken, size);
-      if (!best || cost < best.cost) best = {lane, x, y, cost};
+  const {width, height} = map.size;
+  const whole = {x: width / 2, y: height / 2, width, height};
+  const taken = map.labels[dot.number];
+  // A car that is out of view would otherwise send its label in alone.
+  if (dot.x < 0 || dot.y < 0 || dot.x > width || dot.y > height) return 0;
+
+  const boxes = obstaclesNear(dot, map);
+  const costOf = index => {
+    const x = dot.x + SLOTS[index].x;
+    const y = dot.y + SLOTS[index].y;
+    let cost = SLOTS[index].cost + LABEL.width * LABEL.height - overlapOf(x, y, whole);
+    for (let each = 0; each < boxes.length; each++) {
+      cost += overlapOf(x, y, boxes[each]);
+      if (isLabelAt((x + dot.x) / 2, (y + dot.y) / 2, boxes[each])) cost += STRIKE_COST;
     }
-    labels[dot.number] = best;
-    taken.push({x: dot.x + best.x, y: dot.y + best.y, width: LABEL.width, height: LABEL.height});
+    return cost;
+  };
+
+  let best = taken;
+  let least = taken === undefined ? Infinity : costOf(taken) - MOVE_COST;
+  for (let index = 0; index < SLOTS.length && SLOTS[index].cost < least; index++) {
+    const cost = costOf(index);
+    if (cost < least) best = index;
+    least = Math.min(least, cost);
   }
-  return labels;
+  return best;
 };

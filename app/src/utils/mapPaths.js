@@ -2,7 +2,7 @@
  * The track as SVG paths, made on the UI thread whenever the camera moves, so that it is sharp at
  * any zoom. Coordinates are whole numbers of PATH_UNITS to a point, which are quick to print.
  */
-import {pointAt, toScreen} from '../../../core/track';
+import {toScreen} from '../../../core/track';
 
 export const PATH_UNITS = 10;
 // Wider than the track's stroke, so that the cut ends are never seen.
@@ -35,22 +35,13 @@ export const visiblePath = (points, closed, fit, size) => {
   return path;
 };
 
-/** The unit vector on screen that is square to the track, taken over `chord` points either way. */
-export const normalAt = (track, place, fit, chord) => {
-  'worklet';
-  const reach = chord / fit.scale / track.lengthM;
-  const from = pointAt(track, place - reach, 'track');
-  const to = pointAt(track, place + reach, 'track');
-  const length = Math.hypot(to.x - from.x, to.y - from.y) || 1;
-  return {x: (from.y - to.y) / length, y: (from.x - to.x) / length};
-};
-
 /** A line of `length` points across the track at the timing line. */
-export const startLinePath = (track, fit, length) => {
+export const startLinePath = ({outline}, fit, length) => {
   'worklet';
-  const {x, y} = toScreen(fit, track.outline[0]);
-  const normal = normalAt(track, 0, fit, 4);
-  const dx = (normal.x * length) / 2;
-  const dy = (normal.y * length) / 2;
-  return stepTo('M', x - dx, y - dy) + stepTo('L', x + dx, y + dy);
+  const {x, y} = toScreen(fit, outline[0]);
+  const next = toScreen(fit, outline[1]);
+  const heading = Math.atan2(next.y - y, next.x - x);
+  const dx = (Math.sin(heading) * length) / 2;
+  const dy = (Math.cos(heading) * length) / 2;
+  return stepTo('M', x - dx, y + dy) + stepTo('L', x + dx, y - dy);
 };

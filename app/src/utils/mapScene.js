@@ -1,16 +1,13 @@
 /* One picture of the map from the one before. All of this runs on the UI thread. */
 import {pointAt, toScreen} from '../../../core/track';
 import {closeUpOf, easeCamera, fitOf, zoomedView} from './mapCamera';
-import {placeLabels} from './mapLabels';
-import {normalAt} from './mapPaths';
+import {bestSlot, SLOTS} from './mapLabels';
 import {advanceClock, carsAt} from './motion';
 
-const PLACE_LABELS_EVERY_MS = 200;
-const LABEL_EASE_MS = 180;
-// The track's direction is taken over this many points either way, so labels swing round hairpins.
-const CHORD_POINTS = 18;
-// Labels have come to rest by then, and a still map costs nothing more.
-const SETTLED_AFTER_MS = 1500;
+// Labels keep off the track by way of marks along it, this many points apart.
+const TRACK_MARK_STEP = 10;
+// After this many still pictures the labels have come to rest, and the map costs nothing more.
+const SETTLED_AFTER = 90;
 const TAP_REACH = 30;
 
 export const EMPTY_SCENE = {
@@ -19,92 +16,93 @@ export const EMPTY_SCENE = {
   fit: null,
   spots: {},
   labels: {},
-  labelsAgeMs: 0,
-  stillMs: 0,
+  turn: 0,
+  stills: 0,
 };
 
 const cameraGoal = (cars, view) => {
   'worklet';
   const followed = cars.filter(car => view.followed.includes(car.number)).map(car => car.point);
   if (view.closeUp && followed.length > 0) return closeUpOf(followed, view.size);
+  // A car that is in its garage or out of the race has no dot to zoom in on.
+  if (followed.length < view.followed.length) return view.overview;
   return zoomedView(view.overview, followed[0] ?? view.centre ?? view.overview, view.zoom);
 };
 
-const labelsFor = (cars, fit, previous, view) => {
+const marksAlong = ({outline, lengthM}, fit) => {
   'worklet';
-  const dots = cars.map(({number, place, point}) => {
-    const {x, y} = toScreen(fit, point);
-    return {number, x, y, normal: normalAt(view.track, place, fit, CHORD_POINTS)};
-  });
-  return placeLabels(dots, previous, view.size);
+  const stride = Math.ceil((TRACK_MARK_STEP * outline.length) / (lengthM * fit.scale));
+  const marks = [];
+  for (let index = 0; index < outline.length; index += stride) {
+    marks.push(toScreen(fit, outline[index]));
+  }
+  return marks;
 };
 
-const spotsFor = (cars, fit, labels, previous, elapsedMs) => {
+/** Labels take turns to look for a better slot, one in each picture, which spreads the work. */
+const nextLabels = (scene, dots, fit, view) => {
   'worklet';
-  const share = 1 - Math.exp(-elapsedMs / LABEL_EASE_MS);
-  const spots = {};
-  for (const {number, point} of cars) {
-    const {x, y} = toScreen(fit, point);
-    const goal = labels[number];
-    const fromX = previous[number]?.labelX ?? goal.x;
-    const fromY = previous[number]?.labelY ?? goal.y;
-    spots[number] = {
-      x,
-      y,
-      labelX: fromX + (goal.x - fromX) * share,
-      labelY: fromY + (goal.y - fromY) * share,
-    };
-  }
-  return spots;
+  const map = {
+    size: view.size,
+    dots,
+    labels: scene.labels,
+    trackPoints: marksAlong(view.track, fit),
+  };
+  dots.forEach((dot, index) => {
+    const taken = map.labels[dot.number];
+    if (taken !== undefined && index !== scene.turn % dots.length) return;
+    const slot = bestSlot(dot, map);
+    if (slot !== taken) map.labels = {...map.labels, [dot.number]: slot};
+  });
+  return map.labels;
 };
 
 /**
- * `view` is `{track, size, overview, followed, closeUp, centre, zoom}`. The scene's `spots` say, by
- * car number, where each dot is on screen and where its label is from there.
+ * `view` is `{track, size, overview, followed, closeUp, centre, zoom}`. By car number, the scene's
+ * `spots` say where each dot is on screen, and its `labels` which of the SLOTS each code is in.
  */
 export const nextScene = (scene, motion, view, elapsedMs) => {
   'worklet';
   const clock = advanceClock(scene.clock, motion, elapsedMs);
   const cars = carsAt(motion.frames, clock.t).map(({number, place, path}) => ({
     number,
-    place,
     point: pointAt(view.track, place, path),
   }));
-  const camera = easeCamera(
-    scene.camera,
-    cameraGoal(cars, view),
-    elapsedMs * Math.max(1, motion.rate),
-  );
+  const goal = cameraGoal(cars, view);
+  const camera = easeCamera(scene.camera, goal, elapsedMs * Math.max(1, motion.rate));
   const fit = fitOf(camera, view.size, scene.fit);
 
   const isStill = clock.t === scene.clock?.t && fit === scene.fit;
-  if (isStill && scene.stillMs > SETTLED_AFTER_MS) return scene;
+  if (isStill && scene.stills > SETTLED_AFTER) return scene;
 
-  const isDue =
-    scene.labelsAgeMs >= PLACE_LABELS_EVERY_MS || cars.some(car => !scene.labels[car.number]);
-  const labels = isDue ? labelsFor(cars, fit, scene.labels, view) : scene.labels;
+  const spots = {};
+  const dots = cars.map(({number, point}) => {
+    const {x, y} = toScreen(fit, point);
+    return (spots[number] = {number, x, y});
+  });
+  const labels = nextLabels(scene, dots, fit, view);
   return {
     clock,
     camera,
     fit,
+    spots,
     labels,
-    spots: spotsFor(cars, fit, labels, scene.spots, elapsedMs),
-    labelsAgeMs: isDue ? 0 : scene.labelsAgeMs + elapsedMs,
-    stillMs: isStill ? scene.stillMs + elapsedMs : 0,
+    turn: scene.turn + 1,
+    stills: isStill ? scene.stills + 1 : 0,
   };
 };
 
 /** The number of the car whose dot or label is nearest to a tap; null if none is within reach. */
-export const carNear = (spots, tap) => {
+export const carNear = ({spots, labels}, tap) => {
   'worklet';
   let nearest = {number: null, distance: TAP_REACH};
-  for (const number of Object.keys(spots)) {
-    const {x, y, labelX, labelY} = spots[number];
+  for (const {number, x, y} of Object.values(spots)) {
+    const slot = SLOTS[labels[number]];
     const distance = Math.min(
       Math.hypot(x - tap.x, y - tap.y),
-      Math.hypot(x + labelX - tap.x, y + labelY - tap.y),
+      Math.hypot(x + slot.x - tap.x, y + slot.y - tap.y),
     );
-    if (distance < nearest.distance) nearest = {number: Number(number), distance};
+    if (distance < nearest.distance) nearest = {number, distance};
   }
   return nearest.number;
 };

@@ -21,10 +21,10 @@ export const figureText = (row, figure, t) => {
 
 /** Stops in a race, and laps otherwise. */
 export const tallyText = (row, t) =>
-  row.race ? t('tower.stops', {count: row.stops}) : t('tower.laps', {count: row.laps});
+  row.race ? t('tower.stops', {count: row.stops}) : t('result.laps', {count: row.laps});
 
 export const tyreText = ({compound, tyreAge}, t) => {
-  const name = compound && t(`tower.${compound}`);
+  const name = compound && t(`pits.${compound}`);
   return name && tyreAge !== null ? t('tower.tyre', {compound: name, count: tyreAge}) : name;
 };
 
@@ -41,8 +41,8 @@ export const rowLabel = (row, {figure, wide}, t) => {
     row.fastLap !== null && t('tower.onFastLap'),
     tyreText(row, t),
     tallyText(row, t),
-    row.gained > 0 && t('tower.gained', {count: row.gained}),
-    row.gained < 0 && t('tower.lost', {count: -row.gained}),
+    row.gained > 0 && t('result.gained', {count: row.gained}),
+    row.gained < 0 && t('result.lost', {count: -row.gained}),
     row.fastest && t('tower.fastestLap'),
     lapTime(t('tower.last'), row.lastLapMs),
     lapTime(t('tower.best'), row.race && row.bestLapMs),

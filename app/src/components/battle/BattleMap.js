@@ -14,7 +14,7 @@ export const BattleMap = memo(({track, ...rest}) => (
 
 const CloseUp = ({stage, roster, numbers, warning}) => {
   const view = useMemo(() => ({...stage, followed: numbers, closeUp: true}), [stage, numbers]);
-  const {scene, fit} = useMapScene(view);
+  const {scene, fit, labels} = useMapScene(view);
   return (
     <>
       <TrackLines
@@ -24,7 +24,7 @@ const CloseUp = ({stage, roster, numbers, warning}) => {
         width={TRACK_WIDTH}
         colour={warning ? tint(warning, 0.5) : colours.sectors.none}
       />
-      <CarMarkers entries={roster} marked={numbers} scene={scene} />
+      <CarMarkers entries={roster} marked={numbers} scene={scene} labels={labels} />
     </>
   );
 };

@@ -30,8 +30,8 @@ export const ProjectedStandings = () => {
     team: id => ({name: id, ...teams.find(team => team.id === id), favourite: id === favTeamId}),
   }[kind];
   const options = [
-    {value: 'driver', label: t('projection.drivers')},
-    {value: 'team', label: t('projection.teams')},
+    {value: 'driver', label: t('standings.drivers')},
+    {value: 'team', label: t('standings.teams')},
   ];
 
   return (

@@ -23,7 +23,7 @@ const Field = ({stage, roster, warning, chosen, following, onTap}) => {
     () => ({...stage, followed: following ? marked : []}),
     [stage, following, marked],
   );
-  const {scene, fit, zoom, centre} = useMapScene(view);
+  const {scene, fit, labels, zoom, centre} = useMapScene(view);
   const gesture = useMapGestures({...stage, scene, zoom, centre, onTap});
 
   useEffect(() => zoom.set(following ? FOLLOW_ZOOM : 1), [following, zoom]);
@@ -38,7 +38,7 @@ const Field = ({stage, roster, warning, chosen, following, onTap}) => {
           width={TRACK_WIDTH}
           colour={warning ?? palette.ghost}
         />
-        <CarMarkers entries={roster} marked={marked} scene={scene} />
+        <CarMarkers entries={roster} marked={marked} scene={scene} labels={labels} />
       </View>
     </GestureDetector>
   );

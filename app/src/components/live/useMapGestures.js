@@ -42,7 +42,7 @@ export const useMapGestures = ({scene, overview, size, zoom, centre, onTap}) => 
   const tap = useTapGesture({
     onActivate: ({x, y}) => {
       'worklet';
-      scheduleOnRN(onTap, carNear(scene.get().spots, {x, y}));
+      scheduleOnRN(onTap, carNear(scene.get(), {x, y}));
     },
   });
 

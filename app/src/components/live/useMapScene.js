@@ -9,14 +9,15 @@ import {motionForMap} from '../../utils/motion';
 
 /**
  * Runs the map on the UI thread while its screen is shown. The player's motion goes there from the
- * store without a render. `fit` is the scene's, in a value that changes only when the camera moves.
- * `zoom` and `centre` are for gestures to set.
+ * store without a render. The scene's `fit` and `labels` also have values of their own, which
+ * change far less often. `zoom` and `centre` are for gestures to set.
  */
 export const useMapScene = view => {
   const {source} = usePlayer();
   const motion = useSharedValue(null);
   const scene = useSharedValue(EMPTY_SCENE);
   const fit = useSharedValue(null);
+  const labels = useSharedValue({});
   const zoom = useSharedValue(1);
   const centre = useSharedValue(null);
 
@@ -33,8 +34,9 @@ export const useMapScene = view => {
       );
       scene.set(next);
       fit.set(next.fit);
+      labels.set(next.labels);
     },
-    [view, zoom, centre, motion, scene, fit],
+    [view, zoom, centre, motion, scene, fit, labels],
   );
   const animation = useFrameCallback(draw, false);
 
@@ -52,5 +54,5 @@ export const useMapScene = view => {
     }, [source, motion, animation]),
   );
 
-  return {scene, fit, zoom, centre};
+  return {scene, fit, labels, zoom, centre};
 };
