@@ -61,6 +61,15 @@ test('R9: when a race is dropped and rounds renumber, ids and results stay put',
   });
 });
 
+test('a washed-out practice, for which F1DB keeps an empty file, is cancelled', async () => {
+  const races = [{...NORTH, freePractice1Date: '2096-03-08'}];
+  await backend.list(2096, races);
+  await backend.list(2096, races, {
+    'data/seasons/2096/races/01-north/free-practice-1-results.yml': '',
+  });
+  assertHas(await backend.session('2096-north-fp1'), {state: 'cancelled'});
+});
+
 test('a checkout without a drawing imports, and only that outline is missing', async () => {
   const race = {place: 'east', day: '06-01'};
   await backend.list(2092, [race], {'assets/circuits/white/east-ring-1.svg': null});

@@ -1,4 +1,4 @@
-import {existsSync, readdirSync, readFileSync} from 'node:fs';
+import {existsSync, readdirSync, readFileSync, statSync} from 'node:fs';
 import yaml from 'js-yaml';
 import {parseOrRefuse, Refusal} from '../../errors.js';
 
@@ -22,6 +22,8 @@ export const readYaml = (path, schema) =>
 
 /** The same for a list whose file may be absent, which gives no rows. */
 export const readList = (path, schema) => (existsSync(path) ? readYaml(path, schema) : []);
+
+export const isEmptyFile = path => statSync(path, {throwIfNoEntry: false})?.size === 0;
 
 export const foldersIn = path =>
   existsSync(path)

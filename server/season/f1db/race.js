@@ -1,9 +1,9 @@
 import {join} from 'node:path';
-import {isQualifying, isRace, SESSION_TYPES} from '../../../core/sessions.js';
+import {isQualifying, isRace, SESSION_TYPES, sessionKind} from '../../../core/sessions.js';
 import {Refusal} from '../../errors.js';
 import {addDays} from '../sessionState.js';
 import {practiceResults, qualifyingResults, raceResults} from './classification.js';
-import {readList, readYaml} from './files.js';
+import {isEmptyFile, readList, readYaml} from './files.js';
 import * as shapes from './shapes.js';
 
 // Formula 1 has raced on Sundays, with practice from the Friday.
@@ -23,8 +23,15 @@ const classify = (rows, folder, type) => {
   });
 };
 
+const resultsFile = (folder, type) =>
+  join(folder, `${shapes.SESSION_NAMES[type].file}-results.yml`);
+
+/** F1DB keeps an empty file for a practice that was washed out. Any other empty file is damage. */
+const wasWashedOut = (folder, type) =>
+  sessionKind(type) === 'practice' && isEmptyFile(resultsFile(folder, type));
+
 const readResults = (folder, type) => {
-  const path = join(folder, `${shapes.SESSION_NAMES[type].file}-results.yml`);
+  const path = resultsFile(folder, type);
   const results = classify(readList(path, shapes.Results), folder, type);
   const numbers = results.map(result => result.number);
   const shared = numbers.find((number, index) => numbers.indexOf(number) !== index);
@@ -50,6 +57,7 @@ const isAlwaysHeld = (type, {sprintQualifyingFormat}) =>
 const nullIfEmpty = list => (list.length > 0 ? list : null);
 
 const readSession = (folder, race, type) => {
+  if (wasWashedOut(folder, type)) return null;
   const names = shapes.SESSION_NAMES[type];
   const [date, time] = [race[names.date], race[names.time]];
   const results = readResults(folder, type);
