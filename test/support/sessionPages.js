@@ -20,3 +20,10 @@ export const findSession = async (page, eventName, sessionId) => {
 export const openSession = async (...where) => (await findSession(...where)).click();
 
 export const goBack = page => page.getByRole('button', {name: 'Back', exact: true}).click();
+
+/** What a screen reader says for each row in view, once there are `count` that match. */
+export const rowLabels = async (page, pattern, count) => {
+  const rows = page.getByLabel(pattern).filter({visible: true});
+  await rows.nth(count - 1).waitFor();
+  return rows.evaluateAll(all => all.map(row => row.ariaLabel));
+};

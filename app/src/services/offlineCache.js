@@ -7,6 +7,9 @@ import {
 } from '@tanstack/react-query-persist-client';
 import {queryClient} from './queryClient';
 
+// Kept answers are not checked again, so raise this when a schema gains a field that screens need.
+const FORMAT = '1';
+
 /*
  * Answers are kept by the first word of their query key, on shelves with a budget each, so that
  * telemetry can push out only other telemetry. Android reads at most 2 MB in one value; each budget
@@ -14,77 +17,99 @@ import {queryClient} from './queryClient';
  */
 const SHELVES = [
   {name: 'calendar', kinds: ['seasons', 'season'], maxChars: 400_000},
-  {name: 'standings', kinds: ['standings'], maxChars: 400_000},
+  {name: 'standings', kinds: ['standings'], maxChars: 350_000},
   {name: 'results', kinds: ['results'], maxChars: 1_000_000},
   {name: 'circuits', kinds: ['circuit'], maxChars: 400_000},
-  {name: 'content', kinds: ['quiz', 'polls', 'episodes'], maxChars: 600_000},
-  {name: 'timing', kinds: ['laps', 'stints', 'pitStops', 'timeline'], maxChars: 1_200_000},
+  {name: 'quiz', kinds: ['quiz'], maxChars: 450_000},
+  {name: 'content', kinds: ['polls', 'episodes'], maxChars: 250_000},
+  {
+    name: 'timing',
+    kinds: ['laps', 'stints', 'pitStops', 'sessionHeader', 'standingsAfter'],
+    maxChars: 1_200_000,
+  },
   {name: 'telemetry', kinds: ['telemetry'], maxChars: 500_000},
 ];
 
-/** Writes the newest answers that fit. A failed refresh is not part of what is kept. */
-const serializeWithin =
-  maxChars =>
-  ({timestamp, buster, clientState}) => {
-    const newestFirst = [...clientState.queries].sort(
-      (a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt,
-    );
-    const queries = [];
-    let room = maxChars;
-    for (const {queryKey, queryHash, state} of newestFirst) {
-      const query = {
-        queryKey,
-        queryHash,
-        state: {...state, status: 'success', error: null, fetchFailureReason: null},
-      };
-      const size = JSON.stringify(query).length;
-      if (size > room) continue;
-      room -= size;
-      queries.push(query);
-    }
-    return JSON.stringify({timestamp, buster, clientState: {mutations: [], queries}});
-  };
+// More than the library writes beside an answer and its key.
+const BOOKKEEPING_CHARS = 500;
+
+const sizes = new WeakMap();
+
+const sizeOf = ({queryHash, state: {data}}) => {
+  if (!sizes.has(data)) sizes.set(data, JSON.stringify(data).length);
+  return sizes.get(data) + 2 * queryHash.length + BOOKKEEPING_CHARS;
+};
+
+const isInUse = query => query.getObserversCount() > 0;
+
+const byWorth = (a, b) =>
+  Number(isInUse(b)) - Number(isInUse(a)) || b.state.dataUpdatedAt - a.state.dataUpdatedAt;
+
+/** A failed refresh is not part of what is kept. */
+const serialize = ({clientState, ...client}) => {
+  const queries = clientState.queries.map(({queryKey, queryHash, state}) => ({
+    queryKey,
+    queryHash,
+    state: {...state, status: 'success', error: null, fetchFailureReason: null},
+  }));
+  return JSON.stringify({...client, clientState: {mutations: [], queries}});
+};
 
 const shelves = SHELVES.map(({name, kinds, maxChars}) => ({
-  kinds,
-  holds: query => kinds.includes(query.queryKey[0]) && query.state.data !== undefined,
+  maxChars,
+  holds: query => kinds.includes(query.queryKey[0]) && Boolean(query.state.data),
   persister: createAsyncStoragePersister({
     storage: AsyncStorage,
     key: `cache/${name}`,
-    serialize: serializeWithin(maxChars),
+    serialize,
     retry: removeOldestQuery,
   }),
 }));
 
-const saveShelfOf = query => {
-  const shelf = shelves.find(({holds}) => holds(query));
-  if (!shelf) return;
+/** Writes what fits, answers on screen first and then the newest. The rest leave memory too. */
+const save = ({holds, maxChars, persister}) => {
+  const cache = queryClient.getQueryCache();
+  const kept = new Set();
+  let room = maxChars;
+  for (const query of cache.findAll({predicate: holds}).sort(byWorth)) {
+    if (sizeOf(query) <= room) {
+      room -= sizeOf(query);
+      kept.add(query);
+    } else if (!isInUse(query)) {
+      cache.remove(query);
+    }
+  }
   persistQueryClientSave({
     queryClient,
-    persister: shelf.persister,
-    dehydrateOptions: {shouldDehydrateQuery: shelf.holds},
+    persister,
+    buster: FORMAT,
+    dehydrateOptions: {shouldDehydrateQuery: query => kept.has(query)},
   });
 };
 
 /** Loads the kept answers, however old, as stale ones, and keeps each new answer from then on. */
 export const openOfflineCache = async () => {
-  for (const kind of shelves.flatMap(({kinds}) => kinds)) {
+  for (const kind of SHELVES.flatMap(({kinds}) => kinds)) {
     queryClient.setQueryDefaults([kind], {gcTime: Infinity});
   }
   // A damaged shelf is discarded by the library, and the others still load.
   await Promise.allSettled(
     shelves.map(({persister}) =>
-      persistQueryClientRestore({queryClient, persister, maxAge: Infinity}),
+      persistQueryClientRestore({queryClient, persister, buster: FORMAT, maxAge: Infinity}),
     ),
   );
   await queryClient.invalidateQueries({refetchType: 'none'});
   queryClient.getQueryCache().subscribe(({type, action, query}) => {
-    if (type === 'updated' && action.type === 'success') saveShelfOf(query);
+    if (type !== 'updated' || action.type !== 'success') return;
+    shelves.filter(({holds}) => holds(query)).forEach(save);
   });
 };
 
 export const clearOfflineCache = async () => {
-  queryClient.removeQueries({type: 'inactive'});
-  await Promise.all(shelves.map(({persister}) => persister.removeClient()));
-  await queryClient.resetQueries();
+  const written = shelves.filter(({holds}) => queryClient.getQueryCache().getAll().some(holds));
+  queryClient.removeQueries({predicate: query => !isInUse(query)});
+  const refetched = queryClient.resetQueries();
+  // A write may be waiting its turn with the old answers. This takes its place.
+  written.forEach(save);
+  await Promise.all([refetched, ...shelves.map(({persister}) => persister.removeClient())]);
 };
