@@ -23,7 +23,7 @@ const sessionCells = ({id, startUtc, state, resultSource, movedFrom}) => [
   [
     resultSource &&
       `${resultSource} result${state === 'cancelled' ? ', which does not count' : ''}`,
-    movedFrom && `moved from ${utcOf(movedFrom)}`,
+    movedFrom && movedFrom !== startUtc && `moved from ${utcOf(movedFrom)}`,
   ]
     .filter(Boolean)
     .join('; '),
@@ -91,14 +91,22 @@ const parseDirection = text => {
   throw new InvalidArgumentError('Give clockwise or anticlockwise.');
 };
 
+/** An offset such as -05:00 looks like an option, so unknown ones are read as part of the time. */
+const commandWithTime = (...command) =>
+  storeCommand(...command)
+    .argument(...SESSION)
+    .argument(...TIME)
+    .allowUnknownOption();
+
 const addSessionCommands = session => {
   storeCommand(session, 'list', 'list sessions with their starts and states')
     .argument('[id]', 'a year, an event or a session; the newest season by default')
     .action(onSessions('session.list'));
-  storeCommand(session, 'move', 'give a session a new start; a cancelled one is on again')
-    .argument(...SESSION)
-    .argument(...TIME)
-    .action(withStart('session.move'));
+  commandWithTime(
+    session,
+    'move',
+    'give a session a new start; a cancelled one is on again',
+  ).action(withStart('session.move'));
   storeCommand(session, 'cancel', "cancel a session, or an event's sessions that have no result")
     .argument(...SESSIONS)
     .action(onSessions('session.cancel'));
@@ -106,9 +114,7 @@ const addSessionCommands = session => {
     .argument(...SESSIONS)
     .option('--time', 'also take back your move')
     .action(onSessions('session.restore'));
-  storeCommand(session, 'add', 'add a session, and its event if that is new')
-    .argument(...SESSION)
-    .argument(...TIME)
+  commandWithTime(session, 'add', 'add a session, and its event if that is new')
     .option('--circuit <id>', "a new event's circuit; by default, where it was last held")
     .option('--name <text>', "a new event's name")
     .option('--round <n>', "a new event's round")

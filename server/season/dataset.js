@@ -11,8 +11,8 @@ import {SESSION_TYPES} from '../../core/sessions.js';
 
 export const eventIdFor = (year, grandPrixId) => `${year}-${grandPrixId}`;
 
-export const ListedResult = Result.omit({sessionId: true, provisional: true});
-export const ListedPitStop = z.object({number: z.int(), lap: z.int(), durationMs: Ms});
+const ListedResult = Result.omit({sessionId: true, provisional: true});
+const ListedPitStop = z.object({number: z.int(), lap: z.int(), durationMs: Ms});
 export const FanVote = z.object({driverId: Id, percentage: z.number()});
 
 const ListedSession = z.object({
@@ -22,7 +22,7 @@ const ListedSession = z.object({
   pitStops: z.array(ListedPitStop).nullish().describe("Served in place of the feed's"),
 });
 
-export const ListedEvent = Event.omit({id: true, season: true}).extend({
+const ListedEvent = Event.omit({id: true, season: true}).extend({
   sessions: z.array(ListedSession),
   fanVotes: z.array(FanVote).default([]).describe('The official Driver of the Day figures'),
   deductions: z

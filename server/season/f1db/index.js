@@ -13,7 +13,7 @@ import * as shapes from './shapes.js';
  * Earlier championships cannot be summed from their results: they had exclusions (the last in
  * 2007), dropped scores, points for a team's best car only, and shared drives.
  */
-export const FIRST_SEASON = 2008;
+const FIRST_SEASON = 2008;
 
 /** Points that teams lost by a ruling, which no classification shows. */
 const DEDUCTIONS = {

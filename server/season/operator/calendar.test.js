@@ -10,7 +10,7 @@ const SOUTH = {place: 'south', day: '04-14'};
 
 test('a move outlasts a later import, until it is taken back', async () => {
   await list(2090, [NORTH]);
-  const printed = await f1c('session', 'move', '2090-North-Race', '10 March', '5pm', '+08:00');
+  const printed = await f1c('session', 'move', '2090-North-Race', '10 March', '4am', '-05:00');
   assert.match(printed, /2090-03-10 09:00 UTC +scheduled +moved from 2090-03-10 14:00 UTC/);
 
   await list(2090, [{...NORTH, time: '15:00'}]);
@@ -85,6 +85,7 @@ test('a wrong id or an unsure time gives one line and changes nothing', async ()
     ['move 2098-north-race 2098-03-10 15:00', /circuit's time, yours or UTC/],
     ['move 2098-north 15:00Z', /not a session id/],
     ['move 2098-north-fp1 15:00Z', /No session 2098-north-fp1/],
+    ['move 2098-north-race 15:00Z --stor x', /holds "stor"/],
     ['cancel 2098', /not a whole season/],
     ['add 2098-north-race 2098-03-10T15:00Z', /on the calendar already/],
     ['add 2098-nroth-race 2098-03-10T15:00Z', /--circuit/],
