@@ -74,5 +74,11 @@ const EpisodeBody = ({episode}) => {
 
 const styles = StyleSheet.create({
   details: {gap: space.s, paddingHorizontal: space.gutter, paddingTop: space.l},
-  facts: {flexDirection: 'row', flexWrap: 'wrap', columnGap: space.gutter, marginBottom: space.m},
+  facts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: space.gutter,
+    marginBottom: space.m,
+  },
 });

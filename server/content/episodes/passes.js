@@ -27,14 +27,14 @@ const swapsBetween = (before, {cars}) =>
     .map((passed, rank) => ({passer: cars[rank], passed, position: rank + 1}))
     .filter(({passer, passed}) => rankIn(before, passer.number) > rankIn(before, passed.number));
 
-const wasHeld = (around, {passer, passed, position}) =>
+const wasHeld = (around, {passer, passed}) =>
   around.every((frame, step) => {
     const [passerRank, passedRank] = [passer, passed].map(car => rankIn(frame, car.number));
     return (
       isRacing(frame) &&
       frame.cars[passerRank]?.state === 'running' &&
       frame.cars[passedRank]?.state === 'running' &&
-      passedRank < position + MOST_PLACES_LOST &&
+      passedRank - rankIn(around[0], passed.number) <= MOST_PLACES_LOST &&
       (step < HELD_FRAMES ? passedRank < passerRank : passerRank < passedRank)
     );
   });

@@ -4,7 +4,7 @@ import {scriptOf} from './script.js';
 import {tellRace} from './story.js';
 
 const FULL = {width: 1280, height: 720, fps: 24, crf: 25, preset: 'veryfast', mostKbps: 3000};
-const SMALL = {width: 640, height: 360, fps: 12, crf: 33, preset: 'veryslow', mostKbps: 135};
+const SMALL = {width: 640, height: 360, fps: 12, crf: 33, preset: 'slow', mostKbps: 135};
 const POSTER = {width: 800, height: 450, atS: 3, quality: 75};
 
 function* framesOf(story, format, durationS) {

@@ -5,7 +5,7 @@ const STAMP = String.raw`((?:\d{1,2}:)?[0-5]?\d:[0-5]\d(?:[.,]\d{1,3})?)`;
 // Editors turn "-->" into a dash or an arrow, and players then drop that cue without a word.
 const ARROW = String.raw`(?:[-–—]{1,3}>|→)`;
 const TIMING = new RegExp(String.raw`^${STAMP}\s*${ARROW}\s*${STAMP}(\s.*)?$`);
-const MEANT_AS_TIMING = /-->|^\d+:[\d:.,]+[^\w:.,]+\d+:[\d:.,]+$/;
+const MEANT_AS_TIMING = /-->|^\d\d:[\d:.,]+[^\w:.,]+\d\d:[\d:.,]+$/;
 const NOT_A_CUE = /^(NOTE|STYLE|REGION)\b/;
 
 const stampOf = seconds => new Date(Math.round(seconds * 1000)).toISOString().slice(11, 23);
@@ -42,10 +42,12 @@ const filledLines = (text, path) =>
     }))
     .filter(line => line.text);
 
-/** A cue's name stands right above its times. A number is taken for one however it is spaced. */
-const isCueName = (line, before, next) =>
-  next?.isTiming &&
-  ((line.afterGap && !next.afterGap) || (/^\d+$/.test(line.text) && !before?.isTiming));
+/** A cue's name stands right above its times. So may a number where the gaps are missing or doubled. */
+const isCueName = (line, before, next) => {
+  if (!next?.isTiming) return false;
+  if (line.afterGap !== next.afterGap) return line.afterGap;
+  return /^\d+$/.test(line.text) && !before?.isTiming;
+};
 
 /**
  * An operator's subtitles as strict WebVTT, since players silently drop whatever is not. Text that

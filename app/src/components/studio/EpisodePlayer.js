@@ -5,7 +5,7 @@ import {useSelector} from 'react-redux';
 import {useIsFocused} from '@react-navigation/native';
 import {checkBackend} from '../../services/backendWatch';
 import {selectOnline} from '../../store/backend';
-import {colours} from '../../theme';
+import {colours, space} from '../../theme';
 import {EmptyState} from '../EmptyState';
 import {PillButton} from '../PillButton';
 import {playerPage} from './playerPage';
@@ -51,5 +51,6 @@ export const EpisodePlayer = ({episode, title, language}) => {
 
 const styles = StyleSheet.create({
   stage: {backgroundColor: colours.shell},
-  picture: {width: '100%', aspectRatio: 16 / 9},
+  // Taller than the video, so that subtitles and controls have room under the action.
+  picture: {width: '100%', aspectRatio: 4 / 3, paddingBottom: space.s},
 });

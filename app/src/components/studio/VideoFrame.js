@@ -15,6 +15,7 @@ const WATCH_VIDEO = `
 /** Shows a `playerPage`. It is given the backend's origin, from which alone subtitles can be read. */
 export const VideoFrame = ({html, title, onFail}) => (
   <WebView
+    testID="video-frame"
     aria-label={title}
     source={{html, baseUrl: addressOf('')}}
     injectedJavaScript={WATCH_VIDEO}

@@ -5,7 +5,8 @@ import {colours, tint} from '../../theme';
 // A cue's own size is a twentieth of the picture's height, too small to read on an upright phone.
 const STYLE = `
   html, body, video {display: block; width: 100%; height: 100%; margin: 0; background: ${colours.shell}}
-  ::cue {font: 600 max(14px, 5vh) system-ui, sans-serif; background: ${tint(colours.shell, 0.8)}}`;
+  video:not(:fullscreen) {object-position: top}
+  ::cue {font: 500 max(15px, 5vh) system-ui, sans-serif; background: ${tint(colours.shell, 0.8)}}`;
 
 const asText = text => text.replace(/[&<>"']/g, mark => `&#${mark.charCodeAt(0)};`);
 const link = path => asText(addressOf(path));
