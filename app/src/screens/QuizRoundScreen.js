@@ -81,6 +81,7 @@ export const QuizRoundScreen = ({navigation, route}) => {
           </AppText>
           <PillButton
             testID="quiz-next"
+            compact
             label={index + 1 < total ? t('quiz.next') : t('quiz.finish')}
             kind={verdict ? 'main' : 'secondary'}
             disabled={!verdict}

@@ -1,5 +1,5 @@
 import {StyleSheet, View} from 'react-native';
-import {radii, space, tint, usePalette} from '../../theme';
+import {radii, space, tint, TOUCH_SIZE, usePalette} from '../../theme';
 import {AppText} from '../AppText';
 import {Icon} from '../Icon';
 import {Touchable} from '../Touchable';
@@ -34,7 +34,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.xs,
-    minHeight: 46,
+    minHeight: TOUCH_SIZE,
     paddingLeft: space.gutter,
     paddingRight: space.m,
     paddingVertical: space.xs,

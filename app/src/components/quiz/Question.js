@@ -60,8 +60,8 @@ export const Question = ({question: {prompt, options, correctIndex}, picture, gi
 };
 
 const styles = StyleSheet.create({
-  panel: {flexGrow: 4, justifyContent: 'center', paddingVertical: space.gutter},
+  panel: {flexGrow: 4, justifyContent: 'center', padding: space.m},
   prompt: {textAlign: 'center'},
-  picture: {flexGrow: 1, minHeight: 96},
+  picture: {flexGrow: 1, minHeight: 80},
   answers: {flexGrow: 1, gap: space.s},
 });
