@@ -88,7 +88,8 @@ export const followPath = async (path, options) => {
   const {operate, sessionId, signal, notify} = options;
   const name = path === '-' ? 'Standard input' : path;
   let skipped = 0;
-  const reportSkipped = () => notify(`Unreadable lines skipped: ${skipped}`);
+  let reported = 0;
+  const reportSkipped = () => notify(`Unreadable lines skipped: ${(reported = skipped)}`);
   const onSkip = () => {
     // At 1, 10, 100 and so on, so that a broken recorder is noticed and does not fill the log.
     if (Number.isInteger(Math.log10(++skipped))) reportSkipped();
@@ -97,6 +98,7 @@ export const followPath = async (path, options) => {
   const messages = growingMessages(path, {name, signal, onSkip});
   // A missing backend or a wrong name is reported now, and not when the session starts.
   await (sessionId ? locate(operate, {name, sessionId}) : operate('live.check'));
+  notify(`Following ${path === '-' ? 'standard input' : path}`);
   await followMessages(messages, {...options, name, onSkip});
-  if (skipped > 1) reportSkipped();
+  if (skipped > reported) reportSkipped();
 };

@@ -35,10 +35,13 @@ async function* pipeMessages(stream, {name, onSkip, signal}) {
   addAbortSignal(signal, stream);
   const splitter = createLineSplitter();
   const decoder = createLineDecoder(name, onSkip);
+  let isEmpty = true;
   for await (const bytes of stream) {
+    isEmpty = false;
     yield* unpackAll(splitter.push(bytes).flatMap(decoder.push), onSkip);
   }
   yield* unpackAll([...splitter.flush().flatMap(decoder.push), ...decoder.flush()], onSkip);
+  if (isEmpty) throw notARecording(name, 'is empty');
   if (decoder.foreignLines() > 0) throw notARecording(name);
 }
 

@@ -13,6 +13,8 @@ import {
 } from '../../test/support/feed.js';
 import {DATA, needs} from '../../test/support/needs.js';
 import {lockStore} from '../db/lock.js';
+import {importPaths} from './importer.js';
+import {batchesOf} from './importStore.js';
 
 const MIAMI = recordingPath('2025-miami-sprint');
 const QATAR = recorderPath('fastf1-2023-qatar-sprint-start.txt');
@@ -25,6 +27,13 @@ const bestLapsOf = laps => {
   }
   return best;
 };
+
+test('recordings go in as few requests as hold them', () => {
+  const sized = size => ({size, input: {frames: [{bytes: new Uint8Array(size)}], telemetry: []}});
+  const split = sizes => batchesOf(sizes.map(sized), 10).map(batch => batch.map(({size}) => size));
+  assert.deepEqual(split([12, 4, 6, 1]), [[12], [4, 6], [1]]);
+  assert.deepEqual(split([]), [[]]);
+});
 
 describe('f1c import', needs('data'), () => {
   let backend;
@@ -130,6 +139,17 @@ describe('f1c import', needs('data'), () => {
     assert.match(misnamed.stderr, /holds 2024-china-sq, not 2024-china-race/);
     assert.equal((await backend.get('/status')).revision, revision);
     assert.deepEqual(await backend.get('/sessions/2024-china-sq/frames'), []);
+  });
+
+  test('a recording that the backend refuses takes the one before it with it', async () => {
+    const operate = (name, input) =>
+      backend.operate(
+        name,
+        name === 'recording.import' ? {...input, recordings: [...input.recordings, {}]} : input,
+      );
+    const paths = [recordingPath('2024-china-sprint-qualifying')];
+    await assert.rejects(importPaths(paths, {operate}), {status: 400});
+    assert.deepEqual(await backend.get('/sessions/2024-china-sq/laps'), []);
   });
 
   test('a locked store is refused, and a bad path makes no store', async () => {

@@ -7,6 +7,27 @@ import {carsOf} from './cars.js';
 import {openJournal} from './journal.js';
 import {startRun} from './run.js';
 
+// Twice what a race sends up to its first clean laps.
+const MOST_READ_AHEAD = 20_000;
+
+/** Gives the `opening` of the messages, to stop anywhere in, and then `all` without unpacking twice. */
+const readAhead = messages => {
+  const unread = messages[Symbol.iterator]();
+  let kept = [];
+  function* opening() {
+    for (let next = unread.next(); !next.done; next = unread.next()) {
+      if (kept?.push(next.value) > MOST_READ_AHEAD) kept = null;
+      yield next.value;
+    }
+  }
+  function* all() {
+    if (!kept) return yield* messages;
+    yield* kept.splice(0);
+    yield* unread;
+  }
+  return {opening: opening(), all: all()};
+};
+
 const journalOf = messages => {
   const journal = openJournal();
   for (const message of messages) journal.push(message);
@@ -20,10 +41,11 @@ const journalOf = messages => {
  */
 export const processRecording = recording => {
   const {info, messages, located, learn = true, name = 'The recording'} = recording;
-  const track = learn ? learnTrack({...located, messages}) : located.track;
+  const {opening, all} = readAhead(messages);
+  const track = learn ? learnTrack({...located, messages: opening}) : located.track;
   const run = startRun({...located, track});
   let firstTime;
-  for (const message of messages) {
+  for (const message of all) {
     firstTime ??= message.time;
     if (message.time - firstTime > LIMITS.recordingMs && !run.isFinal()) {
       throw new Refusal(`${name} has a session of over ${LIMITS.recordingMs / 3_600_000} hours`);

@@ -55,6 +55,14 @@ test('telemetry cut on another thread is for the same laps', needs('data'), asyn
   assert.deepEqual([lapsOf(input), input.cars, skipped], [lapsOf(alone), alone.cars, 3]);
 });
 
+test('reading ahead for the track loses no message, however far it goes', () => {
+  for (const length of [10, 25_000]) {
+    const messages = Array.from({length}, (_, time) => ({topic: 'LapCount', data: {}, time}));
+    const {journal} = processRecording({messages, located: locatedAs('Race')});
+    assert.deepEqual(JSON.parse(journal.messages), messages);
+  }
+});
+
 test('a session past the limit of length is refused by name', () => {
   const messages = [0, LIMITS.recordingMs + 1].map(time => ({topic: 'TimingData', data: {}, time}));
   assert.throws(() => processRecording({name: 'long.txt', messages, located: locatedAs('Race')}), {

@@ -105,11 +105,12 @@ test('a corrupt offset in an archive costs only its line', async () => {
 });
 
 test('what is no recording is refused by name', async () => {
+  const foreign = 'is not a timing recording in any known format, as plain UTF-8 text';
   for (const [path, cause] of [
     [`${scratchFolder()}/missing`, 'does not exist'],
     [fileWith(''), 'is empty'],
-    [fileWith('lap,time\n1,92.1\n'), 'is not a timing recording in any known format'],
-    [fileWith('{"name": "a package"}'), 'is not a timing recording in any known format'],
+    [fileWith('lap,time\n1,92.1\n'), foreign],
+    [fileWith('{"name": "a package"}'), foreign],
     [fileWith(linesOf([UPDATES[1]])), 'holds no timing data'],
     [fileWith('', 'TimingData.jsonStream'), 'is one topic of a recording; give its folder'],
   ]) {

@@ -1,3 +1,5 @@
+import {setTimeout as sleep} from 'node:timers/promises';
+
 // A backlog is stored in parts of this many frames. It is also how much is held in memory while the
 // backend is away, before reading waits for it.
 const FRAMES_PER_PART = 1200;
@@ -5,6 +7,8 @@ const FRAMES_PER_PART = 1200;
 const BACKLOG_FRAMES = 60;
 // With more than this unstored, a phone that saw the newest frame would miss those before it.
 const MOST_FRAMES_AHEAD = 3;
+// But an import may hold the database for much longer than phones can wait.
+const LONGEST_WAIT_MS = 500;
 const AFTERMATH_SAVE_MS = 5000;
 
 /** Decides when a live session's frames go on air and when they are stored. */
@@ -52,7 +56,11 @@ export const createPublisher = ({run, saver, broadcaster, isInvented, wasFinal, 
   };
 
   const air = async count => {
-    if (!saver.timeline() || (count > MOST_FRAMES_AHEAD && !saving)) await save();
+    if (!saver.timeline()) await save();
+    else if (count > MOST_FRAMES_AHEAD && !saving) {
+      saveBehind();
+      await Promise.race([saving, sleep(LONGEST_WAIT_MS)]);
+    }
     await broadcaster.sendWaiting(saver.timeline());
     if (state !== 'on air') notify('on air');
     state = 'on air';

@@ -12,7 +12,8 @@ const UNDERCUT_LIVE = ['live.jsonl', 'live.txt'];
 const UNDERCUT_SNAPSHOT = ['subscribe.json', 'subscribe.txt'];
 
 export const NOT_A_RECORDING = 'not_a_recording';
-export const notARecording = (name, why = 'is not a timing recording in any known format') =>
+const FOREIGN = 'is not a timing recording in any known format, as plain UTF-8 text';
+export const notARecording = (name, why = FOREIGN) =>
   new Refusal(`${name} ${why}`, {code: NOT_A_RECORDING});
 
 const fileAmong = (folder, names) => names.map(name => join(folder, name)).find(existsSync);
