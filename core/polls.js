@@ -22,9 +22,11 @@ const tenthsOf = counts => {
   const total = sumOf(counts);
   const exact = counts.map(count => (1000 * count) / total);
   const tenths = exact.map(Math.round);
+  // Of two calls as close, take the one that does not part drivers with equal votes.
+  const weights = counts.map(n => (counts.indexOf(n) === counts.lastIndexOf(n) ? 1 : 1 - 1e-9));
   const excess = () => sumOf(tenths) - 1000;
   while (Math.abs(excess()) > 1) {
-    const errors = tenths.map((rounded, index) => rounded - exact[index]);
+    const errors = tenths.map((rounded, index) => (rounded - exact[index]) * weights[index]);
     if (excess() > 0) tenths[errors.lastIndexOf(Math.max(...errors))] -= 1;
     else tenths[errors.indexOf(Math.min(...errors))] += 1;
   }

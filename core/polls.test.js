@@ -12,6 +12,13 @@ test('percentages are rounded to one decimal, and may total 99.9 or 100.1', () =
   assert.deepEqual(percentagesOf([]), []);
 });
 
+test('drivers with equal votes show the same figure when another call is as close', () => {
+  assert.deepEqual(
+    percentagesOf([58, 37, 21, 19, 12, 6, 3, 2, 2]),
+    [36.3, 23.1, 13.1, 11.9, 7.5, 3.7, 1.9, 1.3, 1.3],
+  );
+});
+
 test('on any grid, percentages total 99.9 to 100.1, keep their order and stay within 0.1', () => {
   const grids = fc.array(fc.integer({min: 1, max: 5000}), {
     minLength: 1,
