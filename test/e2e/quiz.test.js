@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
-import {after, before, describe, test} from 'node:test';
-import {eventually, startTestBackend} from '../support/backend.js';
-import {launchBrowser, openPreview, openTab} from '../support/browser.js';
-import {seasonWithResults} from '../support/content.js';
+import {describe, test} from 'node:test';
+import {eventually} from '../support/backend.js';
+import {openTab} from '../support/browser.js';
 import {needs} from '../support/needs.js';
+import {seasonScene} from '../support/seasonScene.js';
 
 const KANA = /\p{Script=Katakana}/u;
 
@@ -11,16 +11,7 @@ const KANA = /\p{Script=Katakana}/u;
 const openQuizTab = page => page.getByRole('tablist').last().getByRole('tab').nth(3).click();
 
 describe('the quiz', needs('chromium'), () => {
-  let backend;
-  let browser;
-  before(async () => {
-    [backend, browser] = await Promise.all([startTestBackend(), launchBrowser()]);
-    await backend.operate('season.import', seasonWithResults());
-  });
-  after(async () => {
-    await browser.close();
-    await backend.close();
-  });
+  const {backend, openApp} = seasonScene();
 
   /** The backend's questions, each with its right answer and the path that its picture draws. */
   const solutionsIn = async locale => {
@@ -55,7 +46,7 @@ describe('the quiz', needs('chromium'), () => {
   };
 
   test('Acceptance 8: in Japanese, a round has 10 Japanese questions and its score is saved', async () => {
-    const page = await openPreview(browser, backend.url);
+    const page = await openApp();
     await openTab(page, 'More');
     await page.getByRole('button', {name: /^Settings/}).click();
     await page.getByTestId('language').click();
@@ -74,7 +65,7 @@ describe('the quiz', needs('chromium'), () => {
   });
 
   test('a downloaded pack plays with its pictures after a restart with no network', async () => {
-    const page = await openPreview(browser, backend.url);
+    const page = await openApp();
     await openQuizTab(page);
     await eventually(() =>
       page.evaluate(() => Object.values(localStorage).join().includes('<svg')),

@@ -1,25 +1,15 @@
 import assert from 'node:assert/strict';
-import {after, before, describe, test} from 'node:test';
-import {startTestBackend} from '../support/backend.js';
-import {launchBrowser, openPreview} from '../support/browser.js';
-import {pollOf, postResult, postVote, seasonWithResults} from '../support/content.js';
+import {describe, test} from 'node:test';
+import {pollOf, postResult, postVote} from '../support/content.js';
 import {needs} from '../support/needs.js';
+import {seasonScene} from '../support/seasonScene.js';
 
 describe('Driver of the Day', needs('chromium'), () => {
-  let backend;
-  let browser;
-  before(async () => {
-    [backend, browser] = await Promise.all([startTestBackend(), launchBrowser()]);
-    await backend.operate('season.import', seasonWithResults());
-  });
-  after(async () => {
-    await browser.close();
-    await backend.close();
-  });
+  const {backend, openApp} = seasonScene();
 
   /** A fan is on Home when a race ends, and taps the banner that then appears. */
   const openBallot = async (t, eventId) => {
-    const page = await openPreview(browser, backend.url);
+    const page = await openApp();
     t.after(async () => {
       await page.context().close();
       await backend.operate('poll.close', {eventId});
