@@ -5,6 +5,9 @@ import {namedRows, PARSERS} from './types.js';
 
 const CHANNEL = 'f1c';
 const RELISTEN_MS = 500;
+// A query sent to a machine that has vanished would otherwise wait a quarter of an hour for TCP.
+const QUERY_MS = 120_000;
+const NOTICE_MS = 4000;
 const PATIENCE = {
   connectionTimeoutMillis: 5000,
   keepAlive: true,
@@ -32,10 +35,11 @@ const unavailable = cause => {
   });
 };
 
-const connectionOf = client => {
+const connectionOf = (client, onBroken) => {
   const send = query =>
     client.query(query).catch(error => {
       if (error instanceof pg.DatabaseError && !OUTAGE_CODE.test(error.code)) throw error;
+      onBroken();
       unavailable(error);
     });
   return {
@@ -51,10 +55,11 @@ const createPool = config => {
   return {
     withConnection: async work => {
       const client = await pool.connect().catch(unavailable);
+      let broken = false;
       try {
-        return await work(connectionOf(client));
+        return await work(connectionOf(client, () => (broken = true)));
       } finally {
-        client.release();
+        client.release(broken);
       }
     },
     end: () => pool.end(),
@@ -71,9 +76,9 @@ export const connectPostgres = async ({url, onNotice, onGap}) => {
     throw new Refusal('DATABASE_URL must begin with postgres:// or postgresql://');
   }
   const config = {connectionString: url, types, ...PATIENCE};
-  const queries = createPool(config);
+  const queries = createPool({...config, query_timeout: QUERY_MS});
   // On a connection of their own, frames stay in order and never wait behind a slow query.
-  const notices = createPool({...config, max: 1});
+  const notices = createPool({...config, max: 1, query_timeout: NOTICE_MS});
 
   const self = randomUUID();
   let listener;

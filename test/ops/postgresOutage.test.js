@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
 import {execFileSync} from 'node:child_process';
+import {once} from 'node:events';
+import {connect, createServer} from 'node:net';
 import {join} from 'node:path';
 import {after, before, describe, test} from 'node:test';
 import {openDatabase} from '../../server/db/database.js';
@@ -20,6 +22,22 @@ import {
   publishNoise,
   serve,
 } from '../support/raceDay.js';
+
+/** A way to a database whose open connections can be made to swallow all that they are sent. */
+const startRelay = async url => {
+  const streams = [];
+  const relay = createServer(near => {
+    const far = connect(new URL(url).port, '127.0.0.1');
+    near.pipe(far).pipe(near);
+    streams.push(near);
+    for (const end of [near, far]) end.unref().on('error', () => near.destroy());
+  });
+  await once(relay.listen(0, '127.0.0.1').unref(), 'listening');
+  return {
+    url: Object.assign(new URL(url), {port: relay.address().port}).href,
+    fallSilent: () => streams.forEach(near => near.unpipe().resume()),
+  };
+};
 
 describe('PostgreSQL goes away during a race', needs('postgres'), () => {
   const vote = newVote();
@@ -105,6 +123,22 @@ describe('PostgreSQL goes away during a race', needs('postgres'), () => {
       timeoutMs: 30_000,
     });
     assert.equal((await other.get('/polls'))[0].state, 'published');
+  });
+
+  test('a connection that falls silent is given up, and the next notice gets through', async t => {
+    const relay = await startRelay(databaseUrl);
+    const [sender, hearer] = await Promise.all(
+      [relay.url, databaseUrl].map(url => openDatabase({url})),
+    );
+    t.after(() => Promise.all([sender.close(), hearer.close()]));
+    const heard = [];
+    hearer.listen('test', word => heard.push(word));
+    await sender.notify('test', 'before');
+    relay.fallSilent();
+    await assert.rejects(sender.notify('test', 'lost'), {status: 503});
+    await sender.notify('test', 'after');
+    await eventually(() => heard.length === 2);
+    assert.deepEqual(heard, ['before', 'after']);
   });
 
   test('a dump taken while serving restores votes, media and the token', async t => {
