@@ -2,6 +2,7 @@
  * Questions that follow from the imported seasons, in no language yet: each is
  * `{id, category, values, layoutId, correct, wrong}`. The same data always gives the same ones.
  */
+import {createHash} from 'node:crypto';
 import {ANSWER_COUNT, ROUND_LENGTH} from '../../../core/quiz.js';
 import {sessionKind} from '../../../core/sessions.js';
 import {nameCar, readDirectory, seasonEntryLists} from '../../season/entries.js';
@@ -12,11 +13,15 @@ import {knownOutlines} from './outlines.js';
 const WRONG_COUNT = ANSWER_COUNT - 1;
 
 /** Texts in an order that looks random, and is always the same for one seed. */
-export const scrambled = (texts, seed) =>
-  texts
-    .map(text => ({text, lot: opaqueId(seed, text)}))
-    .sort((a, b) => (a.lot < b.lot ? -1 : 1))
+export const scrambled = (texts, seed) => {
+  const lots = createHash('shake128', {outputLength: 4 * texts.length})
+    .update(seed)
+    .digest();
+  return texts
+    .map((text, index) => ({text, lot: lots.readUInt32BE(4 * index)}))
+    .sort((a, b) => a.lot - b.lot)
     .map(({text}) => text);
+};
 
 const firstOfEach = (list, keyOf) => {
   const firsts = new Map();
