@@ -47,7 +47,9 @@ const publishEpisode = async (operate, id, options) => {
 
 const renderEpisode = async (operate, id, {out, small}) => {
   const {render} = await import('./episodes/render.js');
-  const episode = {id, ...(await render(await operate('episode.source', {id}), {small}))};
+  const record = await operate('episode.source', {id});
+  console.log(`Drawing ${id}; this takes about a minute`);
+  const episode = {id, ...(await render(record, {small}))};
   if (!out) return publish(operate, episode);
   const {writeEpisodeFolder} = await import('./episodes/folder.js');
   writeEpisodeFolder(out, episode);

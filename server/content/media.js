@@ -6,20 +6,20 @@ import {opaqueId} from './opaqueId.js';
 
 const CHUNK_BYTES = 128 * 1024;
 
-/** A file's name follows from its bytes, so phones and proxies may keep it for ever. */
-export const saveMedia = async (tx, episodeKey, {role, extension, bytes}) => {
+/**
+ * Stores a file, with no role yet, and gives its name. That follows from its bytes, so phones and
+ * proxies may keep it for ever, and storing it again only adds any pieces that it lacks.
+ */
+export const saveMedia = async (db, episodeKey, {role, extension, bytes}) => {
   const file = `${opaqueId(`${episodeKey} ${role}`, bytes)}.${extension}`;
-  await tx.query('insert into media values ($1, $2, $3, $4)', [
-    file,
-    episodeKey,
-    role,
-    bytes.length,
-  ]);
+  const media = [file, episodeKey, bytes.length];
+  await db.query(`insert into media values ($1, $2, '', $3) on conflict do nothing`, media);
   for (let start = 0; start < bytes.length; start += CHUNK_BYTES) {
     // A copy, as the embedded database's thread would be sent the whole buffer behind a view.
-    const chunk = Buffer.from(bytes.subarray(start, start + CHUNK_BYTES));
-    await tx.query('insert into media_chunks values ($1, $2, $3)', [file, start, chunk]);
+    const chunk = [file, start, Buffer.from(bytes.subarray(start, start + CHUNK_BYTES))];
+    await db.query('insert into media_chunks values ($1, $2, $3) on conflict do nothing', chunk);
   }
+  return file;
 };
 
 async function* readRange(db, file, {start, end}) {

@@ -12,5 +12,5 @@ export const contentOperations = {
   'poll.open': checked(PollOpening, atomic(openPoll)),
   'poll.close': checked(PollClosing, atomic(closePoll)),
   'episode.source': checked(EpisodeSubject, readRaceRecord),
-  'episode.publish': checked(NewEpisode, atomic(publishEpisode)),
+  'episode.publish': checked(NewEpisode, publishEpisode),
 };

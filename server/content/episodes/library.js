@@ -28,29 +28,55 @@ const filesOf = ({video, poster, subtitles}) => [
   })),
 ];
 
-/** Stores a NewEpisode, in place of the one that its race had. */
-export const publishEpisode = async (tx, episode) => {
-  const {id, eventId, type} = await requireRace(tx, episode.id);
-  const [{key}] = await tx.query(
-    `insert into episodes (event_id, session_type, title, duration_s) values ($1, $2, $3::json, $4)
-     on conflict (event_id, session_type) do update
-       set title = excluded.title, duration_s = $4, published_at = now()
-     returning key`,
-    [eventId, type, JSON.stringify(episode.title), episode.durationS],
+/** Stores a NewEpisode's files where fans do not see them yet. `roles` are by file name. */
+const storeFiles = async (db, episode) => {
+  const {id, eventId, type} = await requireRace(db, episode.id);
+  const [{key}] = await db.query(
+    `insert into episodes (event_id, session_type, title, duration_s) values ($1, $2, '{}', 0)
+     on conflict (event_id, session_type) do update set session_type = $2 returning key`,
+    [eventId, type],
   );
-  const old = await tx.query('delete from media where episode_key = $1 returning 1', [key]);
-  for (const file of filesOf(episode)) await saveMedia(tx, key, file);
+  const roles = {};
+  for (const file of filesOf(episode)) roles[await saveMedia(db, key, file)] = file.role;
+  return {...episode, id, key, roles};
+};
+
+/** Shows stored files in place of the episode's others, those of unfinished uploads included. */
+const release = async (tx, {id, key, roles, title, durationS}) => {
+  const [old] = await tx.query('select duration_s from episodes where key = $1 for update', [key]);
+  await tx.query(
+    'update episodes set title = $2::json, duration_s = $3, published_at = now() where key = $1',
+    [key, JSON.stringify(title), durationS],
+  );
+  const files = [key, JSON.stringify(roles)];
+  await tx.query('delete from media where episode_key = $1 and not $2::jsonb ? file', files);
+  const shown = await tx.query(
+    'update media set role = $2::jsonb ->> file where episode_key = $1 returning 1',
+    files,
+  );
+  if (shown.length < Object.keys(roles).length) {
+    throw new Refusal(`Another episode of ${id} was published meanwhile; try again`);
+  }
   await markChanged(tx);
-  return {id, replaced: old.length > 0};
+  return {id, replaced: old.durationS > 0};
+};
+
+/**
+ * Stores a NewEpisode, in place of the one that its race had. Its files go in first, as one long
+ * transaction would hold up live frames on the embedded database.
+ */
+export const publishEpisode = async ({db}, episode) => {
+  const stored = await storeFiles(db, episode);
+  return db.transaction(tx => release(tx, stored));
 };
 
 /** Episode[], newest race first. */
 export const listEpisodes = async db => {
   const rows = await db.query(
-    `select p.*, (select json_object_agg(role, '/media/' || file order by role) from media
-                  where episode_key = p.key) as urls
+    `select p.*, json_object_agg(m.role, '/media/' || m.file order by m.role) as urls
      from episodes p join events e on e.id = p.event_id
-     order by e.race_date desc, p.session_type`,
+       join media m on m.episode_key = p.key and m.role <> ''
+     group by p.key, e.race_date order by e.race_date desc, p.session_type`,
   );
   return rows.map(({eventId, sessionType, title, urls, durationS, publishedAt}) => {
     const {video: videoUrl, poster: posterUrl, ...subtitleUrls} = urls;

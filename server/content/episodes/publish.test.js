@@ -9,6 +9,7 @@ import {Episode} from '../../../core/schemas/content.js';
 import {runF1c, scratchFolder, startTestBackend} from '../../../test/support/backend.js';
 import {seasonWithResults} from '../../../test/support/content.js';
 import {needs} from '../../../test/support/needs.js';
+import {listEpisodes, publishEpisode} from './library.js';
 
 const CUE = 'WEBVTT\n\n00:00:00.000 --> 00:00:02.000\nスタート！\n';
 
@@ -80,8 +81,8 @@ describe('f1c episode', needs('ffmpeg'), () => {
 describe('media', () => {
   const id = '2026-australia-race';
   const video = randomBytes(400_000);
+  const rest = {title: {en: 'Rain'}, durationS: 1, poster: randomBytes(9), subtitles: {}};
   const publish = async bytes => {
-    const rest = {title: {en: 'Rain'}, durationS: 1, poster: randomBytes(9), subtitles: {}};
     await backend.operate('episode.publish', {id, video: bytes, ...rest});
     return (await episodeOf(id)).videoUrl;
   };
@@ -106,6 +107,17 @@ describe('media', () => {
     assert.deepEqual(await bytesOf(await ask('-5')), video.subarray(-5));
     const past = await ask('400000-');
     assert.deepEqual([past.status, past.headers.get('Content-Range')], [416, 'bytes */400000']);
+  });
+
+  test('an upload that is cut off before its last step shows fans nothing new', async () => {
+    const episodes = await listEpisodes(backend.db);
+    const db = {...backend.db, transaction: () => Promise.reject(new Error('Cut off'))};
+    for (const race of [id, '2026-china-sprint']) {
+      const episode = {...rest, id: race, title: {en: 'Sun'}, video: randomBytes(9)};
+      await assert.rejects(publishEpisode({db}, episode), /Cut off/);
+    }
+    assert.deepEqual(await listEpisodes(backend.db), episodes);
+    assert.ok((await bytesOf(await backend.request(path))).equals(video));
   });
 
   test('publishing again replaces the episode, under a new address', async () => {
