@@ -29,7 +29,6 @@ export const createFramer = surveyor => {
     const frame = drafts.shift();
     placer.place(frame);
     frames.push(frame);
-    lagMs = currentLagMs() + clamp(wantedLagMs() - currentLagMs(), -LAG_STEP_MS, LAG_STEP_MS);
   };
 
   const isDue = ({t}, now) => {
@@ -39,13 +38,14 @@ export const createFramer = surveyor => {
   };
 
   return {
-    draft: t => {
-      const cars = rowsAt(t, field);
-      drafts.push({t, ...session.headAt(t, cars[0]), estimated: true, cars});
-    },
+    draft: t => drafts.push(session.frameAt(t, rowsAt(t, field))),
 
+    /** The lag takes one step however many frames are due, so a stalled feed does not run it up. */
     release: now => {
+      const waiting = drafts.length;
       while (drafts.length > 0 && isDue(drafts[0], now)) complete();
+      if (drafts.length === waiting) return;
+      lagMs = clamp(wantedLagMs(), currentLagMs() - LAG_STEP_MS, currentLagMs() + LAG_STEP_MS);
     },
 
     flush: () => {

@@ -7,7 +7,7 @@ export const shareBetween = (from, to) => to - from - Math.round(to - from);
 export const clamp = (value, least, most) => Math.min(most, Math.max(least, value));
 
 export const quantile = (values, share) =>
-  values.toSorted((a, b) => a - b)[Math.min(values.length - 1, Math.floor(values.length * share))];
+  Float64Array.from(values).sort()[Math.min(values.length - 1, Math.floor(values.length * share))];
 
 export const median = values => quantile(values, 0.5);
 

@@ -1,5 +1,7 @@
+import assert from 'node:assert/strict';
 import {pointAt} from '../../core/track.js';
-import {createEngine} from '../../server/timing/engine.js';
+import {createEngine, learnTrack} from '../../server/timing/engine.js';
+import {recordedMessages} from './records.js';
 
 /** Runs the engine to the end. `lags` holds its lag as each frame came out. */
 export const play = ({type, track = null, messages}) => {
@@ -21,10 +23,29 @@ export const play = ({type, track = null, messages}) => {
   return {frames, lags, learned: engine.learnedTrack(), track: engine.learnedTrack() ?? track};
 };
 
+/** A real recording, played as an import plays it. */
+export const playRecording = async (path, type) => {
+  const messages = [...(await recordedMessages(path))].filter(({topic}) => topic !== 'CarData');
+  return {...play({type, track: learnTrack({type, messages}), messages}), messages};
+};
+
 export const withoutPositions = (messages, isWithheld = () => true) =>
   messages.filter(message => message.topic !== 'Position' || !isWithheld(message.time));
 
 export const carIn = (frame, number) => frame?.cars.find(car => car.number === number);
+
+export const orderIn = frame => frame.cars.map(car => car.number);
+
+/** Throws if a dot ever runs backwards, or further in a second than `mostLaps`. */
+export const assertDotsRise = (frames, mostLaps) =>
+  frames.forEach((frame, index) => {
+    for (const {number, place} of frame.cars) {
+      const step = (place ?? NaN) - (carIn(frames[index - 1], number)?.place ?? NaN);
+      if (step < 0 || step > mostLaps) {
+        assert.fail(`Car ${number} moved ${step} laps at ${new Date(frame.t).toISOString()}`);
+      }
+    }
+  });
 
 /** The frame of the second that holds `time`. */
 export const frameAt = (frames, time) => frames[Math.floor((time - frames[0].t) / 1000)];

@@ -15,7 +15,8 @@ const DRIVING = 0.001;
 // Grids lie within this of the line, on either side.
 const GRID = 0.12;
 
-const INTO_GARAGE_MS = 10_000;
+// With the lag, longer than a drive through the pit lane, of which timing says nothing.
+const INTO_GARAGE_MS = 20_000;
 const LONG_STOP_MS = 75_000;
 const QUEUE_MS = 180_000;
 const RECOVERED_MS = 300_000;

@@ -40,7 +40,7 @@ export const createEstimator = (track, field) => {
   };
 
   const guessEnds = () => {
-    const guess = field.pace.ends;
+    const guess = field.pace.ends();
     if (guess.length !== ends.length) return guess;
     return guess.map((end, index) => clamp(end, ends[index] - END_STEP, ends[index] + END_STEP));
   };

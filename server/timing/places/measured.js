@@ -5,6 +5,7 @@ import {nearestOn, nearestPlace} from '../track/projection.js';
 const ON_ROAD_M = 15;
 const BESIDE_ROAD_M = 60;
 const CLEARLY_NEARER_M = 3;
+const EXPECTED_WITHIN_M = 6;
 // The shares of a lap by which a car may move in a second.
 const SECOND_BACK = 0.004;
 const SECOND_ON = 0.035;
@@ -12,6 +13,14 @@ const SECOND_ON = 0.035;
 /** After a mark a car is within a mini-sector of it, give or take a poor guess of where that is. */
 const spanAfter = share =>
   share === null ? {from: 0, to: 1} : {from: share - 0.1, to: share + 0.2};
+
+/** Nearly always a car is as far on as it moved, and a few edges of the outline are enough. */
+const whereExpected = ({outline, lengthM}, fix, {place, movedM}) => {
+  const from = place + (movedM - EXPECTED_WITHIN_M) / lengthM;
+  const to = place + (movedM + EXPECTED_WITHIN_M) / lengthM;
+  const near = nearestPlace(outline, fix, {from, to, heading: fix.heading});
+  return near.offM < EXPECTED_WITHIN_M && near.place > from && near.place < to ? near : null;
+};
 
 const onOutline = ({outline}, fix, {place, markShare}) => {
   const search = ({from, to}) => nearestPlace(outline, fix, {from, to, heading: fix.heading});
@@ -27,22 +36,26 @@ const onPitLane = ({entry, exit, points}, fix) => {
   return {place: entry + (lapShare(exit - entry) * index) / edges, offM};
 };
 
+const spotOn = (path, {place}) => ({share: lapShare(place), path, isMeasured: true});
+
 export const isAlongPitLane = (lane, place) =>
   Boolean(lane) && lapShare(place - lane.entry) <= lapShare(lane.exit - lane.entry);
 
 /**
  * The spot `{share, path}` of a car with a position, or null if that is nowhere near the track.
- * `place` is where the car was a second ago, and `markShare` where timing last saw it; either may
- * be null.
+ * `place` is where the car was a second ago, `movedM` how far that is from its position, and
+ * `markShare` where timing last saw it. The shares may be null.
  */
-export const measuredSpot = (track, fix, {place, markShare, inPit}) => {
-  const road = onOutline(track, fix, {place, markShare});
-  if (track.pitLane && (inPit || isAlongPitLane(track.pitLane, road.place))) {
-    const lane = onPitLane(track.pitLane, fix);
-    const isOnLane = inPit || lane.offM + CLEARLY_NEARER_M < road.offM;
-    if (isOnLane && lane.offM < BESIDE_ROAD_M)
-      return {share: lapShare(lane.place), path: 'pit', isMeasured: true};
-  }
-  if (road.offM > BESIDE_ROAD_M) return null;
-  return {share: lapShare(road.place), path: inPit ? 'pit' : 'track', isMeasured: true};
+export const measuredSpot = (track, fix, before) => {
+  const {place, inPit} = before;
+  const {pitLane} = track;
+  const timedLane = inPit && pitLane ? onPitLane(pitLane, fix) : null;
+  if (timedLane?.offM < BESIDE_ROAD_M) return spotOn('pit', timedLane);
+
+  const road =
+    (place !== null && whereExpected(track, fix, before)) || onOutline(track, fix, before);
+  const lane = isAlongPitLane(pitLane, road.place) ? onPitLane(pitLane, fix) : null;
+  if (lane?.offM < Math.min(BESIDE_ROAD_M, road.offM - CLEARLY_NEARER_M))
+    return spotOn('pit', lane);
+  return road.offM > BESIDE_ROAD_M ? null : spotOn(inPit ? 'pit' : 'track', road);
 };

@@ -4,6 +4,8 @@ import {createEstimator} from './estimated.js';
 import {createSpotter, spotOf, timedPlaceOf} from './spotter.js';
 
 const FRESH_MARK_MS = 2000;
+// What the screen says of its places changes only once that has been so for this many frames.
+const STEADY_FRAMES = 3;
 const LONG_LAP_MS = 95_000;
 const TOP_TO_MEAN_SPEED = 1.9;
 
@@ -16,6 +18,8 @@ export const createPlacer = ({session, field, positions, learner}) => {
   let track = learner.track();
   let estimator = createEstimator(track, field);
   let isMeasuring = null;
+  let estimated = null;
+  let framesAtOdds = 0;
 
   /** Returns 1 if the car has a dot from its position, -1 if from timing, and 0 if it has none. */
   const placeRow = (row, scene) => {
@@ -51,7 +55,9 @@ export const createPlacer = ({session, field, positions, learner}) => {
       let balance = 0;
       for (const row of frame.cars) balance += placeRow(row, scene);
       isMeasuring = balance >= 0 && canMeasureAt(frame.t);
-      frame.estimated = !isMeasuring;
+      framesAtOdds = estimated === isMeasuring ? (framesAtOdds + 1) % STEADY_FRAMES : 0;
+      if (framesAtOdds === 0) estimated = !isMeasuring;
+      frame.estimated = estimated;
     },
   };
 };

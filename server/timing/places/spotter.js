@@ -1,6 +1,7 @@
 /* Finds one car's spot each second: from its position where that is sound, and else from timing. */
 import {shareBetween} from '../maths.js';
 import {isInFeedFrame} from '../track/learner.js';
+import {distanceBetween} from '../track/trail.js';
 import {measuredSpot} from './measured.js';
 
 const FRAME_MS = 1000;
@@ -44,8 +45,9 @@ const measure = (spotter, inPit, {t, track, estimator, fixOf}) => {
   const {from, measured} = spotter;
   const markShare =
     from && (inPit || t - from.at < RECENT_MARK_MS) ? estimator.shareOf(from) : null;
-  spotter.measured =
-    fix && measuredSpot(track, fix, {place: measured && measured.share, markShare, inPit});
+  const place = measured && measured.share;
+  const movedM = fix && measured ? distanceBetween(spotter.fix, fix) : 0;
+  spotter.measured = fix && measuredSpot(track, fix, {place, movedM, markShare, inPit});
   spotter.fix = fix;
   spotter.inPit = inPit;
 };

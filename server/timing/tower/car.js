@@ -12,6 +12,8 @@ const NO_GAP = {ms: null, laps: 0, at: -Infinity};
 export const createCar = number => ({
   number,
   position: null,
+  gainedPlaceAt: -Infinity,
+  lostPlaceAt: -Infinity,
   state: 'running',
   laps: null,
   lastLapMs: null,
@@ -36,6 +38,9 @@ export const createCar = number => ({
   marks: [],
 });
 
+/** Whether a car's crossings are counted from the start of the race, and so compare with others'. */
+export const isTimed = car => car.countsLaps && car.way.passed !== null;
+
 const mark = (car, kind, time, {layout, onMark}) => {
   const {passed, miniSector} = car.way;
   const laps = passed === null ? (car.laps ?? 0) : (passed + 1) / layout.count;
@@ -44,20 +49,25 @@ const mark = (car, kind, time, {layout, onMark}) => {
   onMark(car.number, car.marks.at(-1));
 };
 
-/** The time through each mini-sector of the lap just ended; NaN where it touched the pit lane. */
-const lapTimesOf = ({way, pitAt, statuses}, count) =>
-  Array.from({length: count}, (_, miniSector) => {
-    const passed = way.passed - count + miniSector;
-    const isOnTrack = way.timeAt(passed) > pitAt && !isInPitLane(statuses[miniSector]);
-    return isOnTrack ? way.timeAt(passed + 1) - way.timeAt(passed) : NaN;
-  });
+/** When a car made the crossing `ago` before its latest; NaN if that was in the pits or before. */
+const crossedOnTrackAt = ({way, pitAt, statuses}, ago) => {
+  const at = way.timeAt(way.passed - ago);
+  return at > pitAt && !isInPitLane(statuses[way.miniSector - ago]) ? at : NaN;
+};
 
 const cross = (car, miniSector, at, context) => {
-  const {count} = context.layout;
-  if (car.way.cross(miniSector, at, count) === 0) return;
-  const isLine = miniSector === count - 1;
+  const {layout, pace, session} = context;
+  const {way} = car;
+  if (way.cross(miniSector, at, layout.count) === 0) return;
+  const isLine = miniSector === layout.count - 1;
   mark(car, isLine ? 'line' : 'crossing', at, context);
-  if (isLine && !car.inPit) context.pace.noteLap(lapTimesOf(car, count));
+  if (car.inPit) return;
+  if (session.isRace && session.phase === 'notStarted') {
+    pace.noteWarmUp(miniSector, crossedOnTrackAt(car, 0) - crossedOnTrackAt(car, 1));
+  } else if (isLine) {
+    const crossingOfLap = (_, index) => crossedOnTrackAt(car, layout.count - index);
+    pace.noteLap(Array.from({length: layout.count + 1}, crossingOfLap));
+  }
 };
 
 /** A snapshot says where the car is, and not when it got there. */

@@ -5,6 +5,8 @@ import {createPace} from './pace.js';
 import {createLayout} from './segments.js';
 
 const MOST_CARS = 40;
+// A bit of a timing line's `Status`.
+const TOOK_FLAG = 1024;
 
 /** The feed's own gap reads "+1.234", "1L", "LAP 12" for the leader, or nothing. */
 const fedGapOf = (value, at) => ({
@@ -21,16 +23,30 @@ const readBestLap = (car, line, part) => {
   car.bestLapMs = durationOf(best?.Value);
 };
 
+const readPosition = (car, line, time) => {
+  const position = countOf(line.Position) || countOf(line.Line);
+  if (position < (car.position ?? Infinity)) car.gainedPlaceAt = time;
+  if (position > car.position) car.lostPlaceAt = time;
+  car.position = position;
+};
+
 /** Values are parsed when they arrive, and not again for every frame. */
-const readLine = (car, line, update, {time, snapshot}, part) => {
-  car.position = countOf(line.Position) || countOf(line.Line);
-  car.stops = countOf(line.NumberOfPitStops) ?? 0;
+const readLine = (car, line, update, {time, snapshot}, session) => {
+  if (snapshot || update.Position !== undefined || update.Line !== undefined) {
+    readPosition(car, line, time);
+  }
+  if (snapshot || update.NumberOfPitStops !== undefined) {
+    car.stops = countOf(line.NumberOfPitStops) ?? 0;
+  }
+  if (snapshot && session.isRace && Number.isInteger(line.Status) && line.Status & TOOK_FLAG) {
+    car.finishedOn ??= {at: time, passed: null};
+  }
   car.stopped = line.Stopped === true;
   car.retired = line.Retired === true;
   car.knockedOut = line.KnockedOut === true;
   if (snapshot || update.LastLapTime) car.lastLapMs = durationOf(line.LastLapTime?.Value);
   if (snapshot || update.BestLapTime || update.BestLapTimes || update.KnockedOut !== undefined) {
-    readBestLap(car, line, part);
+    readBestLap(car, line, session.part());
   }
   const interval = update.IntervalToPositionAhead?.Value;
   if (interval !== undefined) car.fedInterval = fedGapOf(interval, time);
@@ -81,7 +97,7 @@ export const createField = ({session, state, onMark}) => {
       const car = update && line && carNumbered(key);
       if (!car) continue;
       if (update.Sectors && field.layout.observe(update.Sectors)) changeLayout();
-      readLine(car, line, update, message, session.part());
+      readLine(car, line, update, message, session);
       moveCar(car, update, message, field);
     }
     if (newPart === undefined) return;

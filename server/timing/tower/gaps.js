@@ -1,18 +1,21 @@
+import {sum} from '../maths.js';
+import {isTimed} from './car.js';
+
 // The feed's gap is to the millisecond, but may be a lap old or belong to another pair of cars.
 const FEED_ARRIVES_WITHIN_MS = 500;
 const FEED_AGREES_WITHIN_MS = 1000;
 const LONGEST_MINI_SECTOR_MS = 10_000;
+const JUST_PASSED_MS = 1000;
 
 /** The last crossing that counts: gaps stay as they were at the flag. */
-const lastOf = car => car.finishedOn?.passed ?? car.way.passed;
-
-const isTimed = car => car.countsLaps && car.way.passed !== null;
+const lastOf = car => (car.finishedOn ?? car.way).passed;
 
 const differenceAt = (passed, car, ahead) => car.way.timeAt(passed) - ahead.way.timeAt(passed);
 
 /** The latest crossing, within a lap, that a car made at least `leastMs` after the one ahead. */
 const commonCrossing = (car, ahead, count, leastMs) => {
-  if (!isTimed(car) || !isTimed(ahead)) return null;
+  if (!isTimed(car) || !isTimed(ahead) || lastOf(car) === null || lastOf(ahead) === null)
+    return null;
   const latest = Math.min(lastOf(car), lastOf(ahead));
   for (let passed = latest; passed >= latest - count; passed--) {
     if (differenceAt(passed, car, ahead) >= leastMs) return passed;
@@ -37,14 +40,16 @@ const overdueMs = (car, ahead, t) => {
   return Math.max(0, until - ahead.way.timeAt(lastOf(car) + 1) || 0);
 };
 
-const intervalOf = (car, ahead, {t, count}) => {
-  const ms = gapOf(car, ahead, car.fedInterval, count);
-  if (!(ms < 0)) return ms;
-  if (lastOf(ahead) > lastOf(car)) return overdueMs(car, ahead, t);
-  // Some feeds reorder cars only at the end of a sector. Until then a car that has passed keeps the
-  // last gap that agrees with the order.
-  const passed = commonCrossing(car, ahead, count, 0);
-  return passed === null ? 0 : differenceAt(passed, car, ahead);
+/**
+ * A car that was in front at the latest common crossing has since been overtaken, in the pits or on
+ * the track. It is then as far behind as it is overdue.
+ */
+const gapsOf = (car, {leader, ahead, aheadMs}, {t, count}) => {
+  const intervalMs = gapOf(car, ahead, car.fedInterval, count);
+  if (!(intervalMs < 0)) return [intervalMs, gapOf(car, leader, car.fedGap, count)];
+  const behindMs =
+    lastOf(ahead) > lastOf(car) ? overdueMs(car, ahead, t) : Math.min(-intervalMs, JUST_PASSED_MS);
+  return [behindMs, aheadMs === null ? null : aheadMs + behindMs];
 };
 
 const lapsDown = (car, leader, count) => {
@@ -66,34 +71,35 @@ const longestRising = rows => {
   return chains.at(-1);
 };
 
-/**
- * Gaps taken at different crossings run against the order for a moment around a stop. The odd ones
- * out are then put between their neighbours, by their intervals.
- */
+/** Puts rows between the gaps of their neighbours, in proportion to their intervals. */
+const spread = (rows, fromMs, next) => {
+  const intervals = [...rows, next].map(row => Math.max(1, row?.gapToAheadMs ?? 0));
+  const scale = next ? Math.min(1, (next.gapToLeaderMs - fromMs) / sum(intervals)) : 1;
+  rows.forEach((row, index) => {
+    row.gapToLeaderMs = fromMs + Math.round(sum(intervals.slice(0, index + 1)) * scale);
+  });
+};
+
+/** Gaps taken at different crossings run against the order for a moment, as around a stop. */
 const keepInOrder = rows => {
   if (!rows.some((row, index) => row.gapToLeaderMs < rows[index - 1]?.gapToLeaderMs)) return;
-  const sound = longestRising(rows);
-  let aheadMs = 0;
-  for (const row of rows) {
-    if (row === sound[0]) sound.shift();
-    else
-      row.gapToLeaderMs = Math.min(aheadMs + row.gapToAheadMs, sound[0]?.gapToLeaderMs ?? Infinity);
-    aheadMs = row.gapToLeaderMs;
+  let from = 0;
+  for (const next of [...longestRising(rows).slice(1), null]) {
+    const to = next ? rows.indexOf(next) : rows.length;
+    if (to > from + 1) spread(rows.slice(from + 1, to), rows[from].gapToLeaderMs, next);
+    from = to;
   }
 };
 
 /** Fills in the gaps of a race, given its cars and their rows in order. Cars that are out have none. */
 export const addRaceGaps = (cars, rows, now) => {
-  let leader = null;
-  let ahead = null;
+  let front = null;
   rows.forEach((row, index) => {
     const car = cars[index];
     if (row.state !== 'notStarted') row.lapsDown = lapsDown(car, cars[0], now.count);
     if (row.state !== 'running' && row.state !== 'finished') return;
-    row.gapToAheadMs = ahead && intervalOf(car, ahead, now);
-    row.gapToLeaderMs = leader ? gapOf(car, leader, car.fedGap, now.count) : 0;
-    leader ??= car;
-    ahead = car;
+    [row.gapToAheadMs, row.gapToLeaderMs] = front ? gapsOf(car, front, now) : [null, 0];
+    front = {leader: front?.leader ?? car, ahead: car, aheadMs: row.gapToLeaderMs};
   });
   keepInOrder(rows.filter(row => row.gapToLeaderMs !== null));
 };

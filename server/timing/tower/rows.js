@@ -1,26 +1,7 @@
 import {coloursOf, isOnFastLap} from './fastLap.js';
 import {addBestLapGaps, addRaceGaps} from './gaps.js';
-import {isLeftBehind, noteFinishers, stateOf} from './states.js';
-
-const byProgress = (a, b) => b.laps - a.laps || a.lineAt - b.lineAt || 0;
-const byBestLap = (a, b) => (a.bestLapMs ?? Infinity) - (b.bestLapMs ?? Infinity) || 0;
-
-/**
- * The feed's order. It sends a position only when that changes, so without a snapshot some cars
- * have none: they fill the free positions on merit.
- */
-const orderOf = ({cars, session}) => {
-  const byMerit = session.isRace ? byProgress : byBestLap;
-  const all = [...cars.values()];
-  const unplaced = all.filter(car => !car.position).sort(byMerit);
-  const placed = all.filter(car => car.position);
-  const order = [];
-  for (const car of placed.sort((a, b) => a.position - b.position || byMerit(a, b))) {
-    while (unplaced.length > 0 && order.length + 1 < car.position) order.push(unplaced.shift());
-    order.push(car);
-  }
-  return order.concat(unplaced);
-};
+import {fedOrderOf, withOvertakes} from './order.js';
+import {noteFinishers, startRankOf, stateOf} from './states.js';
 
 const lapOf = (car, session) => {
   const laps = car.laps ?? 0;
@@ -48,23 +29,32 @@ const rowOf = (car, {session, layout}) => ({
   crossings: car.way.takeFresh(),
 });
 
-/** A frame's cars as they stand now, in order, still without places. */
-export const rowsAt = (t, field) => {
-  const {session, layout, pace} = field;
-  const order = orderOf(field);
-  if (session.isRace) noteFinishers(order, session);
-  for (const car of order) car.state = stateOf(car, t, field);
-  const last = order.filter(car => isLeftBehind(car, t, session));
-  const cars = last.length > 0 ? [...order.filter(car => !last.includes(car)), ...last] : order;
+const raceRows = (order, t, field) => {
+  const {session, layout} = field;
+  if (session.phase === 'notStarted') return order.map(car => rowOf(car, field));
+  const cars = session.isSuspended() ? order : withOvertakes(order);
+  cars.sort((a, b) => startRankOf(a, t, session) - startRankOf(b, t, session));
   const rows = cars.map(car => rowOf(car, field));
+  addRaceGaps(cars, rows, {t, count: layout.count});
+  return rows;
+};
 
-  if (session.isRace) {
-    if (session.phase !== 'notStarted') addRaceGaps(cars, rows, {t, count: layout.count});
-    return rows;
-  }
+const bestLapRows = (cars, t, field) => {
+  const rows = cars.map(car => rowOf(car, field));
   addBestLapGaps(cars, rows);
+  if (field.session.isSuspended()) return rows;
+  const par = {pace: field.pace, bestLapMs: cars[0]?.bestLapMs};
   rows.forEach((row, index) => {
-    row.onFastLap = isOnFastLap(cars[index], t, {pace, bestLapMs: cars[0].bestLapMs});
+    row.onFastLap = isOnFastLap(cars[index], t, par);
   });
   return rows;
+};
+
+/** A frame's cars as they stand now, in order, still without places. */
+export const rowsAt = (t, field) => {
+  const {session} = field;
+  const order = fedOrderOf(field);
+  if (session.isRace) noteFinishers(order, session);
+  for (const car of order) car.state = stateOf(car, t, field);
+  return (session.isRace ? raceRows : bestLapRows)(order, t, field);
 };

@@ -10,6 +10,9 @@ const PIT_LANE = 16;
 const SECTORS = [0, 1, 2];
 const MOST_PER_SECTOR = 20;
 
+/** A grid lies within this many mini-sectors before the line. */
+export const GRID_MINI_SECTORS = 4;
+
 export const isInPitLane = status => (status & PIT_LANE) !== 0;
 
 export const colourOf = status => {

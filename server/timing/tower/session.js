@@ -14,6 +14,7 @@ export const createSession = ({type, state}) => {
   const course = createCourse();
   let status = null;
   let flag = 'green';
+  let hasSnapshot = false;
 
   const part = () => {
     if (!isQualifying(type)) return null;
@@ -43,14 +44,10 @@ export const createSession = ({type, state}) => {
     clock.enterPhase(phase, sawIt ? time : NaN);
   };
 
-  const lapCounter = leader => {
-    if (!session.isRace) return {lap: null, totalLaps: null};
+  const raceLap = leader => {
+    if (!session.isRace || session.phase === 'notStarted') return null;
     // The feed's counter can stay at 0 into the second lap.
-    const lap = Math.max(countOf(state.LapCount?.CurrentLap) ?? 0, leader?.lap ?? 1);
-    return {
-      lap: session.phase === 'notStarted' ? null : lap,
-      totalLaps: countOf(state.LapCount?.TotalLaps) || null,
-    };
+    return Math.max(countOf(state.LapCount?.CurrentLap) ?? 0, leader?.lap ?? 1);
   };
 
   const session = {
@@ -62,9 +59,14 @@ export const createSession = ({type, state}) => {
     lightsOutAt: null,
     chequeredAt: null,
     part,
+    isSuspended: () =>
+      session.phase === 'suspended' || (session.phase === 'running' && flag === 'red'),
+    /** True for a feed that began in mid-session with no snapshot: what came before is unknown. */
+    wasJoinedBlind: () => !hasSnapshot && course.startT() === null,
 
     push: message => {
       course.push(message);
+      hasSnapshot ||= Boolean(message.snapshot) && message.topic === 'TimingData';
       flag = course.flagAt(Infinity) ?? 'green';
       const newStatus = course.statusAt(Infinity);
       const namesPart = message.data.SessionPart !== undefined;
@@ -79,13 +81,17 @@ export const createSession = ({type, state}) => {
       }
     },
 
-    headAt: (t, leader) => ({
-      phase: session.phase === 'running' && flag === 'red' ? 'suspended' : session.phase,
+    frameAt: (t, cars) => ({
+      t,
+      phase: session.isSuspended() ? 'suspended' : session.phase,
       flag,
-      ...lapCounter(leader),
+      lap: raceLap(cars[0]),
+      totalLaps: (session.isRace && countOf(state.LapCount?.TotalLaps)) || null,
       part: part(),
       cutoff: countOf(state.TimingData?.NoEntries?.[part()]) || null,
       remainingMs: clock.remainingAt(t),
+      estimated: true,
+      cars,
     }),
   };
   return session;

@@ -1,3 +1,5 @@
+import {GRID_MINI_SECTORS} from './segments.js';
+
 // Timing sets `Stopped` and `Retired` on cars that go on, so they count only while a car is silent.
 const SILENT_MS = 20_000;
 const RETIRED_AFTER_MS = 180_000;
@@ -6,7 +8,6 @@ const LEAVES_GRID_WITHIN_MS = 45_000;
 const LEAVES_PITS_WITHIN_MS = 150_000;
 const FIRST_CROSSING_WITHIN_MS = 20_000;
 const STRANDED_MS = 300_000;
-const GRID_MINI_SECTORS = 4;
 // The winner's crossing and the status that announces the flag come in either order.
 const FLAG_ARRIVES_WITHIN_MS = 10_000;
 
@@ -14,7 +15,9 @@ const FLAG_ARRIVES_WITHIN_MS = 10_000;
 export const noteFinishers = (cars, {chequeredAt}) => {
   const [leader] = cars;
   if (chequeredAt === null || !leader) return;
-  const flagAt = Math.min(leader.lineAt, ...cars.map(car => car.finishedOn?.at ?? Infinity));
+  const flagAt = Math.min(
+    ...cars.map(car => car.finishedOn?.at ?? (car === leader ? car.lineAt : Infinity)),
+  );
   if (flagAt < chequeredAt - FLAG_ARRIVES_WITHIN_MS) return;
   for (const car of cars) {
     if (car.finishedOn || car.lineAt < flagAt) continue;
@@ -25,10 +28,11 @@ export const noteFinishers = (cars, {chequeredAt}) => {
 const hasSetOff = (car, {runningFrom}) =>
   car.laps > 0 || Math.max(car.way.passedAt, car.inPit ? -Infinity : car.pitAt) > runningFrom;
 
-/** Whether a car belongs behind all that are racing, wherever the feed still has it. */
-export const isLeftBehind = (car, t, session) => {
-  const isDue = session.lightsOutAt !== null && t - session.lightsOutAt > FIRST_CROSSING_WITHIN_MS;
-  return car.state === 'notStarted' || (isDue && !hasSetOff(car, session));
+/** 0 for a car that is racing, 1 for one left on the grid or in the pits, and 2 for a non-starter. */
+export const startRankOf = (car, t, session) => {
+  if (car.state === 'notStarted') return 2;
+  if (session.lightsOutAt === null || hasSetOff(car, session)) return 0;
+  return car.inPit || t - session.lightsOutAt > FIRST_CROSSING_WITHIN_MS ? 1 : 0;
 };
 
 const missedTheStart = (car, t, {session, layout}) => {
@@ -50,7 +54,7 @@ export const stateOf = (car, t, field) => {
   const silentMs = t - Math.max(car.way.passedAt, car.lineAt);
   const hasStopped = (car.stopped || car.retired) && silentMs > SILENT_MS;
   if (!session.isRace) return hasStopped && !car.inPit ? 'stopped' : 'running';
-  if (missedTheStart(car, t, field)) return 'notStarted';
+  if (missedTheStart(car, t, field)) return session.wasJoinedBlind() ? 'retired' : 'notStarted';
   if (!hasStopped) return 'running';
   return car.retired || silentMs > RETIRED_AFTER_MS ? 'retired' : 'stopped';
 };

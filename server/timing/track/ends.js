@@ -1,7 +1,32 @@
-import {median} from '../maths.js';
+import {clamp, median} from '../maths.js';
 import {valueAt} from './trail.js';
 
+// Two loops may lie so close together that arrival times put them in the wrong order.
+const OUT_OF_ORDER_WITHIN = 0.005;
+const SHORTEST = 0.0001;
+const MOST_UNSEEN = 1 / 4;
+
 export const roundShare = share => Math.round(share * 1e5) / 1e5;
+
+/** Puts ends that were never seen evenly between their neighbours. The last is always known. */
+const filledIn = ends =>
+  ends.map((end, index) => {
+    const from = ends.findLastIndex((each, other) => each !== undefined && other < index);
+    const to = ends.findIndex((each, other) => each !== undefined && other > index);
+    const start = ends[from] ?? 0;
+    return end ?? start + ((ends[to] - start) * (index - from)) / (to - from);
+  });
+
+/** Strictly rising ends, or null if that would move one by more than the error in it. */
+const inOrder = ends => {
+  const ordered = [];
+  ends.forEach((end, index) => {
+    const latest = 1 - (ends.length - 1 - index) * SHORTEST;
+    ordered.push(roundShare(clamp(end, (ordered.at(-1) ?? 0) + SHORTEST, latest)));
+  });
+  const isNear = (end, index) => Math.abs(end - ends[index]) < OUT_OF_ORDER_WITHIN;
+  return ordered.every(isNear) ? ordered : null;
+};
 
 /** Collects where cars were when they completed each mini-sector. */
 export const createEndSamples = count => {
@@ -17,11 +42,13 @@ export const createEndSamples = count => {
       }
     },
 
-    /** The share of the lap at which each ends, or null until all are known and in order. */
-    ends: () => {
-      if (count === 0 || samples.some(places => places.length === 0)) return null;
-      const ends = [...samples.map(places => roundShare(median(places))), 1];
-      return ends.every((end, index) => end > (ends[index - 1] ?? 0)) ? ends : null;
+    /** The share of the lap at which each ends, or null. `known` ends stand in for unseen ones. */
+    ends: known => {
+      const unseen = samples.filter(places => places.length === 0);
+      if (count === 0 || unseen.length > count * MOST_UNSEEN) return null;
+      const standIns = known?.length === count ? known : [];
+      const ends = samples.map((places, index) => median(places) ?? standIns[index]);
+      return inOrder(filledIn([...ends, 1]));
     },
   };
 };

@@ -41,7 +41,7 @@ export const createLearner = ({track: known, positions, layout}) => {
     if (endSamples.count !== layout.count) restartEnds();
     endSamples.addLap(fitted, crossings);
     if (++lapCount < lapsWanted[0]) return;
-    const ends = endSamples.ends();
+    const ends = endSamples.ends(track.miniSectorEnds);
     if (ends || lapCount >= LAPS_FOR_ENDS.at(-1)) lapsWanted.shift();
     if (ends && haveMoved(ends)) track = {...track, ...sectorsOf(ends, layout)};
   };

@@ -1,0 +1,108 @@
+import assert from 'node:assert/strict';
+import {test} from 'node:test';
+import fc from 'fast-check';
+import {decodeFrame, decodeFrames, decodePacket, encodeFrame, encodePacket} from './frameCodec.js';
+import {
+  AIRING_KINDS,
+  CAR_STATES,
+  COMPOUNDS,
+  FLAGS,
+  Frame,
+  PATHS,
+  PHASES,
+  SEGMENT_COLOURS,
+} from './schemas/live.js';
+
+const check = (...parts) => fc.assert(fc.property(...parts), {seed: 2026});
+const plain = fields => fc.record(fields).map(value => ({...value}));
+const oneOf = names => fc.constantFrom(...names);
+
+const ms = fc.option(fc.nat(86_400_000));
+const count = fc.nat(999);
+const epochMs = fc.integer({min: 0, max: Date.UTC(2100, 0)});
+
+const car = plain({
+  number: count,
+  place: fc.option(fc.integer({min: -200_000, max: 20_000_000}).map(steps => steps / 100_000)),
+  path: oneOf(PATHS),
+  state: oneOf(CAR_STATES),
+  lap: count,
+  miniSector: fc.option(count),
+  gapToAheadMs: ms,
+  gapToLeaderMs: ms,
+  lapsDown: count,
+  lastLapMs: ms,
+  bestLapMs: ms,
+  compound: fc.option(oneOf(COMPOUNDS)),
+  tyreAge: fc.option(count),
+  stops: count,
+  onFastLap: fc.boolean(),
+  segments: fc.array(oneOf(SEGMENT_COLOURS), {maxLength: 60, size: 'max'}),
+  crossings: fc.array(plain({miniSector: count, at: epochMs})),
+});
+
+const frame = plain({
+  t: epochMs.map(t => t - (t % 1000)),
+  phase: oneOf(PHASES),
+  flag: oneOf(FLAGS),
+  lap: fc.option(count),
+  totalLaps: fc.option(count),
+  part: fc.option(count),
+  cutoff: fc.option(count),
+  remainingMs: fc.option(fc.nat(86_400).map(seconds => seconds * 1000)),
+  estimated: fc.boolean(),
+  cars: fc.array(car),
+});
+
+test('any frame is decoded as it was, with every field of the schema', () => {
+  check(frame, sent => assert.deepEqual(Frame.parse(decodeFrame(encodeFrame(sent))), sent));
+});
+
+test('a place is kept to a hundred-thousandth of a lap', () => {
+  check(frame, car, fc.double({min: -2, max: 200, noNaN: true}), (head, row, place) => {
+    const {cars} = decodeFrame(encodeFrame({...head, cars: [{...row, place}]}));
+    assert.ok(Math.abs(cars[0].place - place) <= 0.51e-5);
+  });
+});
+
+test('frames laid end to end are decoded in turn', () => {
+  check(fc.array(frame, {maxLength: 4}), sent => {
+    assert.deepEqual(decodeFrames(Buffer.concat(sent.map(encodeFrame))), sent);
+  });
+});
+
+test('any packet is decoded as it was, from the ArrayBuffer that a socket gives', () => {
+  const head = plain({
+    timelineId: fc.string(),
+    sessionId: fc.string(),
+    kind: oneOf(AIRING_KINDS),
+    speed: fc.integer({min: 1, max: 100_000}).map(hundredths => hundredths / 100),
+    revision: fc.nat(),
+    lagMs: fc.nat(),
+    ended: fc.boolean(),
+    sentAt: epochMs,
+    ageMs: fc.nat(),
+  });
+  check(head, frame, (airing, sent) => {
+    const {buffer} = Uint8Array.from(encodePacket(airing, encodeFrame(sent)));
+    assert.deepEqual(decodePacket(buffer), {...airing, frame: sent});
+  });
+});
+
+test('the empty packet says that nothing is on air', () => {
+  assert.equal(decodePacket(new ArrayBuffer(0)), null);
+});
+
+test('a frame of another format is refused', () => {
+  assert.throws(() => decodeFrame(Uint8Array.of(2, 0)), /Frame format 2 is not known/);
+});
+
+test('a frame that was cut short is refused', () => {
+  check(frame, fc.nat(), (sent, cut) => {
+    const bytes = encodeFrame(sent);
+    assert.throws(
+      () => decodeFrames(bytes.slice(0, 1 + (cut % (bytes.length - 1)))),
+      /Expected varint/,
+    );
+  });
+});
