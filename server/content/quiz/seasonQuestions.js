@@ -23,6 +23,8 @@ export const scrambled = (texts, seed) => {
     .map(({text}) => text);
 };
 
+const seatOf = car => `${car.teamId} ${car.driverId}`;
+
 const firstOfEach = (list, keyOf) => {
   const firsts = new Map();
   for (const item of list) if (!firsts.has(keyOf(item))) firsts.set(keyOf(item), item);
@@ -59,7 +61,7 @@ export const circuitQuestions = outlines => {
 export const driverQuestions = (year, cars) => {
   const seats = firstOfEach(
     cars.filter(car => car.races),
-    car => `${car.teamId} ${car.driverId}`,
+    seatOf,
   );
   return seats.flatMap(({driverId, name, teamId, teamName}) => {
     const inTeam = new Set(cars.filter(car => car.teamId === teamId).map(car => car.name));
@@ -73,10 +75,15 @@ export const driverQuestions = (year, cars) => {
   });
 };
 
-const readCars = async (db, year, directory) =>
-  (await seasonEntryLists(db, year)).flatMap(({type, cars}) =>
-    cars.map(car => ({...nameCar(car, directory), races: sessionKind(type) !== 'practice'})),
-  );
+const readCars = async (db, year, directory) => {
+  const lists = await seasonEntryLists(db, year);
+  return [true, false].flatMap(races => {
+    const cars = lists
+      .filter(({type}) => (sessionKind(type) !== 'practice') === races)
+      .flatMap(list => list.cars);
+    return firstOfEach(cars, seatOf).map(car => ({...nameCar(car, directory), races}));
+  });
+};
 
 const loadDriverQuestions = async db => {
   const directory = await readDirectory(db);
