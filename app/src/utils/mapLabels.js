@@ -12,7 +12,7 @@ const ROWS = [0, -1, 1, -2, 2, -3, 3, -4, 4].map(row => row * (LABEL.height + 2)
 // Costs, as square points of overlap: of each point away from the dot, of changing slots, and of a
 // tether that strikes through another label.
 const DISTANCE_COST = 1.5;
-const MOVE_COST = 30;
+const MOVE_COST = 60;
 const STRIKE_COST = 80;
 const TRACK_SIZE = 5;
 

@@ -4,6 +4,7 @@ import Animated, {useAnimatedStyle, useDerivedValue, withTiming} from 'react-nat
 import {radii, usePalette} from '../../theme';
 import {LABEL, SLOTS} from '../../utils/mapLabels';
 import {AppText} from '../AppText';
+import {OWN_LAYER} from './ownLayer';
 
 const DOT = 11;
 const LARGE_DOT = 17;
@@ -75,16 +76,17 @@ const centred = (width, height) => ({
 
 const styles = StyleSheet.create({
   layer: {position: 'absolute', width: '100%', height: '100%', pointerEvents: 'none'},
-  marker: {position: 'absolute', width: 1, height: 1},
+  marker: {position: 'absolute', width: 1, height: 1, ...OWN_LAYER},
   onTop: {zIndex: 1},
   dot: {...centred(DOT, DOT), borderRadius: radii.pill, borderWidth: 1},
   large: {...centred(LARGE_DOT, LARGE_DOT), borderWidth: 2},
-  tether: centred(TETHER, 1),
+  tether: {...centred(TETHER, 1), ...OWN_LAYER},
   label: {
     ...centred(LABEL.width, LABEL.height),
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: 4,
+    ...OWN_LAYER,
   },
   code: {fontSize: 10, letterSpacing: 0, userSelect: 'none'},
 });

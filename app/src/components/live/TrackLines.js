@@ -4,6 +4,7 @@ import Animated, {useAnimatedProps} from 'react-native-reanimated';
 import Svg, {Path} from 'react-native-svg';
 import {usePalette} from '../../theme';
 import {PATH_UNITS, startLinePath, visiblePath} from '../../utils/mapPaths';
+import {OWN_LAYER} from './ownLayer';
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 const START_LINE = {width: 2.5, overhang: 10};
@@ -25,7 +26,7 @@ export const TrackLines = memo(({track, fit, size, width, colour}) => {
     <Svg
       {...size}
       viewBox={`0 0 ${size.width * PATH_UNITS} ${size.height * PATH_UNITS}`}
-      style={StyleSheet.absoluteFill}
+      style={[StyleSheet.absoluteFill, OWN_LAYER]}
     >
       <Line shape={pitLane} colour={palette.border} width={width / 2} />
       <Line shape={outline} colour={colour} width={width} testID="track" />

@@ -30,6 +30,7 @@ export const ValueSlider = ({label, text, value, most, ...rest}) => {
   const palette = usePalette();
   return (
     <Slider
+      testID="slider"
       tapToSeek
       accessibilityLabel={label}
       accessibilityValue={{text}}
