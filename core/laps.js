@@ -8,7 +8,8 @@ const least = values => {
   return known.length > 0 ? Math.min(...known) : null;
 };
 
-const byTime = (a, b) => a.timeMs - b.timeMs || a.endedAt - b.endedAt || a.lap - b.lap;
+const byLap = (a, b) => a.lap - b.lap;
+const byTime = (a, b) => a.timeMs - b.timeMs || a.endedAt - b.endedAt || byLap(a, b);
 
 export const isCounting = lap => lap.timeMs !== null && !lap.deleted;
 
@@ -17,14 +18,19 @@ export const inSegment = (laps, segment) =>
   segment ? laps.filter(lap => lap.qSegment === segment) : laps;
 
 /** One driver's laps, in order. */
-export const lapsOf = (laps, driverId) =>
-  laps.filter(lap => lap.driverId === driverId).sort((a, b) => a.lap - b.lap);
+export const lapsOf = (laps, driverId) => laps.filter(lap => lap.driverId === driverId).sort(byLap);
 
-const perDriver = (laps, summarise) =>
-  [...new Set(laps.map(lap => lap.driverId))].map(driverId => ({
+const perDriver = (laps, summarise) => {
+  const groups = new Map();
+  for (const lap of laps) {
+    if (!groups.has(lap.driverId)) groups.set(lap.driverId, []);
+    groups.get(lap.driverId).push(lap);
+  }
+  return [...groups].map(([driverId, own]) => ({
     driverId,
-    ...summarise(lapsOf(laps, driverId), driverId),
+    ...summarise(own.sort(byLap), driverId),
   }));
+};
 
 /** The quickest counting lap, or null. Of equal times, the one set first ranks ahead. */
 export const bestLap = laps => laps.filter(isCounting).sort(byTime)[0] ?? null;

@@ -12,14 +12,11 @@ export const openSession = async (sessionId, options) => {
   return backend;
 };
 
-/** Presses a control, waits for what it loads, and gives any charts a phone's width to draw in. */
+/** Presses a control and waits for what it loads. */
 export const show = async (name, role) => {
   await press(name, role);
   await wait(100);
   await wait(100);
-  for (const area of screen.queryAllByTestId('chart-area')) {
-    fireEvent(area, 'layout', {nativeEvent: {layout: {width: 390, height: 400}}});
-  }
 };
 
 /** What a screen reader says for each row whose label matches. */

@@ -15,3 +15,7 @@ export const roundTicks = (low, high, count) => {
   const length = Math.floor(high / step) - first + 1;
   return Array.from({length}, (_, index) => (first + index) * step);
 };
+
+/** SVG path data through `{x, y}` points on a plot. */
+export const pathThrough = (points, {xOf, yOf}) =>
+  `M${points.map(({x, y}) => `${xOf(x).toFixed(1)} ${yOf(y).toFixed(1)}`).join('L')}`;

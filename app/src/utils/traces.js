@@ -47,6 +47,4 @@ const steps = (samples, field) =>
 export const tracePoints = ({samples, thin}, field) =>
   STEPPED_FIELDS.includes(field)
     ? steps(samples, field)
-    : thin
-        .map(sample => ({x: sample.distanceM, y: sample[field]}))
-        .filter(({y}, index, all) => y !== all[index - 1]?.y || y !== all[index + 1]?.y);
+    : thin.map(sample => ({x: sample.distanceM, y: sample[field]}));

@@ -61,5 +61,5 @@ const styles = StyleSheet.create({
     borderTopWidth: StyleSheet.hairlineWidth,
   },
   texts: {flex: 1, gap: 2},
-  state: {maxWidth: '36%', textAlign: 'right'},
+  state: {maxWidth: '32%', textAlign: 'right'},
 });

@@ -22,7 +22,7 @@ export const Chart = ({title, note, label, height, x, y, marks, bands, readout, 
   const bottom = height - PADDING - (x ? LABEL_ROOM : 0);
   const {from, to} = y;
   const plot = useMemo(
-    () => frame && {...frame, height, top, bottom, yOf: linear({from, to}, bottom, top)},
+    () => ({...frame, height, top, bottom, yOf: linear({from, to}, bottom, top)}),
     [frame, height, top, bottom, from, to],
   );
 
@@ -35,13 +35,9 @@ export const Chart = ({title, note, label, height, x, y, marks, bands, readout, 
         </AppText>
       </View>
       <View accessible role="img" aria-label={label} style={[styles.plot, {height}]}>
-        {plot && (
-          <>
-            <Grid plot={plot} x={x} y={y} marks={marks} bands={bands} />
-            {children(plot)}
-            <ScrubCursor plot={plot} readout={readout} />
-          </>
-        )}
+        <Grid plot={plot} x={x} y={y} marks={marks} bands={bands} />
+        {children(plot)}
+        <ScrubCursor plot={plot} readout={readout} />
       </View>
       <ScrubStrip readout={readout} />
     </View>

@@ -1,5 +1,5 @@
 import {createContext, useContext, useMemo} from 'react';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
 import {useSize} from '../../hooks/useSize';
 import {space} from '../../theme';
@@ -8,18 +8,28 @@ import {useScrubGesture} from './useScrubGesture';
 
 const Frame = createContext(null);
 
-/** `{axis, width, left, right, xOf, valueAt}`, or null until the area has been laid out. */
+/** `{axis, width, left, right, xOf, valueAt}` of the ChartArea around the caller. */
 export const useChartFrame = () => useContext(Frame);
 
 /**
  * One or more Charts on the x axis from `from` to `to`, scrubbed together in steps of `step`.
- * `left` and `right` leave room for labels. It belongs inside a ScrubProvider.
+ * `left` and `right` leave room for labels, and `margin` is how far it stands from the screen's
+ * sides. It belongs inside a ScrubProvider.
  */
-export const ChartArea = ({from = 0, to, step = 1, left = 46, right = space.gutter, children}) => {
+export const ChartArea = ({
+  from = 0,
+  to,
+  step = 1,
+  left = 46,
+  right = space.gutter,
+  margin = 0,
+  children,
+}) => {
   const [size, onLayout] = useSize();
-  const width = size?.width;
+  const screen = useWindowDimensions();
+  // Waiting to be measured would leave the charts out of the page's first frame.
+  const width = Math.round(size?.width ?? screen.width - 2 * margin);
   const frame = useMemo(() => {
-    if (!width) return null;
     const edges = {from: left, to: width - right};
     return {
       axis: {from, to, step},
@@ -34,7 +44,7 @@ export const ChartArea = ({from = 0, to, step = 1, left = 46, right = space.gutt
 
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
-      <View testID="chart-area" collapsable={false} onLayout={onLayout}>
+      <View collapsable={false} onLayout={onLayout}>
         <Frame value={frame}>{children}</Frame>
       </View>
     </GestureDetector>

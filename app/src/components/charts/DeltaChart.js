@@ -3,6 +3,7 @@ import {Path} from 'react-native-svg';
 import {interpolate} from '../../../../core/telemetry';
 import {formatDelta} from '../../../../core/times';
 import {usePalette} from '../../theme';
+import {pathThrough} from '../../utils/chartScale';
 import {Chart} from './Chart';
 import {Label, Layer} from './Grid';
 
@@ -28,12 +29,12 @@ export const DeltaChart = ({points, names: [a, b], placeOf, ...chart}) => {
   };
 
   const draw = plot => {
-    const {xOf, yOf, left, top, bottom} = plot;
-    const line = points.map(({x, y}) => `${xOf(x).toFixed(1)} ${yOf(y).toFixed(1)}`).join('L');
+    const {yOf, left, top, bottom} = plot;
+    const line = pathThrough(points, plot);
     return (
       <Layer plot={plot}>
-        <Path d={`M${line}V${yOf(0)}Z`} fill={link} opacity={0.2} />
-        <Path d={`M${line}`} fill="none" stroke={link} strokeWidth={2} strokeLinejoin="round" />
+        <Path d={`${line}V${yOf(0)}Z`} fill={link} opacity={0.2} />
+        <Path d={line} fill="none" stroke={link} strokeWidth={2} strokeLinejoin="round" />
         <Label x={left + 2} y={top + 9} anchor="start" text={t('duel.ahead', {name: b})} />
         <Label x={left + 2} y={bottom - 9} anchor="start" text={t('duel.ahead', {name: a})} />
       </Layer>

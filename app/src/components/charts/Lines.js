@@ -1,7 +1,10 @@
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {LineChart} from 'react-native-gifted-charts';
+import {Path} from 'react-native-svg';
 import {tint, usePalette} from '../../theme';
+import {pathThrough} from '../../utils/chartScale';
+import {Layer} from './Grid';
 
 export const DASHES = [5, 3];
 
@@ -30,29 +33,61 @@ const dataOf = (points, {xOf, yOf, height}) => {
 /** The library makes three views for each point of its first line. This one has a single point. */
 const spacerOf = ({width}) => ({data: [{value: 0, spacing: width}]});
 
-/** Straight lines on a Chart, each `{points: [{x, y}], colour, width?, dashed?, faint?}`. */
+const withoutLevelRuns = points =>
+  points.filter(({y}, index) => y !== points[index - 1]?.y || y !== points[index + 1]?.y);
+
+/**
+ * Straight lines on a Chart, each `{points: [{x, y}], colour, width?, dashed?, faint?}`. The library
+ * gives every line an SVG view of its own, so the many faint ones share one below it instead.
+ */
 export const Lines = memo(({plot, lines}) => {
   const {muted} = usePalette();
-  const sets = lines
+  const drawn = lines
     .filter(({points}) => points.length > 0)
-    .sort((a, b) => Number(!a.faint) - Number(!b.faint))
     .map(({points, colour = muted, dashed, faint, width = faint ? 1.25 : 2.5}) => ({
+      points: withoutLevelRuns(points),
+      dashes: dashed ? DASHES : undefined,
+      colour,
+      faint,
+      width,
+    }));
+  const backdrop = drawn.filter(line => line.faint);
+  const sets = drawn
+    .filter(line => !line.faint)
+    .map(({points, colour, dashes, width}) => ({
       data: dataOf(points, plot),
       startIndex: 1,
-      color: faint ? tint(colour, 0.42) : colour,
+      color: colour,
       thickness: width,
-      strokeDashArray: dashed ? DASHES : undefined,
+      strokeDashArray: dashes,
     }));
+
   return (
-    <View aria-hidden style={styles.lines}>
-      <LineChart
-        {...BARE}
-        dataSet={[spacerOf(plot), ...sets]}
-        width={plot.width}
-        height={plot.height}
-        maxValue={plot.height}
-      />
-    </View>
+    <>
+      {backdrop.length > 0 && (
+        <Layer plot={plot}>
+          {backdrop.map(({points, colour, dashes, width}, index) => (
+            <Path
+              key={index}
+              d={pathThrough(points, plot)}
+              fill="none"
+              stroke={tint(colour, 0.42)}
+              strokeWidth={width}
+              strokeDasharray={dashes}
+            />
+          ))}
+        </Layer>
+      )}
+      <View aria-hidden style={styles.lines}>
+        <LineChart
+          {...BARE}
+          dataSet={[spacerOf(plot), ...sets]}
+          width={plot.width}
+          height={plot.height}
+          maxValue={plot.height}
+        />
+      </View>
+    </>
   );
 });
 

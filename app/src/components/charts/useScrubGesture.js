@@ -1,4 +1,4 @@
-import {useContext, useRef} from 'react';
+import {useContext, useEffect, useRef} from 'react';
 import {usePanGesture} from 'react-native-gesture-handler';
 import {hapticTick} from '../../services/haptics';
 import {SwipeLock} from '../SwipeLock';
@@ -15,9 +15,10 @@ export const useScrubGesture = frame => {
   const setX = useSetScrubbedX();
   const lockSwipe = useContext(SwipeLock);
   const lastTick = useRef(null);
+  // A chart can go away under the finger, and then its gesture never ends.
+  useEffect(() => () => lockSwipe(false), [lockSwipe]);
 
   const moveTo = position => {
-    if (!frame) return;
     const {from, to, step} = frame.axis;
     const x = Math.min(to, Math.max(from, Math.round(frame.valueAt(position) / step) * step));
     const tick = Math.round(x / Math.max(step, (to - from) / MOST_TICKS));

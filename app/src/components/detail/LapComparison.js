@@ -1,7 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import {SECTOR_FIELDS} from '../../../../core/laps';
-import {space} from '../../theme';
 import {spoken} from '../../utils/phrases';
 import {deltaText, timeText} from '../../utils/timeText';
 import {AppText} from '../AppText';
@@ -24,7 +23,7 @@ export const LapComparison = ({pair, codes, captions, style, testID}) => {
       name: sectorNames()[index],
       ...pair.sectors[index],
     })),
-    {field: 'timeMs', name: t('laps.lap'), deltaMs: pair.gapMs, faster: pair.faster},
+    {field: 'timeMs', name: t('result.time'), deltaMs: pair.gapMs, faster: pair.faster},
   ];
 
   const labelOf = ({field, name, deltaMs, faster}) =>
@@ -77,7 +76,7 @@ export const LapComparison = ({pair, codes, captions, style, testID}) => {
 
 const styles = StyleSheet.create({
   table: {gap: 2},
-  row: {flexDirection: 'row', alignItems: 'center', gap: space.xs},
+  row: {flexDirection: 'row', alignItems: 'center'},
   captions: {alignItems: 'flex-start'},
-  name: {flex: 0.7, textAlign: 'left'},
+  name: {flex: 0.75, textAlign: 'left'},
 });

@@ -31,7 +31,7 @@ export const PointsChart = ({rows, events}) => {
   return (
     <DarkPanel style={styles.panel}>
       <ScrubProvider key={events.length}>
-        <ChartArea to={events.length}>
+        <ChartArea to={events.length} margin={space.gutter}>
           <Chart
             title={t('standings.chart')}
             label={t('standings.chartLabel')}

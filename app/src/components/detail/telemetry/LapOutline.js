@@ -13,7 +13,12 @@ export const LapOutline = () => {
   // F1DB's drawings begin anywhere on the lap, so a dot on one would point at the wrong corner.
   const dot = fit => circuit.source !== 'f1db' && <Dot circuit={circuit} fit={fit} />;
   return (
-    <TrackOutline outline={circuit?.outline} colour="ghost" style={styles.outline}>
+    <TrackOutline
+      outline={circuit?.outline}
+      colour="ghost"
+      strokeWidth={2.5}
+      style={styles.outline}
+    >
       {dot}
     </TrackOutline>
   );
@@ -26,7 +31,7 @@ const Dot = ({circuit, fit}) => {
       testID="lap-dot"
       cx={x}
       cy={y}
-      r={5}
+      r={4}
       fill={colours.accent}
       stroke={colours.white}
       strokeWidth={2}

@@ -83,5 +83,5 @@ const styles = StyleSheet.create({
   top: {gap: 6, marginHorizontal: space.gutter, marginVertical: space.xs},
   summary: {flexDirection: 'row', gap: space.xs},
   oneLap: {width: 130},
-  twoLaps: {width: 236},
+  twoLaps: {width: 232},
 });
