@@ -7,7 +7,7 @@ import {isStoreLocked} from '../db/lock.js';
 import {Refusal} from '../errors.js';
 import {LIMITS} from '../limits.js';
 
-export const defaultStore = name => join(homedir(), '.f1c', name);
+const defaultStore = name => join(homedir(), '.f1c', name);
 
 export const storeOption = (name = 'store') =>
   new Option('--store <dir>', 'the store folder')

@@ -4,7 +4,7 @@ import {storeOption} from './operator.js';
 const DEFAULT_PORT = 4600;
 
 /** A commander parser for a whole number within bounds. */
-export const wholeNumber = (least, most) => text => {
+const wholeNumber = (least, most) => text => {
   if (/^\d+$/.test(text) && text >= least && text <= most) return Number(text);
   throw new InvalidArgumentError(`It must be a whole number from ${least} to ${most}.`);
 };

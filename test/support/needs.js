@@ -6,7 +6,7 @@ import {fileURLToPath} from 'node:url';
 export const ROOT = fileURLToPath(new URL('../../', import.meta.url));
 export const DATA = fileURLToPath(new URL('../../../shared/data', import.meta.url));
 
-export const findProgram = (...names) => {
+const findProgram = (...names) => {
   for (const name of names) {
     try {
       return execFileSync('which', [name], {encoding: 'utf8'}).trim();

@@ -11,7 +11,7 @@ import {simulateSession} from '../../server/demo/simulator/index.js';
 import {eventually, scratchFolder, spawnBackend, spawnF1c} from './backend.js';
 import {linesOf} from './feed.js';
 
-export const EVENT_ID = '2026-australia';
+const EVENT_ID = '2026-australia';
 const RECOVERY_MS = 5000;
 
 /** `f1c serve` as a process of its own, with its `store` and `operate(name, input)`. */
