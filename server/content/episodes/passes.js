@@ -1,7 +1,7 @@
 /* Overtakes, from a race's frames. A change of order counts only if it was surely won on the track. */
 
 // Frames are a second apart.
-const HELD_FRAMES = 15;
+export const HELD_FRAMES = 15;
 // Timing reports a pass at its next loop, which may be the line that begins a new lap.
 export const REPORT_DELAY_FRAMES = 3;
 const CLOSE_MS = 2000;

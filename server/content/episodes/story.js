@@ -1,7 +1,7 @@
 /* What an episode shows, scene by scene. Every name, lap and place is read from the stored race. */
 import {decodeFrames} from '../../../core/frameCodec.js';
 import {Refusal} from '../../errors.js';
-import {findPasses, mainPasses, REPORT_DELAY_FRAMES} from './passes.js';
+import {findPasses, HELD_FRAMES, mainPasses, REPORT_DELAY_FRAMES} from './passes.js';
 
 const SECONDS = {title: 4, grid: 5, firstLap: 4, finish: 5, podium: 6.5};
 const MIDDLE_SECONDS = 5.5;
@@ -43,7 +43,10 @@ const gravestInterruption = racing =>
 
 /** The last change of leader, if no pass tells of it: many races are won in the pits. */
 const leadWithoutPass = ({racing, firstLap, atFlag, passes}) => {
-  const index = racing.findLastIndex(({cars}) => cars[0].number !== atFlag.cars[0].number) + 1;
+  const otherLeads = ({cars}) => cars[0].number !== atFlag.cars[0].number;
+  const heldUntil = last =>
+    racing.slice(Math.max(0, last + 1 - HELD_FRAMES), last + 1).every(otherLeads);
+  const index = racing.findLastIndex((_, last) => heldUntil(last)) + 1;
   const frame = racing[index] ?? atFlag;
   const told =
     frame.t <= firstLap.t || passes.some(pass => pass.position === 1 && pass.t === frame.t);
