@@ -2,16 +2,12 @@ import i18next from 'i18next';
 import {initReactI18next} from 'react-i18next';
 import {getLocales} from 'react-native-localize';
 import {FALLBACK_LOCALE, LOCALES} from '../../../core/locales';
-import en from './en.json';
-import content from './parts/content.json';
-import episodes from './parts/episodes.json';
-import live from './parts/live.json';
-import sessions from './parts/sessions.json';
+import {STRINGS} from './strings';
 
 export const i18n = i18next.createInstance();
 
 i18n.use(initReactI18next).init({
-  resources: {en: {translation: {...en, ...live, ...sessions, ...content, ...episodes}}},
+  resources: Object.fromEntries(LOCALES.map(locale => [locale, {translation: STRINGS[locale]}])),
   lng: FALLBACK_LOCALE,
   fallbackLng: FALLBACK_LOCALE,
   initAsync: false,

@@ -107,3 +107,14 @@ test('"Clear my data" asks first, then drops favourites and alerts', async () =>
   expect(screen.queryByText('Lando Norris')).toBeNull();
   expect(phone.armed()).toEqual([]);
 });
+
+test("the phone's language is the default, and a choice applies at once, to alerts too", async () => {
+  region.languageTag = 'fr-CA';
+  phone.permission = 'granted';
+  await renderApp({settings: {alertSessions: true}});
+  await press(/Choisissez vos favoris/);
+  await press(/^Langue/);
+  await press('日本語', 'radio');
+  expect(await screen.findByText('お気に入りのドライバー')).toBeVisible();
+  expect(phone.armed().at(-1)).toMatchObject({title: '決勝 · 日本グランプリ', body: '06:00に開始'});
+});
