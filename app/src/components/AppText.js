@@ -1,5 +1,6 @@
-import {StyleSheet, Text} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {type, usePalette} from '../theme';
+import {ScaledText} from './ScaledText';
 
 const LARGE_FROM_SIZE = 19;
 export const LARGE_TEXT_GROWTH = 1.2;
@@ -12,7 +13,7 @@ export const LARGE_TEXT_GROWTH = 1.2;
 export const AppText = ({variant = 'body', colour = 'text', tabular = false, style, ...rest}) => {
   const palette = usePalette();
   return (
-    <Text
+    <ScaledText
       maxFontSizeMultiplier={type[variant].fontSize >= LARGE_FROM_SIZE ? LARGE_TEXT_GROWTH : 2}
       style={[
         variants[variant],

@@ -1,7 +1,8 @@
-import {PixelRatio, View} from 'react-native';
+import {View} from 'react-native';
 import {useSize} from '../hooks/useSize';
 import {type} from '../theme';
 import {AppText, LARGE_TEXT_GROWTH} from './AppText';
+import {useTextScale} from './ScaledText';
 
 const SMALLEST_SIZE = 15;
 const FULL_WIDTH = /[\u3000-\u9fff\uff00-\uffef]/;
@@ -19,7 +20,7 @@ export const FittedText = ({text, variant, style, ...rest}) => {
   const {fontSize: largest, textTransform} = type[variant];
   const letters = [...(textTransform === 'uppercase' ? text.toUpperCase() : text)];
   const ems = letters.reduce((sum, letter) => sum + widthOf(letter), 0);
-  const growth = Math.min(PixelRatio.getFontScale(), LARGE_TEXT_GROWTH);
+  const growth = Math.min(useTextScale(), LARGE_TEXT_GROWTH);
   const fitting = size ? Math.floor(size.width / ems / growth) : largest;
   const fontSize = Math.max(SMALLEST_SIZE, Math.min(largest, fitting));
 
