@@ -84,6 +84,9 @@ export const raced = cars => [
   cars.map(lapping),
 ];
 
+export const heartbeats = until =>
+  Array.from({length: until + 1}, (_, at) => sent(at, 'Heartbeat', {}));
+
 export const inTimeOrder = messages => messages.flat(Infinity).sort((a, b) => a.time - b.time);
 
 /** Plays made-up messages, given in any order and nesting. `at(seconds)` is that second's frame. */

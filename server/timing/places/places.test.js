@@ -4,6 +4,7 @@ import {
   ENDS,
   FIGURE_EIGHT,
   HAIRPINS,
+  heartbeats,
   positioned,
   raced,
   RING,
@@ -111,6 +112,7 @@ test('L10: no outline is learned from laps with positions of 0,0,0', () => {
 test('without positions, cars move between learned ends, 10 s behind', () => {
   const run = watched('Race', raced(CARS), learnedOn(RING));
   assertOnPlace(run, [10, 470], 3);
+  assert.ok(run.at(2).cars.every(car => car.place > 0));
   assert.ok(run.frames.every(frame => frame.estimated));
   assert.deepEqual([...new Set(run.lags)], [10_000]);
 });
@@ -129,7 +131,7 @@ test('a car whose crossings end waits at the last one', () => {
 test('when positions go and come back, places and lag change over by themselves, and gradually', () => {
   const isLost = time => time > instant(150) && time < instant(300);
   const positions = withoutPositions(positionsOn(RING), isLost);
-  const run = watched('Race', [raced(CARS), positions], learnedOn(RING));
+  const run = watched('Race', [raced(CARS), positions, heartbeats(UNTIL)], learnedOn(RING));
   const modeAt = seconds => [
     run.at(seconds).estimated,
     run.lags[run.frames.indexOf(run.at(seconds))],

@@ -30,6 +30,10 @@ const passMarks = (spotter, {t, lightsOutAt}) => {
     spotter.since = spotter.from.at;
     if (spotter.from.kind === 'crossing') spotter.stuckCrossings++;
   }
+  // A feed joined on the grid has no mark for a car until it has set off.
+  if (ahead.length > 0 && t >= (lightsOutAt ?? Infinity)) {
+    spotter.from ??= {at: lightsOutAt, kind: 'line', inPit: false, laps: 0};
+  }
   // A dot that waits for its next mark sets off when that is known, and never before lights out.
   if (ahead.length === 0) spotter.since = t;
   else if (lightsOutAt > spotter.since && lightsOutAt < ahead[0].at) spotter.since = lightsOutAt;

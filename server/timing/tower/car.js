@@ -1,6 +1,6 @@
 import {countOf} from '../records/values.js';
 import {createCrossings} from './crossings.js';
-import {applySegments, isInPitLane} from './segments.js';
+import {applySegments, GRID_MINI_SECTORS, isInPitLane} from './segments.js';
 
 const NO_GAP = {ms: null, laps: 0, at: -Infinity};
 
@@ -75,10 +75,13 @@ const restart = (car, at, context) => {
   const {count} = context.layout;
   const reached = car.statuses.findLastIndex(status => status && !isInPitLane(status));
   const hasMoved = reached !== (car.way.miniSector ?? -1);
-  if (!hasMoved && car.countsLaps && Math.floor((car.way.passed + 1) / count) === car.laps) return;
+  const laps = car.laps ?? 0;
+  if (!hasMoved && car.countsLaps && Math.floor((car.way.passed + 1) / count) === laps) return;
   car.way.restartAt(reached < 0 ? null : reached);
-  car.countsLaps = context.session.isRace && car.laps > 0 && reached >= 0 && !car.inPit;
-  if (car.countsLaps) car.way.alignTo(car.laps + (((reached + 1) / count) % 1), count);
+  const {isRace, phase} = context.session;
+  const isPastGrid = laps > 0 || (phase === 'running' && reached < count - GRID_MINI_SECTORS);
+  car.countsLaps = isRace && isPastGrid && reached >= 0 && !car.inPit;
+  if (car.countsLaps) car.way.alignTo(laps + (((reached + 1) / count) % 1), count);
   if (reached >= 0 && !car.inPit) mark(car, 'crossing', at, context);
 };
 

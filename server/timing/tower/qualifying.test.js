@@ -1,11 +1,8 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {entered, lapping, watched} from '../../../test/support/drive.js';
+import {entered, heartbeats, lapping, watched} from '../../../test/support/drive.js';
 import {carIn} from '../../../test/support/frames.js';
 import {columns, instant, sent, shown, status, timing} from '../../../test/support/records.js';
-
-const heartbeats = until =>
-  Array.from({length: until / 10 + 1}, (_, beat) => sent(beat * 10, 'Heartbeat', {}));
 
 const best = (seconds, number, lapS, more) =>
   timing(seconds, {BestLapTimes: {0: shown(lapS)}, ...more}, number);

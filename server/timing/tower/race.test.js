@@ -154,6 +154,15 @@ test('each car finishes at the line after the winner, and its gap and lap then s
   ]);
 });
 
+test('a feed joined on lap 1 has gaps and places from the next crossing', () => {
+  const cars = [1, 2].map(number => ({number, start: number - 20, laps: 1}));
+  const joined = entered([1, 2]);
+  for (const line of Object.values(joined.data.Lines)) line.Sectors[0].Segments[0].Status = 2048;
+  const later = cars.flatMap(lapping).filter(({time}) => time > joined.time);
+  const {at} = watched('Race', [{...status(-10, 'Started'), snapshot: true}, joined, later]);
+  assert.deepEqual([at(6).cars[1].gapToAheadMs, at(6).cars[1].place.toFixed(1)], [1000, '0.4']);
+});
+
 test('the lap counter goes on while the feed has it at 0', () => {
   const count = sent(-5, 'LapCount', {CurrentLap: 0, TotalLaps: 0});
   const frame = watched('Race', [
