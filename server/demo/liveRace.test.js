@@ -43,7 +43,7 @@ test('the race starts over with its laps, frames, result, poll and votes gone', 
   const playing = play(0);
   const frame = await eventually(async () => {
     const newest = await get('/live');
-    return !newest.ended && newest;
+    return !newest.ended && newest.phase === 'running' && newest;
   });
   assert.equal(frame.lap, 1);
   assert.equal((await session()).state, 'live');

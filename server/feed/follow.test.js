@@ -159,6 +159,11 @@ describe('f1c follow', needs('data'), () => {
     assert.match(stderr, /^f1c: Standard input does not say which session it is.*\n$/);
   });
 
+  test('an empty pipe is refused', async () => {
+    const {code, stderr} = await pipe('');
+    assert.deepEqual([code, stderr], [1, 'f1c: Standard input is empty\n']);
+  });
+
   test('L9: frames go on through a delayed start, which the feed can move or cancel', async () => {
     const id = '2024-china-fp1';
     const opening = firstHalf.slice(

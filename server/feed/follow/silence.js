@@ -45,6 +45,8 @@ export const watchSilence = run => {
   const endsLongStall = time =>
     time - heard?.time > LONGEST_QUIET_MS && longestQuietMs(run.latestFrames()) < LONGEST_QUIET_MS;
 
+  const isFinalFrame = t => run.isFinal() && t === run.latestFrames().newest.t;
+
   return {
     hear: (time, now) => {
       aliveAt = now;
@@ -63,6 +65,6 @@ export const watchSilence = run => {
     },
 
     /** Whether the frame of time `t` is one that the engine filled in for a long stall. */
-    isInvented: t => stall !== null && t > stall.from && t < stall.to,
+    isInvented: t => stall !== null && t > stall.from && t < stall.to && !isFinalFrame(t),
   };
 };

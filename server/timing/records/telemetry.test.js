@@ -3,7 +3,7 @@ import {before, describe, test} from 'node:test';
 import {gzipSync} from 'node:zlib';
 import fc from 'fast-check';
 import {TelemetrySample} from '../../../core/schemas/timing.js';
-import {sectorDistances} from '../../../core/telemetry.js';
+import {interpolate} from '../../../core/telemetry.js';
 import {needs} from '../../../test/support/needs.js';
 import {
   driven,
@@ -89,7 +89,11 @@ for (const [name, type, lengthM, driftM] of [
     test('laps agree on where the sector lines are', context => {
       const ends = laps
         .filter(lap => lap.timeMs && !lap.pitIn && !lap.pitOut)
-        .map(lap => sectorDistances({lap, samples: telemetry.get(keyOf(lap))}));
+        .map(lap =>
+          [lap.s1Ms, lap.s1Ms + lap.s2Ms].map(splitMs =>
+            interpolate(telemetry.get(keyOf(lap)), 'timeMs', splitMs, 'distanceM'),
+          ),
+        );
       const usual = [0, 1].map(index => median(ends.map(pair => pair[index])));
       const errors = ends.flatMap(pair =>
         pair.map((metres, index) => Math.abs(metres - usual[index])),
