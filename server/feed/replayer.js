@@ -74,17 +74,6 @@ export const airReplay = async ({timeline, frames, start}, options) => {
   await storer.done();
 };
 
-/** Replays a recording from `fromMs` after its `origin`, which is by default its first message. */
-export const replayRecording = async options => {
-  const {messages, operate, fromMs = 0, name = 'The recording'} = options;
-  const located = await locate(operate, {...options, name});
-  const {head, frames} = processRecording({name, info: located.info, messages, located});
-  const [first] = messages;
-  const start = indexAt(frames, {name, origin: options.origin ?? first?.time, fromMs});
-  const timeline = {...located, header: head.header, track: head.track ?? located.track};
-  await airReplay({timeline, frames, start}, options);
-};
-
 /** Of several sessions in a file: the one that `sessionId` names, or else the first with a name. */
 const choose = async (recordings, {operate, name, sessionId}) => {
   if (!sessionId) return recordings.find(({info}) => namesItself(info)) ?? recordings[0];
@@ -98,8 +87,14 @@ const choose = async (recordings, {operate, name, sessionId}) => {
   throw notThatSession(sessionId, name, found);
 };
 
-export const replayPath = async (path, options) => {
-  const settings = {...options, name: path};
-  const recording = await choose(await readRecordings(path), settings);
-  await replayRecording({...recording, ...settings, messages: recording.withoutCarData});
+/** Replays a recording from the offset `fromMs`. */
+export const replayPath = async (name, options) => {
+  const {operate, sessionId, fromMs = 0} = options;
+  const recording = await choose(await readRecordings(name), {operate, name, sessionId});
+  const {info, origin, withoutCarData: messages} = recording;
+  const located = await locate(operate, {name, info, sessionId});
+  const {head, frames} = processRecording({name, info: located.info, messages, located});
+  const start = indexAt(frames, {name, origin, fromMs});
+  const timeline = {...located, header: head.header, track: head.track ?? located.track};
+  await airReplay({timeline, frames, start}, options);
 };
