@@ -67,6 +67,8 @@ export const createField = ({session, state, onMark}) => {
   const cars = new Map();
   const field = {cars, session, onMark, layout: createLayout(), pace: createPace(0)};
   const lineOf = (topic, number) => state[topic]?.Lines?.[number];
+  // A car's key is text, and is looked up far too often to be parsed each time.
+  const carsByKey = new Map();
   let hasStarted = false;
 
   const carNumbered = key => {
@@ -74,6 +76,7 @@ export const createField = ({session, state, onMark}) => {
     if (number !== null && !cars.has(number) && cars.size < MOST_CARS) {
       const car = createCar(number);
       cars.set(number, car);
+      carsByKey.set(key, car);
       readTyres(car, lineOf('TimingAppData', number));
       if (hasStarted) startRace(car, field);
     }
@@ -94,7 +97,7 @@ export const createField = ({session, state, onMark}) => {
     for (const key in updates) {
       const update = updates[key];
       const line = lineOf('TimingData', key);
-      const car = update && line && carNumbered(key);
+      const car = update && line && (carsByKey.get(key) ?? carNumbered(key));
       if (!car) continue;
       if (update.Sectors && field.layout.observe(update.Sectors)) changeLayout();
       readLine(car, line, update, message, session);

@@ -48,11 +48,12 @@ const hasPassed = (car, other) => {
 
 /** Some feeds reorder a race only at the line. The overtakes that crossings show are made at once. */
 export const withOvertakes = cars => {
-  const order = [];
-  for (const car of cars) {
-    let index = order.length;
-    while (index > 0 && hasPassed(car, order[index - 1])) index--;
-    order.splice(index, 0, car);
-  }
+  const order = [...cars];
+  cars.forEach((car, from) => {
+    for (let index = from; index > 0 && hasPassed(car, order[index - 1]); index--) {
+      order[index] = order[index - 1];
+      order[index - 1] = car;
+    }
+  });
   return order;
 };

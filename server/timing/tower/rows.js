@@ -33,7 +33,8 @@ const raceRows = (order, t, field) => {
   const {session, layout} = field;
   if (session.phase === 'notStarted') return order.map(car => rowOf(car, field));
   const cars = session.isSuspended() ? order : withOvertakes(order);
-  cars.sort((a, b) => startRankOf(a, t, session) - startRankOf(b, t, session));
+  const rankOf = car => startRankOf(car, t, session);
+  if (cars.some(rankOf)) cars.sort((a, b) => rankOf(a) - rankOf(b));
   const rows = cars.map(car => rowOf(car, field));
   addRaceGaps(cars, rows, {t, count: layout.count});
   return rows;
