@@ -50,7 +50,7 @@ const limitGain = (speeds, gainAt) => {
 };
 
 /** Metres a second at even steps round the track, from its first point. */
-export const speedsOf = ({outline, lengthM}) => {
+const speedsOf = ({outline, lengthM}) => {
   const points = resampleLoop(outline, Math.max(4 * BEND_STEPS, Math.round(lengthM / STEP_M)));
   const driven = limitGain(cornerSpeeds(points), accelerationAt);
   return limitGain(driven.reverse(), brakingAt).reverse();
