@@ -11,7 +11,7 @@ const least = values => {
 const byLap = (a, b) => a.lap - b.lap;
 const byTime = (a, b) => a.timeMs - b.timeMs || a.endedAt - b.endedAt || byLap(a, b);
 
-export const isCounting = lap => lap.timeMs !== null && !lap.deleted;
+const isCounting = lap => lap.timeMs !== null && !lap.deleted;
 
 /** The laps of 'Q1', 'Q2' or 'Q3'; all of them for null. */
 export const inSegment = (laps, segment) =>

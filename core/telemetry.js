@@ -3,6 +3,22 @@
 // What an error of one unit in each trace is worth in km/h, so braking points are kept first.
 const WEIGHTS = {throttle: 0.3, brake: 500, gear: 8};
 
+// Cars report about four times a second, so a longer and wider step than this is a lost signal.
+const SILENCE = {timeMs: 2000, distanceM: 75};
+
+const isSilence = (from, to) =>
+  to.timeMs - from.timeMs > SILENCE.timeMs && to.distanceM - from.distanceM > SILENCE.distanceM;
+
+/** The samples in pieces, cut wherever the car's signal was lost. */
+export const splitAtSilences = samples => {
+  const pieces = [];
+  samples.forEach((sample, index) => {
+    if (index === 0 || isSilence(samples[index - 1], sample)) pieces.push([]);
+    pieces.at(-1).push(sample);
+  });
+  return pieces;
+};
+
 /** The index of the first item whose rising `field` is at least `value`, or the list's length. */
 export const firstIndexAtLeast = (items, field, value) => {
   let [low, high] = [0, items.length];
@@ -30,10 +46,16 @@ export const interpolate = (items, field, value, wanted) => {
   return mix(from[wanted], to[wanted], share);
 };
 
-/** The car's state at a distance, or null where the lap has no data, as before a pit exit. */
+const isSilentAt = (samples, distanceM) => {
+  const {from, to, share} = locate(samples, 'distanceM', distanceM);
+  return share < 1 && isSilence(from, to);
+};
+
+/** The car's state at a distance, or null without data: before a pit exit, or in a lost signal. */
 export const sampleAt = (samples, distanceM) => {
   const last = samples[samples.length - 1];
   if (!last || distanceM < samples[0].distanceM || distanceM > last.distanceM) return null;
+  if (isSilentAt(samples, distanceM)) return null;
   const {from, to, share} = locate(samples, 'distanceM', distanceM);
   const {brake, gear} = share < 1 ? from : to;
   const between = field => Math.round(mix(from[field], to[field], share));
@@ -99,16 +121,23 @@ const splitsOf = ({s1Ms, s2Ms}) => [s1Ms, s1Ms && s2Ms ? s1Ms + s2Ms : null];
 export const sectorDistances = ({lap, samples}) =>
   splitsOf(lap).map(split => (split ? interpolate(samples, 'timeMs', split, 'distanceM') : null));
 
+/** The mean of some runs' `sectorDistances`, leaving out any that fell in a lost signal. */
+export const sectorLines = runs =>
+  [0, 1].map(sector => {
+    const known = runs.flatMap(run => {
+      const distanceM = run.samples.length > 0 ? sectorDistances(run)[sector] : null;
+      return distanceM === null || isSilentAt(run.samples, distanceM) ? [] : [distanceM];
+    });
+    return known.length > 0 ? known.reduce((sum, each) => sum + each) / known.length : null;
+  });
+
 /** The places at which the gap between two laps is known officially. */
 const officialGaps = (a, b, lengthM) => {
   const [splitsA, splitsB] = [splitsOf(a.lap), splitsOf(b.lap)];
-  const [endsA, endsB] = [sectorDistances(a), sectorDistances(b)];
+  const ends = sectorLines([a, b]);
   const atSectors = [0, 1]
-    .filter(index => splitsA[index] && splitsB[index])
-    .map(index => ({
-      distanceM: (endsA[index] + endsB[index]) / 2,
-      deltaMs: splitsA[index] - splitsB[index],
-    }));
+    .filter(index => splitsA[index] && splitsB[index] && ends[index] !== null)
+    .map(index => ({distanceM: ends[index], deltaMs: splitsA[index] - splitsB[index]}));
   const atLine = {distanceM: lengthM, deltaMs: a.lap.timeMs - b.lap.timeMs};
   return [{distanceM: 0, deltaMs: 0}, ...atSectors, atLine];
 };
@@ -116,25 +145,29 @@ const officialGaps = (a, b, lengthM) => {
 /**
  * Lap A's time minus lap B's along the lap, as [{distanceM, deltaMs}]; each is {lap, samples}.
  * Distance from speed drifts, so the curve is bent to pass through the official gap at each sector
- * line. It is empty unless both laps have a time.
+ * line. Where either car's signal was lost, it has only those. It is empty unless both laps have a
+ * time.
  */
 export const deltaCurve = (a, b, count = 200) => {
   if ([a, b].some(({lap, samples}) => !lap.timeMs || samples.length < 2)) return [];
   const lengthOf = ({samples}) => samples[samples.length - 1].distanceM;
   const lengthM = lengthOf(a);
+  const along = (run, distanceM) => (distanceM / lengthM) * lengthOf(run);
   const timeAt = (run, distanceM) =>
-    interpolate(run.samples, 'distanceM', (distanceM / lengthM) * lengthOf(run), 'timeMs');
+    interpolate(run.samples, 'distanceM', along(run, distanceM), 'timeMs');
   const measuredAt = distanceM => timeAt(a, distanceM) - timeAt(b, distanceM);
+  const isMeasured = distanceM =>
+    ![a, b].some(run => isSilentAt(run.samples, along(run, distanceM)));
 
-  const pins = officialGaps(a, b, lengthM).map(({distanceM, deltaMs}) => ({
-    distanceM,
-    driftMs: measuredAt(distanceM) - deltaMs,
-  }));
-  const steps = Array.from({length: count}, (_, index) => (index / (count - 1)) * lengthM);
-  return [...new Set([...steps, ...pins.map(pin => pin.distanceM)])]
-    .sort((x, y) => x - y)
+  const pins = officialGaps(a, b, lengthM);
+  const drifts = pins
+    .filter(({distanceM}) => isMeasured(distanceM))
+    .map(({distanceM, deltaMs}) => ({distanceM, driftMs: measuredAt(distanceM) - deltaMs}));
+  const between = Array.from({length: count}, (_, index) => (index / (count - 1)) * lengthM)
+    .filter(distanceM => isMeasured(distanceM) && pins.every(pin => pin.distanceM !== distanceM))
     .map(distanceM => {
-      const driftMs = interpolate(pins, 'distanceM', distanceM, 'driftMs');
+      const driftMs = interpolate(drifts, 'distanceM', distanceM, 'driftMs');
       return {distanceM, deltaMs: Math.round(measuredAt(distanceM) - driftMs) || 0};
     });
+  return [...pins, ...between].sort((x, y) => x.distanceM - y.distanceM);
 };

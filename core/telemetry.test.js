@@ -2,7 +2,14 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import fc from 'fast-check';
 import {lapOf} from '../test/support/laps.js';
-import {deltaCurve, sampleAt, sectorDistances, thinSamples} from './telemetry.js';
+import {
+  deltaCurve,
+  sampleAt,
+  sectorDistances,
+  sectorLines,
+  splitAtSilences,
+  thinSamples,
+} from './telemetry.js';
 
 /** Samples 10 m and 200 ms apart, braking wherever the speed is about to fall. */
 const samplesOf = speeds =>
@@ -23,7 +30,10 @@ const steadyLap = sectors => {
   const lap = lapOf('a', 1, sectors);
   return {
     lap,
-    samples: [0, 1, 2, 3].map(step => ({distanceM: step * 1000, timeMs: (lap.timeMs * step) / 3})),
+    samples: Array.from({length: 61}, (_, step) => ({
+      distanceM: step * 50,
+      timeMs: (lap.timeMs * step) / 60,
+    })),
   };
 };
 
@@ -110,7 +120,7 @@ test('between sector lines, the delta curve shows where time was lost', () => {
   const b = steadyLap([30_000, 30_000, 30_000]);
   const a = {
     ...b,
-    samples: [b.samples[0], {distanceM: 500, timeMs: 15_400}, ...b.samples.slice(1)],
+    samples: b.samples.with(10, {distanceM: 500, timeMs: 15_400}),
   };
   assert.deepEqual(
     deltaCurve(a, b, 7).map(({deltaMs}) => deltaMs),
@@ -120,4 +130,25 @@ test('between sector lines, the delta curve shows where time was lost', () => {
 
 test('a lap without a time has no delta curve', () => {
   assert.deepEqual(deltaCurve(steadyLap([null, 1, 1]), steadyLap([1, 1, 1])), []);
+});
+
+test('nothing is made up where the signal was lost', () => {
+  // The car crawls from 900 m to 1,000 m, just before the first sector line at 1,100 m.
+  const samples = samplesOf(Array(301).fill(180)).map((sample, index) => ({
+    ...sample,
+    timeMs: sample.timeMs + 500 * Math.min(10, Math.max(0, index - 90)),
+  }));
+  const whole = {lap: lapOf('a', 1, [27_000, 18_000, 20_000]), samples};
+  const broken = {...whole, samples: samples.filter((_, index) => index <= 80 || index >= 150)};
+
+  assert.deepEqual(splitAtSilences(broken.samples), [samples.slice(0, 81), samples.slice(150)]);
+  assert.equal(sampleAt(broken.samples, 1000), null);
+  assert.deepEqual(sampleAt(broken.samples, 1500), samples[150]);
+  assert.deepEqual(sectorLines([broken]), [null, 2000]);
+  const curve = deltaCurve(whole, broken);
+  assert.ok(curve.every(({deltaMs}) => deltaMs === 0));
+  assert.deepEqual(
+    curve.filter(({distanceM}) => distanceM > 800 && distanceM < 1500),
+    [{distanceM: 1100, deltaMs: 0}],
+  );
 });

@@ -1,27 +1,19 @@
 /* Made-up laps, stops and car data for the test season's sessions. */
+import {lapOf} from '../../test/support/laps';
 import {DRIVERS} from './season';
 
 export const [NORRIS, LECLERC, PIASTRI, HAMILTON] = DRIVERS.map(driver => driver.id);
 
 /** Laps from `[driverId, lap, [s1Ms, s2Ms, s3Ms], changes]`. */
 export const makeLaps = (sessionId, rows) =>
-  rows.map(([driverId, lap, [s1Ms, s2Ms, s3Ms], changes]) => ({
-    sessionId,
-    driverId,
-    lap,
-    timeMs: s1Ms + s2Ms + s3Ms,
-    s1Ms,
-    s2Ms,
-    s3Ms,
-    qSegment: null,
-    deleted: false,
-    position: null,
-    pitIn: false,
-    pitOut: false,
-    endedAt: lap * 100_000,
-    hasTelemetry: true,
-    ...changes,
-  }));
+  rows.map(([driverId, lap, sectors, changes]) =>
+    lapOf(driverId, lap, sectors, {
+      sessionId,
+      endedAt: lap * 100_000,
+      hasTelemetry: true,
+      ...changes,
+    }),
+  );
 
 /** Norris's quickest lap is deleted, and Piastri is out in Q1. */
 export const QUALIFYING_LAPS = makeLaps('2026-china-q', [

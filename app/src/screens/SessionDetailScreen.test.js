@@ -115,3 +115,13 @@ test("a row of Sectors opens that driver's best lap on Telemetry", async () => {
   expect(screen.getByRole('tab', {selected: true})).toHaveTextContent('Telemetry');
   expect(labels(/^(Driver,|Lap, Lap)/)).toEqual(['Driver, Charles Leclerc', 'Lap, Lap 2']);
 });
+
+test('Telemetry says when a line breaks for a lost signal', async () => {
+  const backend = await openQualifying();
+  backend.routes[`/sessions/${QUALIFYING}/telemetry/${LECLERC}/2`].splice(40, 30);
+  await show('Telemetry', 'tab');
+  expect(screen.queryByText(/signal was lost/)).toBeNull();
+  await show('Driver, Lando Norris');
+  await show(/Charles Leclerc/, 'radio');
+  expect(screen.getByText(/signal was lost/)).toBeVisible();
+});

@@ -19,13 +19,13 @@ const SHELVES = [
   {name: 'calendar', kinds: ['seasons', 'season'], maxChars: 400_000},
   {name: 'standings', kinds: ['standings'], maxChars: 350_000},
   {name: 'results', kinds: ['results'], maxChars: 1_000_000},
-  {name: 'circuits', kinds: ['circuit'], maxChars: 400_000},
-  {name: 'quiz', kinds: ['quiz'], maxChars: 450_000},
+  {name: 'circuits', kinds: ['circuit'], maxChars: 350_000},
+  {name: 'quiz', kinds: ['quiz'], maxChars: 520_000},
   {name: 'content', kinds: ['polls', 'episodes'], maxChars: 250_000},
   {
     name: 'timing',
     kinds: ['laps', 'stints', 'pitStops', 'sessionHeader', 'standingsAfter'],
-    maxChars: 1_200_000,
+    maxChars: 1_100_000,
   },
   {name: 'telemetry', kinds: ['telemetry'], maxChars: 500_000},
 ];

@@ -1,8 +1,11 @@
 /* Which laps the Telemetry tab shows, and how it draws them. */
 import {bestLap, lapsOf} from '../../../core/laps';
+import {splitAtSilences, thinSamples} from '../../../core/telemetry';
 import {colours, palettes} from '../theme';
 
 const STEPPED_FIELDS = ['brake', 'gear'];
+const DRAWN_POINTS = 200;
+const FEWEST_IN_A_PIECE = 4;
 
 /**
  * The lap that a choice `{driverId, lap?}` means: without a number the driver's best, and without a
@@ -35,6 +38,13 @@ export const traceLooks = (laps, entrantOf) => {
   });
 };
 
+/** A run as the pieces to draw, each with its own `samples` and a `thin` share of them. */
+export const tracePieces = run =>
+  splitAtSilences(run.samples).map(samples => {
+    const count = Math.round((DRAWN_POINTS * samples.length) / run.samples.length);
+    return {...run, samples, thin: thinSamples(samples, Math.max(FEWEST_IN_A_PIECE, count))};
+  });
+
 const steps = (samples, field) =>
   samples.flatMap((sample, index) => {
     const at = ({[field]: value}) => ({x: sample.distanceM, y: Number(value)});
@@ -43,7 +53,7 @@ const steps = (samples, field) =>
     return before && index < samples.length - 1 ? [] : [at(sample)];
   });
 
-/** A trace's points: from the `thin` samples, or as steps at each change in all the `samples`. */
+/** A piece's points: from the `thin` samples, or as steps at each change in all the `samples`. */
 export const tracePoints = ({samples, thin}, field) =>
   STEPPED_FIELDS.includes(field)
     ? steps(samples, field)

@@ -82,10 +82,9 @@ const styles = StyleSheet.create({
   name: {
     flex: NAME_SHARE,
     flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
+    alignItems: 'center',
     columnGap: 6,
   },
-  remarks: {maxWidth: '100%'},
+  remarks: {flex: 1},
   time: {flex: 1.25},
 });

@@ -1,9 +1,12 @@
 import {memo, useMemo} from 'react';
+import {StyleSheet} from 'react-native';
 import {useTranslation} from 'react-i18next';
-import {deltaCurve, sampleAt, sectorDistances, thinSamples} from '../../../../../core/telemetry';
+import {deltaCurve, sampleAt, sectorLines} from '../../../../../core/telemetry';
+import {space} from '../../../theme';
 import {roundTicks} from '../../../utils/chartScale';
 import {NO_VALUE} from '../../../utils/timeText';
-import {tracePoints} from '../../../utils/traces';
+import {tracePieces, tracePoints} from '../../../utils/traces';
+import {AppText} from '../../AppText';
 import {Chart} from '../../charts/Chart';
 import {ChartArea} from '../../charts/ChartArea';
 import {DeltaChart} from '../../charts/DeltaChart';
@@ -15,7 +18,7 @@ const TOP_GEAR = 8;
 /** Car data against distance for one or two `runs`, each `{lap, samples, name, colour, dashed}`. */
 export const Traces = memo(({runs}) => {
   const {t} = useTranslation();
-  const drawn = useMemo(() => runs.map(run => ({...run, thin: thinSamples(run.samples)})), [runs]);
+  const pieces = useMemo(() => runs.flatMap(tracePieces), [runs]);
   const [a, b] = runs;
   const delta = b
     ? deltaCurve(a, b).map(({distanceM, deltaMs}) => ({x: distanceM, y: deltaMs}))
@@ -24,13 +27,13 @@ export const Traces = memo(({runs}) => {
   const tops = runs.map(({samples}) => Math.max(0, ...samples.map(sample => sample.speedKph)));
   const placeOf = distance => t('telemetry.metres', {distance});
   const brakeText = on => (on ? t('telemetry.on') : t('telemetry.off'));
-  const shared = {placeOf, marks: a.samples.length > 0 ? sectorDistances(a).filter(Boolean) : []};
+  const shared = {placeOf, marks: sectorLines(runs).filter(Boolean)};
+  const traced = {...shared, runs, pieces};
 
   return (
     <ChartArea to={lengthM} step={SCRUB_STEP_M}>
       <Trace
-        {...shared}
-        runs={drawn}
+        {...traced}
         field="speedKph"
         title={t('telemetry.speed')}
         note={t('telemetry.topSpeed', {speeds: tops.join(' / ')})}
@@ -42,8 +45,7 @@ export const Traces = memo(({runs}) => {
         <DeltaChart {...shared} points={delta} names={[a.name, b.name]} height={96} />
       )}
       <Trace
-        {...shared}
-        runs={drawn}
+        {...traced}
         field="throttle"
         title={t('telemetry.throttle')}
         textOf={share => `${share}%`}
@@ -51,8 +53,7 @@ export const Traces = memo(({runs}) => {
         y={{from: 0, to: 100, ticks: [0, 100], format: share => `${share}%`}}
       />
       <Trace
-        {...shared}
-        runs={drawn}
+        {...traced}
         field="brake"
         title={t('telemetry.brake')}
         textOf={brakeText}
@@ -60,8 +61,7 @@ export const Traces = memo(({runs}) => {
         y={{from: 0, to: 1, ticks: [0, 1], format: brakeText}}
       />
       <Trace
-        {...shared}
-        runs={drawn}
+        {...traced}
         field="gear"
         title={t('telemetry.gear')}
         textOf={String}
@@ -69,15 +69,20 @@ export const Traces = memo(({runs}) => {
         x={{ticks: roundTicks(0, lengthM * 0.95, 4), format: placeOf}}
         y={{from: 0, to: TOP_GEAR, ticks: [2, 5, TOP_GEAR]}}
       />
+      {pieces.length > runs.length && (
+        <AppText variant="meta" colour="muted" style={styles.note}>
+          {t('telemetry.signalLost')}
+        </AppText>
+      )}
     </ChartArea>
   );
 });
 
-const Trace = ({runs, field, textOf, placeOf, ...chart}) => {
+const Trace = ({runs, pieces, field, textOf, placeOf, ...chart}) => {
   const {t} = useTranslation();
   const lines = useMemo(
-    () => runs.map(run => ({...run, points: tracePoints(run, field)})),
-    [runs, field],
+    () => pieces.map(piece => ({...piece, points: tracePoints(piece, field)})),
+    [pieces, field],
   );
   const readout = distanceM => ({
     label: placeOf(distanceM),
@@ -93,3 +98,5 @@ const Trace = ({runs, field, textOf, placeOf, ...chart}) => {
     </Chart>
   );
 };
+
+const styles = StyleSheet.create({note: {marginHorizontal: space.gutter, marginTop: space.s}});
