@@ -6,7 +6,7 @@ import {NO_VALUE} from '../utils/timeText';
 import {AppText} from './AppText';
 import {ColourBar} from './ColourBar';
 import {Icon} from './Icon';
-import {Touchable} from './Touchable';
+import {SpokenRow} from './SpokenRow';
 
 const POSITION_WIDTH = 30;
 const BAR_WIDTH = 5;
@@ -21,7 +21,6 @@ export const ROW_INDENT = space.m + POSITION_WIDTH + BAR_WIDTH + 2 * space.s;
 export const EntrantRow = ({entrant, position, change, facts, onPress, children}) => {
   const {t} = useTranslation();
   const palette = usePalette();
-  const Row = onPress ? Touchable : View;
   const count = Math.abs(change);
   const label = spoken(
     position && t('home.position', {position}),
@@ -34,11 +33,9 @@ export const EntrantRow = ({entrant, position, change, facts, onPress, children}
   );
 
   return (
-    <Row
-      accessible
-      role={onPress ? 'button' : 'group'}
-      aria-label={label}
-      {...(onPress && {onPress})}
+    <SpokenRow
+      label={label}
+      onPress={onPress}
       style={[
         styles.row,
         {borderColor: palette.border},
@@ -62,7 +59,7 @@ export const EntrantRow = ({entrant, position, change, facts, onPress, children}
       </View>
       <ColourBar colour={entrant.colour} style={styles.bar} />
       {children}
-    </Row>
+    </SpokenRow>
   );
 };
 

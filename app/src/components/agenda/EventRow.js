@@ -11,6 +11,8 @@ import {Icon} from '../Icon';
 import {Touchable} from '../Touchable';
 import {SessionRow} from './SessionRow';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 const newsOf = (event, isNext, t) => {
   if (isLive(event)) return {text: t('agenda.live'), colour: 'bad'};
   if (isCancelled(event)) return {text: t('agenda.cancelled')};
@@ -22,7 +24,9 @@ export const EventRow = ({event, isNext, open, onToggle, onLayout}) => {
   const {t} = useTranslation();
   const palette = usePalette();
   const news = newsOf(event, isNext, t);
-  const days = [event.startDate, event.raceDate].map(day => formatDate(day, 'date'));
+  const days = [event.startDate, event.raceDate].map(day =>
+    formatDate(day, 'date').replaceAll(' ', NO_BREAK_SPACE),
+  );
 
   return (
     <View onLayout={onLayout} style={styles.row}>

@@ -7,7 +7,7 @@ import {dotted, spoken} from '../../../utils/phrases';
 import {timeText} from '../../../utils/timeText';
 import {AppText} from '../../AppText';
 import {ColumnHeads} from '../../ColumnHeads';
-import {Touchable} from '../../Touchable';
+import {SpokenRow} from '../../SpokenRow';
 import {lapName, lapRemarks, sectorNames} from '../lapText';
 import {useSessionScope} from '../SessionScope';
 import {TimeCell, timeColumn} from '../TimeCell';
@@ -26,11 +26,9 @@ export const LapRow = memo(({lap, bests, onOpen}) => {
     ...remarks,
     ...sectorNames().map((name, index) => sectors[index] && `${name} ${timeText(sectors[index])}`),
   );
-  const Row = lap.hasTelemetry ? Touchable : View;
-  const action = lap.hasTelemetry ? {onPress: () => onOpen(lap)} : {role: 'group'};
 
   return (
-    <Row accessible aria-label={label} style={styles.row} {...action}>
+    <SpokenRow label={label} onPress={lap.hasTelemetry && (() => onOpen(lap))} style={styles.row}>
       <View style={styles.name}>
         <AppText variant="row" tabular>
           {lap.lap}
@@ -49,7 +47,7 @@ export const LapRow = memo(({lap, bests, onOpen}) => {
         />
       ))}
       <TimeCell ms={lap.timeMs} mark={lapMark} struck={lap.deleted} style={styles.time} />
-    </Row>
+    </SpokenRow>
   );
 });
 
