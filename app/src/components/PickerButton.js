@@ -9,7 +9,8 @@ import {Touchable} from './Touchable';
 
 /** A pill that shows a choice, as `text` or its label, and opens a PickerSheet. Children lead it. */
 export const PickerButton = ({title, text, options, value, onChange, style, children}) => {
-  const [open, setOpen] = useState(false);
+  // Null until the first tap, so that a screen does not build sheets that nobody opens.
+  const [open, setOpen] = useState(null);
   const label = options.find(option => option.value === value)?.label;
   return (
     <>
@@ -24,14 +25,16 @@ export const PickerButton = ({title, text, options, value, onChange, style, chil
         </AppText>
         <Icon name="down" size={14} colour="muted" />
       </Touchable>
-      <PickerSheet
-        visible={open}
-        title={title}
-        options={options}
-        value={value}
-        onChange={onChange}
-        onClose={() => setOpen(false)}
-      />
+      {open !== null && (
+        <PickerSheet
+          visible={open}
+          title={title}
+          options={options}
+          value={value}
+          onChange={onChange}
+          onClose={() => setOpen(false)}
+        />
+      )}
     </>
   );
 };

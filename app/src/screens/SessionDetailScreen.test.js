@@ -51,7 +51,9 @@ test("Laps leads with the favourite, and strikes a driver's deleted lap through"
   expect(screen.getAllByRole('checkbox')[0]).toHaveTextContent('LEC');
   await show('Driver, Charles Leclerc');
   await show(/Lando Norris/, 'radio');
-  expect(screen.getByText('1:27.300')).toHaveStyle({textDecorationLine: 'line-through'});
+  expect(screen.getByText('1:27.300', {hidden: true})).toHaveStyle({
+    textDecorationLine: 'line-through',
+  });
   expect(labels(/Best lap/)).toEqual([
     'Lap 3, 1:30.000, Best lap, Q3, S1 29.900, S2 30.000, S3 30.100',
   ]);

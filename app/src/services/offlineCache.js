@@ -26,12 +26,16 @@ const SHELVES = [
     name: 'timing',
     kinds: ['laps', 'stints', 'pitStops', 'sessionHeader', 'standingsAfter'],
     maxChars: 1_100_000,
+    bulky: true,
   },
-  {name: 'telemetry', kinds: ['telemetry'], maxChars: 500_000},
+  {name: 'telemetry', kinds: ['telemetry'], maxChars: 500_000, bulky: true},
 ];
 
 // More than the library writes beside an answer and its key.
 const BOOKKEEPING_CHARS = 500;
+
+// A bulky shelf takes a frame or more to write, so the screen that wanted the answer draws first.
+const BULKY_WRITE_AFTER_MS = 400;
 
 const sizes = new WeakMap();
 
@@ -55,8 +59,8 @@ const serialize = ({clientState, ...client}) => {
   return JSON.stringify({...client, clientState: {mutations: [], queries}});
 };
 
-const shelves = SHELVES.map(({name, kinds, maxChars}) => ({
-  maxChars,
+const shelves = SHELVES.map(({name, kinds, ...shelf}) => ({
+  ...shelf,
   holds: query => kinds.includes(query.queryKey[0]) && Boolean(query.state.data),
   persister: createAsyncStoragePersister({
     storage: AsyncStorage,
@@ -101,7 +105,9 @@ export const openOfflineCache = async () => {
   await queryClient.invalidateQueries({refetchType: 'none'});
   queryClient.getQueryCache().subscribe(({type, action, query}) => {
     if (type !== 'updated' || action.type !== 'success') return;
-    shelves.filter(({holds}) => holds(query)).forEach(save);
+    const shelf = shelves.find(({holds}) => holds(query));
+    if (shelf?.bulky) setTimeout(() => save(shelf), BULKY_WRITE_AFTER_MS);
+    else if (shelf) save(shelf);
   });
 };
 

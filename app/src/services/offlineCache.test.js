@@ -78,6 +78,7 @@ test('telemetry pushes out only older telemetry, from storage and from memory', 
   await Promise.all([app.fetchResults(), app.fetchStandings()]);
   const keyOf = lap => ['telemetry', RACE, 'lando-norris', lap];
   for (let lap = 1; lap <= 300; lap++) await app.receive(keyOf(lap), makeSamples(90_000));
+  await settle();
   const inMemory = app.queryClient.getQueriesData({queryKey: ['telemetry']}).length;
   expect(inMemory).toBeGreaterThan(15);
   expect(inMemory).toBeLessThan(40);

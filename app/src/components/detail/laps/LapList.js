@@ -8,7 +8,7 @@ import {driverOption} from '../../../utils/entrants';
 import {PickerButton} from '../../PickerButton';
 import {LapHeads, LapRow} from './LapRow';
 
-const IN_VIEW = 5;
+const IN_VIEW = 4;
 
 /** Every lap of one driver, who is picked above it. */
 export const LapList = ({laps, drivers, driverId, onChangeDriver, onOpenLap}) => {
