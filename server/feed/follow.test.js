@@ -174,9 +174,11 @@ describe('f1c follow', needs('data'), () => {
     const info = {...opening[0].data, Key: 1, Name: 'Practice 1'};
     const file = fileWith(linesOf([{...opening[0], data: info}, ...opening.slice(1)]));
     follow(file);
-    const say = (topic, data) => appendFileSync(file, linesOf([{topic, data, time: time + 5000}]));
+    const say = (topic, data) =>
+      appendFileSync(file, linesOf([{topic, data, time: time + 15_000}]));
 
-    await eventually(() => phone.packets.length >= 3);
+    say('Heartbeat', {});
+    await eventually(() => phone.packets.length >= 5);
     assert.ok(phone.packets.every(({frame}) => frame.phase === 'notStarted'));
     assert.equal((await sessionNamed(id)).state, 'live');
 

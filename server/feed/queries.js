@@ -1,10 +1,10 @@
 import {notFound} from '../errors.js';
-import {officialPitStops, sessionEntries, sessionExists} from '../season/recordings.js';
+import {officialPitStops, sessionCars, sessionExists} from '../season/recordings.js';
 import {decodeTelemetry} from '../timing/records/telemetryCodec.js';
 import {readCarLists, readTelemetryBytes, readTelemetryLaps} from './storage.js';
 
 const entriesOf = async (db, sessionId) => {
-  const entries = await sessionEntries(db, sessionId);
+  const entries = await sessionCars(db, sessionId);
   if (entries.length === 0 && !(await sessionExists(db, sessionId))) {
     throw notFound(`session ${sessionId}`);
   }

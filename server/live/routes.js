@@ -73,9 +73,9 @@ const frameNamer = async (db, id) => {
   };
 };
 
-const framesIn = async (db, id, query) => {
+const framesIn = async (db, id, query, start) => {
   const longestMs = LIMITS.framesPerRequest * 1000;
-  const fromT = required(await readStart(db, id), id).t;
+  const fromT = required(start ?? (await readStart(db, id)), id).t;
   const from = query.from ?? (query.to === undefined ? (fromT ?? 0) : query.to - 59_000);
   const to = query.to ?? from + 59_000;
   if (to < from || to - from > longestMs) {
@@ -158,12 +158,13 @@ export const liveRoutes = [
     response: z.array(NamedFrame),
     cacheMs: 1000,
     handler: async ({db, params, query, remember}) => {
-      if (!(await readStart(db, params.id))) {
+      const start = await readStart(db, params.id);
+      if (!start) {
         if (await sessionExists(db, params.id)) return [];
         throw notFound(`session ${params.id}`);
       }
       const name = await remember(`namer ${params.id}`, () => frameNamer(db, params.id));
-      return (await framesIn(db, params.id, query)).map(frame => name(frame.bytes));
+      return (await framesIn(db, params.id, query, start)).map(frame => name(frame.bytes));
     },
   },
 ];

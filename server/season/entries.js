@@ -50,8 +50,8 @@ export const carsNearest = (lists, {sessionId, raceDate}) => {
     .flatMap(list => list.cars.map(car => ({...car, entered: list.sessionId === sessionId})));
 };
 
-/** One entry for each car number in a session, from the highest source that lists it. */
-export const sessionEntries = async (db, sessionId) => {
+/** One stored car for each number in a session, from the highest source that lists it. */
+export const sessionCars = async (db, sessionId) => {
   const lists = await db.query('select cars from entries where session_id = $1 order by source', [
     sessionId,
   ]);
@@ -59,8 +59,14 @@ export const sessionEntries = async (db, sessionId) => {
   for (const car of lists.flatMap(list => list.cars)) {
     cars.set(car.number, {...cars.get(car.number), ...car});
   }
+  return [...cars.values()];
+};
+
+/** A session's cars with their names and colours. */
+export const sessionEntries = async (db, sessionId) => {
+  const cars = await sessionCars(db, sessionId);
   const directory = await readDirectory(db);
-  return [...cars.values()].map(car => {
+  return cars.map(car => {
     const {lastName, ...entry} = nameCar(car, directory);
     return entry;
   });

@@ -11,7 +11,7 @@ import {findSessionRow, lockCalendar, requireSessionRow} from './sessionRows.js'
 import {hasRecentFrame} from './sessionState.js';
 import {layoutTrack, saveLearnedTrack} from './tracks.js';
 
-export {sessionEntries} from './entries.js';
+export {sessionCars, sessionEntries} from './entries.js';
 export {officialPitStops} from './results.js';
 export {layoutTrack, sessionTypeOf};
 
