@@ -42,11 +42,11 @@ test('L4: with a delay of 40 s, Live runs and Home has no result until 40 s afte
     backend.status.revision++;
   };
   const {feed} = await openLive({settings: {tvDelayS: 40}, from: 95, to: 100, prepare: endRace});
-  const raceResult = () => screen.queryByRole('button', {name: /^Race/});
+  const winningTime = () => screen.queryByText('1:30:00.000');
 
   await feed.reach(137);
   await press(/^Home, tab/);
-  expect(raceResult()).toBeNull();
+  expect(winningTime()).toBeNull();
   await press(/^Live, tab/);
   await feed.reach(139.5);
   expect(shownSecond()).toBe(99);
@@ -55,7 +55,8 @@ test('L4: with a delay of 40 s, Live runs and Home has no result until 40 s afte
   await feed.reach(141.5);
   expect(screen.getByText('No session running')).toBeVisible();
   await press(/^Home, tab/);
-  expect(raceResult()).toBeVisible();
+  await wait(100);
+  expect(winningTime()).toBeVisible();
 });
 
 test('a session that follows at once waits until the TV has finished the one before', async () => {

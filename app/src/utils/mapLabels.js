@@ -14,6 +14,7 @@ const ROWS = [0, -1, 1, -2, 2, -3, 3, -4, 4].map(row => row * (LABEL.height + 2)
 const DISTANCE_COST = 1.5;
 const MOVE_COST = 60;
 const STRIKE_COST = 80;
+const LABEL_WEIGHT = 3;
 const TRACK_SIZE = 5;
 
 /** The offsets from a dot at which its label can be, nearest first. */
@@ -32,10 +33,14 @@ const overlapOf = (x, y, box) => {
   return Math.min(across, LABEL.width, box.width) * Math.min(down, LABEL.height, box.height);
 };
 
-const isLabelAt = (x, y, box) => {
+/** The cost of a box to the label of `dot` at a point. To spoil another label is the worst. */
+const clashOf = (dot, x, y, box) => {
   'worklet';
-  const isLabel = box.width === LABEL.width;
-  return isLabel && Math.abs(x - box.x) < box.width / 2 && Math.abs(y - box.y) < box.height / 2;
+  if (box.width !== LABEL.width) return overlapOf(x, y, box);
+  const isStruck =
+    Math.abs((x + dot.x) / 2 - box.x) < box.width / 2 &&
+    Math.abs((y + dot.y) / 2 - box.y) < box.height / 2;
+  return LABEL_WEIGHT * overlapOf(x, y, box) + (isStruck ? STRIKE_COST : 0);
 };
 
 /** What a dot's label should not cover: other labels, dots and the track, as far as it can reach. */
@@ -71,11 +76,9 @@ export const bestSlot = (dot, map) => {
   const costOf = index => {
     const x = dot.x + SLOTS[index].x;
     const y = dot.y + SLOTS[index].y;
-    let cost = SLOTS[index].cost + LABEL.width * LABEL.height - overlapOf(x, y, whole);
-    for (let each = 0; each < boxes.length; each++) {
-      cost += overlapOf(x, y, boxes[each]);
-      if (isLabelAt((x + dot.x) / 2, (y + dot.y) / 2, boxes[each])) cost += STRIKE_COST;
-    }
+    const cutOff = LABEL.width * LABEL.height - overlapOf(x, y, whole);
+    let cost = SLOTS[index].cost + LABEL_WEIGHT * cutOff;
+    for (let each = 0; each < boxes.length; each++) cost += clashOf(dot, x, y, boxes[each]);
     return cost;
   };
 

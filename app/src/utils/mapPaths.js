@@ -1,19 +1,41 @@
 /*
- * The track as SVG paths, made on the UI thread whenever the camera moves, so that it is sharp at
- * any zoom. Coordinates are whole numbers of PATH_UNITS to a point, which are quick to print.
+ * The track as SVG paths, made on the UI thread so that it is sharp at any zoom. Drawing is slow and
+ * moving a drawing is not, so one reaches past the map's edges and is slid along until it runs out.
+ * Coordinates are whole numbers of PATH_UNITS to a point, which are quick to print.
  */
 import {toScreen} from '../../../core/track';
 
 export const PATH_UNITS = 10;
-// Wider than the track's stroke, so that the cut ends are never seen.
-const MARGIN = 30;
+export const OVERSCAN = 80;
+const MOST_SLIDE = 55;
+const MOST_STRETCH = 0.04;
+
+/** The transform about the map's middle that turns a drawing made at `drawn` into one at `fit`. */
+export const slideOf = (drawn, fit, size) => {
+  'worklet';
+  const scale = fit.scale / drawn.scale;
+  return {
+    x: fit.left - scale * drawn.left - ((1 - scale) * size.width) / 2,
+    y: fit.top - scale * drawn.top - ((1 - scale) * size.height) / 2,
+    scale,
+  };
+};
+
+/** The fit to draw the track at: the one it is `drawn` at, for as long as that can be slid to `fit`. */
+export const fitToDraw = (drawn, fit, size) => {
+  'worklet';
+  if (!drawn) return fit;
+  const {x, y, scale} = slideOf(drawn, fit, size);
+  const reaches = Math.max(Math.abs(x), Math.abs(y)) < MOST_SLIDE;
+  return reaches && Math.abs(scale - 1) < MOST_STRETCH ? drawn : fit;
+};
 
 const stepTo = (command, x, y) => {
   'worklet';
   return `${command}${Math.round(x * PATH_UNITS)} ${Math.round(y * PATH_UNITS)}`;
 };
 
-/** The parts of a line that are within `size`. */
+/** The parts of a line that are within `size` and the overscan around it. */
 export const visiblePath = (points, closed, fit, size) => {
   'worklet';
   const steps = closed ? points.length : points.length - 1;
@@ -23,10 +45,10 @@ export const visiblePath = (points, closed, fit, size) => {
   for (let index = 1; index <= steps; index++) {
     const to = toScreen(fit, points[index % points.length]);
     const isVisible =
-      Math.max(from.x, to.x) > -MARGIN &&
-      Math.max(from.y, to.y) > -MARGIN &&
-      Math.min(from.x, to.x) < size.width + MARGIN &&
-      Math.min(from.y, to.y) < size.height + MARGIN;
+      Math.max(from.x, to.x) > -OVERSCAN &&
+      Math.max(from.y, to.y) > -OVERSCAN &&
+      Math.min(from.x, to.x) < size.width + OVERSCAN &&
+      Math.min(from.y, to.y) < size.height + OVERSCAN;
     if (isVisible && !penDown) path += stepTo('M', from.x, from.y);
     if (isVisible) path += stepTo('L', to.x, to.y);
     penDown = isVisible;

@@ -2,6 +2,7 @@
 import {pointAt, toScreen} from '../../../core/track';
 import {closeUpOf, easeCamera, fitOf, zoomedView} from './mapCamera';
 import {bestSlot, SLOTS} from './mapLabels';
+import {fitToDraw} from './mapPaths';
 import {advanceClock, carsAt} from './motion';
 
 // Labels keep off the track by way of marks along it, this many points apart.
@@ -14,6 +15,7 @@ export const EMPTY_SCENE = {
   clock: null,
   camera: null,
   fit: null,
+  drawn: null,
   spots: {},
   labels: {},
   turn: 0,
@@ -85,6 +87,8 @@ export const nextScene = (scene, motion, view, elapsedMs) => {
     clock,
     camera,
     fit,
+    // A camera at rest gets an exact drawing.
+    drawn: fit === scene.fit ? fit : fitToDraw(scene.drawn, fit, view.size),
     spots,
     labels,
     turn: scene.turn + 1,

@@ -14,17 +14,16 @@ export const BattleMap = memo(({track, ...rest}) => (
 
 const CloseUp = ({stage, roster, numbers, warning}) => {
   const view = useMemo(() => ({...stage, followed: numbers, closeUp: true}), [stage, numbers]);
-  const {scene, fit, labels} = useMapScene(view);
+  const map = useMapScene(view);
   return (
     <>
       <TrackLines
-        track={stage.track}
-        size={stage.size}
-        fit={fit}
+        stage={stage}
+        map={map}
         width={TRACK_WIDTH}
         colour={warning ? tint(warning, 0.5) : colours.sectors.none}
       />
-      <CarMarkers entries={roster} marked={numbers} scene={scene} labels={labels} />
+      <CarMarkers entries={roster} marked={numbers} map={map} />
     </>
   );
 };

@@ -12,7 +12,7 @@ const TETHER = 20;
 const GLIDE = {duration: 220};
 
 /** A dot and a code for each entry, where the scene has them. Those in `marked` stand out. */
-export const CarMarkers = memo(({entries, marked, scene, labels}) => (
+export const CarMarkers = memo(({entries, marked, map: {scene, labels}}) => (
   <View style={styles.layer}>
     {entries.map(({number, code, colour}) => (
       <Marker

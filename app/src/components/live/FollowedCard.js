@@ -36,14 +36,16 @@ export const FollowedCard = ({row, rows, following, onFollow, onClose}) => {
         </AppText>
         <ColourBar colour={row.colour} />
         <View style={styles.names}>
-          <TowerText variant="row">{row.name}</TowerText>
+          <TowerText variant="row" numberOfLines={1}>
+            {row.name}
+          </TowerText>
           <View style={styles.detail}>
             {row.compound && (
               <View accessible role="img" aria-label={tyreText(row, t)}>
                 <TyreCell compound={row.compound} age={row.tyreAge} />
               </View>
             )}
-            <TowerText colour="muted" style={styles.names}>
+            <TowerText numberOfLines={1} colour="muted" style={styles.names}>
               {dotted(tallyText(row, t), row.status && t(`tower.${row.status}`))}
             </TowerText>
           </View>
@@ -59,7 +61,9 @@ export const FollowedCard = ({row, rows, following, onFollow, onClose}) => {
       <View style={styles.facts}>
         {factsOf(row, rows, t).map(([label, value, code]) => (
           <View key={label} accessible style={styles.fact}>
-            <TowerText colour="muted">{label}</TowerText>
+            <TowerText numberOfLines={1} colour="muted">
+              {label}
+            </TowerText>
             <TowerText variant="value">{code ? `${code} ${value}` : value}</TowerText>
           </View>
         ))}

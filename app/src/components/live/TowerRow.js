@@ -40,7 +40,12 @@ export const TowerRow = memo(({figure, wide, height, chosen, favourite, onChoose
         <View style={styles.main}>
           <View style={styles.line}>
             <Code code={row.code} out={row.out} favourite={favourite} />
-            <TowerText variant="value" colour={figureColour(row)} style={styles.figure}>
+            <TowerText
+              variant="value"
+              colour={figureColour(row)}
+              numberOfLines={1}
+              style={styles.figure}
+            >
               {figureText(row, figure, t)}
             </TowerText>
           </View>
@@ -92,6 +97,7 @@ const Condition = memo(({status, out, compound, tyreAge, fastLap, fastest, gaine
         <TowerText
           variant={out ? 'meta' : 'caps'}
           colour={out ? 'muted' : 'warning'}
+          numberOfLines={1}
           style={styles.word}
         >
           {word}
@@ -100,7 +106,7 @@ const Condition = memo(({status, out, compound, tyreAge, fastLap, fastest, gaine
         <GainedCell gained={gained} />
       )}
       {!word && !fastLap && tally && (
-        <TowerText colour="muted" style={styles.word}>
+        <TowerText colour="muted" numberOfLines={1} style={styles.word}>
           {tally}
         </TowerText>
       )}

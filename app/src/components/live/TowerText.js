@@ -7,13 +7,7 @@ const MOST_GROWTH = 1.3;
 export const useTowerScale = () =>
   Math.max(1, Math.min(useWindowDimensions().fontScale, MOST_GROWTH));
 
-/** One line of figures in a cell of fixed size. */
+/** Figures in a cell of fixed size. */
 export const TowerText = ({variant = 'meta', ...rest}) => (
-  <AppText
-    variant={variant}
-    tabular
-    numberOfLines={1}
-    maxFontSizeMultiplier={MOST_GROWTH}
-    {...rest}
-  />
+  <AppText variant={variant} tabular maxFontSizeMultiplier={MOST_GROWTH} {...rest} />
 );

@@ -11,6 +11,9 @@ import {useMapScene} from './useMapScene';
 const TRACK_WIDTH = 6;
 const FOLLOW_ZOOM = 2.5;
 
+// A browser follows a touch with a click, which would land on whatever the tap has moved there.
+const withoutClick = event => event.preventDefault();
+
 /** The whole field on the track. The `chosen` car stands out, and is kept in view if `following`. */
 export const TrackMap = memo(({track, ...rest}) => (
   <MapFrame track={track}>{stage => <Field stage={stage} {...rest} />}</MapFrame>
@@ -23,22 +26,16 @@ const Field = ({stage, roster, warning, chosen, following, onTap}) => {
     () => ({...stage, followed: following ? marked : []}),
     [stage, following, marked],
   );
-  const {scene, fit, labels, zoom, centre} = useMapScene(view);
-  const gesture = useMapGestures({...stage, scene, zoom, centre, onTap});
+  const map = useMapScene(view);
+  const gesture = useMapGestures(stage, map, onTap);
 
-  useEffect(() => zoom.set(following ? FOLLOW_ZOOM : 1), [following, zoom]);
+  useEffect(() => map.zoom.set(following ? FOLLOW_ZOOM : 1), [following, map]);
 
   return (
     <GestureDetector gesture={gesture}>
-      <View collapsable={false} style={StyleSheet.absoluteFill}>
-        <TrackLines
-          track={stage.track}
-          size={stage.size}
-          fit={fit}
-          width={TRACK_WIDTH}
-          colour={warning ?? palette.ghost}
-        />
-        <CarMarkers entries={roster} marked={marked} scene={scene} labels={labels} />
+      <View collapsable={false} onTouchEnd={withoutClick} style={StyleSheet.absoluteFill}>
+        <TrackLines stage={stage} map={map} width={TRACK_WIDTH} colour={warning ?? palette.ghost} />
+        <CarMarkers entries={roster} marked={marked} map={map} />
       </View>
     </GestureDetector>
   );

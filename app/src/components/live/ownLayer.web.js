@@ -1,2 +1,2 @@
-// Without this, a browser sorts the whole page into layers again whenever the view moves.
+// Without this, a browser paints the view again whenever it moves.
 export const OWN_LAYER = {willChange: 'transform'};

@@ -13,7 +13,7 @@ import {carNear} from '../../utils/mapScene';
 const MOST_ZOOM = 10;
 
 /** Pinch to zoom, drag to look around, and tap for `onTap(number)`: a car's, or null. */
-export const useMapGestures = ({scene, overview, size, zoom, centre, onTap}) => {
+export const useMapGestures = ({overview, size}, {scene, zoom, centre}, onTap) => {
   /** Moves the middle of the view by points on screen. */
   const shift = (across, down) => {
     'worklet';
@@ -22,7 +22,6 @@ export const useMapGestures = ({scene, overview, size, zoom, centre, onTap}) => 
   };
 
   const pinch = usePinchGesture({
-    testID: 'map-pinch',
     onUpdate: ({scaleChange, focalX, focalY}) => {
       'worklet';
       const next = clamp(zoom.get() * scaleChange, 1, MOST_ZOOM);

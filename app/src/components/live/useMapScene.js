@@ -1,5 +1,5 @@
-import {useCallback} from 'react';
-import {useFrameCallback, useSharedValue} from 'react-native-reanimated';
+import {useCallback, useMemo} from 'react';
+import {useDerivedValue, useFrameCallback, useSharedValue} from 'react-native-reanimated';
 import {useFocusEffect} from '@react-navigation/native';
 import {usePlayer} from '../../hooks/usePlayback';
 import {watchStore} from '../../store';
@@ -9,34 +9,27 @@ import {motionForMap} from '../../utils/motion';
 
 /**
  * Runs the map on the UI thread while its screen is shown. The player's motion goes there from the
- * store without a render. The scene's `fit` and `labels` also have values of their own, which
- * change far less often. `zoom` and `centre` are for gestures to set.
+ * store without a render. Returns shared values: the `scene`; its `fit`, `drawn` and `labels`, which
+ * change far less often; and `zoom` and `centre`, for gestures to set.
  */
 export const useMapScene = view => {
   const {source} = usePlayer();
   const motion = useSharedValue(null);
-  const scene = useSharedValue(EMPTY_SCENE);
-  const fit = useSharedValue(null);
-  const labels = useSharedValue({});
   const zoom = useSharedValue(1);
   const centre = useSharedValue(null);
+  const scene = useSharedValue(EMPTY_SCENE);
+  const fit = useDerivedValue(() => scene.get().fit);
+  const drawn = useDerivedValue(() => scene.get().drawn);
+  const labels = useDerivedValue(() => scene.get().labels);
 
   const draw = useCallback(
     ({timeSincePreviousFrame}) => {
       'worklet';
       if (!motion.get()) return;
-      const lens = {zoom: zoom.get(), centre: centre.get()};
-      const next = nextScene(
-        scene.get(),
-        motion.get(),
-        {...view, ...lens},
-        timeSincePreviousFrame ?? 0,
-      );
-      scene.set(next);
-      fit.set(next.fit);
-      labels.set(next.labels);
+      const seen = {...view, zoom: zoom.get(), centre: centre.get()};
+      scene.set(nextScene(scene.get(), motion.get(), seen, timeSincePreviousFrame ?? 0));
     },
-    [view, zoom, centre, motion, scene, fit, labels],
+    [view, motion, zoom, centre, scene],
   );
   const animation = useFrameCallback(draw, false);
 
@@ -44,7 +37,8 @@ export const useMapScene = view => {
     useCallback(() => {
       const stopWatching = watchStore(
         state => selectPlayback(state, source).motion,
-        next => motion.set(next?.frames.length ? motionForMap(next) : null),
+        // While frames are awaited the last motion runs out, and the camera still answers.
+        next => next?.frames.length > 0 && motion.set(motionForMap(next)),
       );
       animation.setActive(true);
       return () => {
@@ -54,5 +48,8 @@ export const useMapScene = view => {
     }, [source, motion, animation]),
   );
 
-  return {scene, fit, labels, zoom, centre};
+  return useMemo(
+    () => ({scene, fit, drawn, labels, zoom, centre}),
+    [scene, fit, drawn, labels, zoom, centre],
+  );
 };
