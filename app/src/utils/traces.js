@@ -53,8 +53,8 @@ const steps = (samples, field) =>
     return before && index < samples.length - 1 ? [] : [at(sample)];
   });
 
-/** A piece's points: from the `thin` samples, or as steps at each change in all the `samples`. */
-export const tracePoints = ({samples, thin}, field) =>
+/** A piece's line: through its `thin` samples, or in steps at each change in all its `samples`. */
+export const traceLine = ({samples, thin, ...look}, field) =>
   STEPPED_FIELDS.includes(field)
-    ? steps(samples, field)
-    : thin.map(sample => ({x: sample.distanceM, y: sample[field]}));
+    ? {...look, stepped: true, points: steps(samples, field)}
+    : {...look, points: thin.map(sample => ({x: sample.distanceM, y: sample[field]}))};

@@ -1,9 +1,9 @@
 import {makeSamples} from '../../test/timing';
 import {colours} from '../theme';
-import {traceLooks, tracePoints} from './traces';
+import {traceLine, traceLooks} from './traces';
 
 test('the brake is drawn as upright steps, exactly where it changes', () => {
-  const points = tracePoints({samples: makeSamples(90_000)}, 'brake');
+  const {points} = traceLine({samples: makeSamples(90_000)}, 'brake');
   expect(points.map(({x, y}) => `${x}:${y}`).join(' ')).toBe(
     '0:0 2250:0 2250:1 2750:1 2750:0 5000:0',
   );

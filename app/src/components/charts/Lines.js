@@ -21,11 +21,14 @@ const BARE = {
   xAxisThickness: 0,
 };
 
+// Quarter points add up exactly, which keeps the library's path text short.
+const snapped = length => Math.round(length * 4) / 4;
+
 /** The library places a point by the spacing after the one before, so an undrawn one leads at 0. */
 const dataOf = (points, {xOf, yOf, height}) => {
-  const xs = [0, ...points.map(point => xOf(point.x))];
+  const xs = [0, ...points.map(point => snapped(xOf(point.x)))];
   return [points[0], ...points].map((point, index) => ({
-    value: height - yOf(point.y),
+    value: snapped(height - yOf(point.y)),
     spacing: (xs[index + 1] ?? xs[index]) - xs[index],
   }));
 };
@@ -37,23 +40,24 @@ const withoutLevelRuns = points =>
   points.filter(({y}, index) => y !== points[index - 1]?.y || y !== points[index + 1]?.y);
 
 /**
- * Straight lines on a Chart, each `{points: [{x, y}], colour, width?, dashed?, faint?}`. The library
- * gives every line an SVG view of its own, so the many faint ones share one below it instead.
+ * Straight lines on a Chart, each `{points: [{x, y}], colour, width?, dashed?, faint?,
+ * stepped?}`. The library gives every line an SVG view of its own and renders twice, so the many
+ * faint lines and the simple stepped ones share one plain SVG instead.
  */
 export const Lines = memo(({plot, lines}) => {
   const {muted} = usePalette();
   const drawn = lines
     .filter(({points}) => points.length > 0)
-    .map(({points, colour = muted, dashed, faint, width = faint ? 1.25 : 2.5}) => ({
+    .map(({points, colour = muted, dashed, faint, stepped, width = faint ? 1.25 : 2.5}) => ({
       points: withoutLevelRuns(points),
       dashes: dashed ? DASHES : undefined,
-      colour,
-      faint,
+      colour: faint ? tint(colour, 0.42) : colour,
+      plain: faint || stepped,
       width,
     }));
-  const backdrop = drawn.filter(line => line.faint);
+  const plain = drawn.filter(line => line.plain);
   const sets = drawn
-    .filter(line => !line.faint)
+    .filter(line => !line.plain)
     .map(({points, colour, dashes, width}) => ({
       data: dataOf(points, plot),
       startIndex: 1,
@@ -64,29 +68,31 @@ export const Lines = memo(({plot, lines}) => {
 
   return (
     <>
-      {backdrop.length > 0 && (
+      {plain.length > 0 && (
         <Layer plot={plot}>
-          {backdrop.map(({points, colour, dashes, width}, index) => (
+          {plain.map(({points, colour, dashes, width}, index) => (
             <Path
               key={index}
               d={pathThrough(points, plot)}
               fill="none"
-              stroke={tint(colour, 0.42)}
+              stroke={colour}
               strokeWidth={width}
               strokeDasharray={dashes}
             />
           ))}
         </Layer>
       )}
-      <View aria-hidden style={styles.lines}>
-        <LineChart
-          {...BARE}
-          dataSet={[spacerOf(plot), ...sets]}
-          width={plot.width}
-          height={plot.height}
-          maxValue={plot.height}
-        />
-      </View>
+      {sets.length > 0 && (
+        <View aria-hidden style={styles.lines}>
+          <LineChart
+            {...BARE}
+            dataSet={[spacerOf(plot), ...sets]}
+            width={plot.width}
+            height={plot.height}
+            maxValue={plot.height}
+          />
+        </View>
+      )}
     </>
   );
 });

@@ -5,7 +5,7 @@ import {deltaCurve, sampleAt, sectorLines} from '../../../../../core/telemetry';
 import {space} from '../../../theme';
 import {roundTicks} from '../../../utils/chartScale';
 import {NO_VALUE} from '../../../utils/timeText';
-import {tracePieces, tracePoints} from '../../../utils/traces';
+import {traceLine, tracePieces} from '../../../utils/traces';
 import {AppText} from '../../AppText';
 import {Chart} from '../../charts/Chart';
 import {ChartArea} from '../../charts/ChartArea';
@@ -80,10 +80,7 @@ export const Traces = memo(({runs}) => {
 
 const Trace = ({runs, pieces, field, textOf, placeOf, ...chart}) => {
   const {t} = useTranslation();
-  const lines = useMemo(
-    () => pieces.map(piece => ({...piece, points: tracePoints(piece, field)})),
-    [pieces, field],
-  );
+  const lines = useMemo(() => pieces.map(piece => traceLine(piece, field)), [pieces, field]);
   const readout = distanceM => ({
     label: placeOf(distanceM),
     values: runs.map(({samples, name, colour}, id) => {
