@@ -11,7 +11,7 @@ const START_T = NOW - 3_600_000;
 export const timeAt = second => START_T + second * 1000;
 
 /** The test season's four drivers, then nameless ones. Hamilton and Piastri started swapped. */
-export const ROSTER = Array.from({length: 22}, (_, index) => {
+const ROSTER = Array.from({length: 22}, (_, index) => {
   const {id, code, name, number, teamId} = DRIVERS[index] ?? {
     id: `driver-${index + 1}`,
     code: `D${index + 1}`,

@@ -1,4 +1,4 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import {encodeFrame, encodePacket} from '../../core/frameCodec';
 import {store} from '../src/store';
 import {makeFrame, timeAt, timelineRoutes} from './madeUpRace';
@@ -32,7 +32,7 @@ export const goOnAir = (
     backend.routes['/live/packet'] = packet;
     backend.sockets.forEach(socket => socket.deliver(packet()));
   };
-  air();
+  act(air);
 
   const beganAt = Date.now() - from * 1000;
   /** Lets time pass until it is that second at the circuit. */

@@ -4,6 +4,7 @@ import {dotOf, goOnAir, layOutMap, openLive, rowOf} from '../../test/onAir';
 import {press, renderApp, wait} from '../../test/renderApp';
 
 const BATTLE = {name: /^Battle for/};
+const SEEN_ONLY = {includeHiddenElements: true};
 const always = changes => second => makeFrame(second, changes);
 
 test('with nothing on air it gives the next start, and goes live by itself', async () => {
@@ -25,9 +26,11 @@ test('the race tower has gaps, tyres, stops, places gained and the fastest lap',
     'P4, Lewis Hamilton, +4.0, Medium tyres, 7 laps old, 1 stop, down 1 place',
   ]);
   await press(/Switch to: To leader/);
-  expect(screen.getByTestId('row-HAM')).toHaveTextContent(/\+9\.0/);
+  expect(screen.getByTestId('cells-HAM', SEEN_ONLY)).toHaveTextContent(/\+9\.0/);
   await press('Show full timing');
-  expect(screen.getByTestId('row-HAM')).toHaveTextContent(/1:01\.003.*1 stop.*1:00\.300/);
+  expect(screen.getByTestId('cells-HAM', SEEN_ONLY)).toHaveTextContent(
+    /1:01\.003.*1 stop.*1:00\.300/,
+  );
 });
 
 test('L1: P16 is safe in Q1 with 22 cars, and out with 20', async () => {
@@ -56,7 +59,7 @@ test('practice has the clock, best laps, laps, tyres and who is on a fast lap', 
   expect(rowOf('LEC')).toBe(
     'P2, Charles Leclerc, 1:00.100, On a fast lap, Medium tyres, 7 laps old, 4 laps',
   );
-  expect(screen.getByTestId('fast-lap').children).toHaveLength(4);
+  expect(screen.getByTestId('fast-lap', SEEN_ONLY).children).toHaveLength(4);
   expect(rowOf('HAM')).toBe('P4, Lewis Hamilton, Pit, 0 laps');
 });
 
@@ -76,6 +79,12 @@ test('L5: two lapped cars 0.6 s apart battle; the leader behind a backmarker doe
   await press(/Switch to: To leader/);
   expect(rowOf('PIA')).toMatch('+1 lap');
   expect(rowOf('HAM')).toMatch('+1 lap');
+});
+
+test('an interval is in laps only when it is longer than one', async () => {
+  await openLive({from: 400, frameAt: always({intervals: [59_000, 2000, 150_000]})});
+  expect(rowOf('PIA')).toMatch('+2.0');
+  expect(rowOf('HAM')).toMatch('+2 laps');
 });
 
 test('L7: a car that never started has no dot, while the others move', async () => {

@@ -33,15 +33,18 @@ export const turnToFit = track => {
   };
 };
 
-/** The camera that shows the whole track, and how far from there the track reaches. */
-export const overviewOf = (track, size) => {
+/** The camera that shows the whole track above `foot`, and how far from there it may move. */
+export const overviewOf = (track, {width, height}, foot) => {
   const {minX, maxX, minY, maxY} = boundsOf(track.outline);
+  const box = {width, height: Math.max(4 * EDGE, height - foot), padding: EDGE};
+  const {scale} = fitToBox(track.outline, box);
+  const lift = foot / 2 / scale;
   return {
     x: (minX + maxX) / 2,
-    y: (minY + maxY) / 2,
-    scale: fitToBox(track.outline, {...size, padding: EDGE}).scale,
+    y: (minY + maxY) / 2 - lift,
+    scale,
     reachX: (maxX - minX) / 2,
-    reachY: (maxY - minY) / 2,
+    reachY: (maxY - minY) / 2 + lift,
   };
 };
 

@@ -15,6 +15,9 @@ const DISTANCE_COST = 1.5;
 const MOVE_COST = 60;
 const STRIKE_COST = 80;
 const LABEL_WEIGHT = 3;
+const EDGE_WEIGHT = 8;
+// A label heading for the map's edge moves before it gets there.
+const EDGE_MARGIN = 3;
 const TRACK_SIZE = 5;
 
 /** The offsets from a dot at which its label can be, nearest first. */
@@ -67,7 +70,12 @@ const obstaclesNear = (dot, {dots, labels, trackPoints}) => {
 export const bestSlot = (dot, map) => {
   'worklet';
   const {width, height} = map.size;
-  const whole = {x: width / 2, y: height / 2, width, height};
+  const whole = {
+    x: width / 2,
+    y: height / 2,
+    width: width - 2 * EDGE_MARGIN,
+    height: height - 2 * EDGE_MARGIN,
+  };
   const taken = map.labels[dot.number];
   // A car that is out of view would otherwise send its label in alone.
   if (dot.x < 0 || dot.y < 0 || dot.x > width || dot.y > height) return 0;
@@ -77,7 +85,7 @@ export const bestSlot = (dot, map) => {
     const x = dot.x + SLOTS[index].x;
     const y = dot.y + SLOTS[index].y;
     const cutOff = LABEL.width * LABEL.height - overlapOf(x, y, whole);
-    let cost = SLOTS[index].cost + LABEL_WEIGHT * cutOff;
+    let cost = SLOTS[index].cost + EDGE_WEIGHT * cutOff;
     for (let each = 0; each < boxes.length; each++) cost += clashOf(dot, x, y, boxes[each]);
     return cost;
   };

@@ -10,7 +10,14 @@ import {advanceClock, carsAt} from './motion';
 
 const size = {width: 240, height: 500};
 const track = makeCircuit('shanghai');
-const VIEW = {track, size, overview: overviewOf(track, size), followed: [], zoom: 1, centre: null};
+const VIEW = {
+  track,
+  size,
+  overview: overviewOf(track, size, 0),
+  followed: [],
+  zoom: 1,
+  centre: null,
+};
 
 const motionOf = (frames, rate = 1) => ({id: frames[0].t, t: frames[0].t, rate, frames});
 const sceneAfter = (pictures, motion, view) =>
@@ -57,7 +64,7 @@ test('the codes of a train of 22 cars can all be read, and stay on the map', () 
     Math.abs(a.y - b.y) < LABEL.height * 0.75;
   expect(boxes).toHaveLength(22);
   expect(boxes.filter(box => boxes.some(other => covers(box, other)))).toEqual([]);
-  expect(boxes.filter(({x}) => x < 10 || x > size.width - 10)).toEqual([]);
+  expect(boxes.filter(({x}) => Math.abs(x - 120) > 120 - LABEL.width / 2)).toEqual([]);
 });
 
 test('the camera keeps a followed car in the middle, with the track slid along under it', () => {

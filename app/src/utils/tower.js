@@ -18,6 +18,12 @@ const statusOf = ({state, path}) => {
   return path === 'track' ? null : 'pit';
 };
 
+/** The whole laps in a car's interval. The leader may lap one of two cars that are close. */
+const lapsBetween = (ahead, car) =>
+  ahead?.bestLapMs
+    ? Math.min(car.lapsDown - ahead.lapsDown, Math.floor(car.gapToAheadMs / ahead.bestLapMs))
+    : 0;
+
 export const towerRows = (frame, timeline) => {
   const race = isRace(timeline.type);
   const fighting = race ? findBattles(frame).flatMap(train => train.slice(1)) : [];
@@ -41,6 +47,7 @@ export const towerRows = (frame, timeline) => {
       gapToAheadMs: car.gapToAheadMs,
       gapToLeaderMs: car.gapToLeaderMs,
       lapsDown: car.lapsDown,
+      lapsToAhead: lapsBetween(frame.cars[index - 1], car),
       laps: car.lap,
       lastLapMs: car.lastLapMs,
       bestLapMs: car.bestLapMs,

@@ -14,9 +14,9 @@ export const figureText = (row, figure, t) => {
   if (!row.race) return row.position === 1 ? timeText(row.bestLapMs) : deltaText(row.gapToLeaderMs);
   if (row.leads) return t('tower.leader');
   if (row.out) return NO_VALUE;
-  if (figure === 'interval') return raceGapText(row.gapToAheadMs);
-  if (row.lapsDown > 0) return t('tower.lapsDown', {count: row.lapsDown});
-  return raceGapText(row.gapToLeaderMs);
+  const [laps, ms] =
+    figure === 'interval' ? [row.lapsToAhead, row.gapToAheadMs] : [row.lapsDown, row.gapToLeaderMs];
+  return laps > 0 ? t('tower.lapsDown', {count: laps}) : raceGapText(ms);
 };
 
 /** Stops in a race, and laps otherwise. */

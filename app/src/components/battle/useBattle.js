@@ -16,7 +16,8 @@ export const useBattle = (opening, {timeline, frame}) => {
   const navigation = useNavigation();
   const [timelineId] = useState(timeline.id);
   const [{battle, t}, setLatest] = useState({battle: opening, t: frame?.t});
-  const isGone = !frame || timeline.id !== timelineId;
+  const isInFrame = number => frame?.cars.some(car => car.number === number);
+  const isGone = timeline.id !== timelineId || !battle.numbers.every(isInFrame);
 
   if (!isGone && frame.t !== t) {
     const passedOver = player.buffer().between(t + SECOND_MS, frame.t - SECOND_MS);

@@ -26,4 +26,6 @@ export const BattleButton = ({frame, preferred}) => {
   );
 };
 
-const styles = StyleSheet.create({button: {marginHorizontal: space.s}});
+const styles = StyleSheet.create({
+  button: {position: 'absolute', left: space.s, right: space.s, bottom: 0},
+});

@@ -55,7 +55,7 @@ const Title = memo(({timeline, replay}) => {
           {t('live.replay')}
         </AppText>
       )}
-      <AppText role="heading" variant="value" colour="muted" numberOfLines={1} style={styles.texts}>
+      <AppText role="heading" variant="value" colour="muted" numberOfLines={2} style={styles.texts}>
         {dotted(sessionName(timeline.type), event ? eventName(event) : timeline.eventName)}
       </AppText>
     </View>
@@ -64,7 +64,7 @@ const Title = memo(({timeline, replay}) => {
 
 const LapCounter = memo(({lap, total}) => {
   const {t} = useTranslation();
-  const shown = lap === null ? NO_VALUE : Math.min(lap, total ?? lap);
+  const shown = Math.min(lap ?? 0, total ?? Infinity);
   const label = total ? t('live.lapOf', {lap: shown, total}) : t('live.lapNumber', {lap: shown});
   return (
     <Figure label={label} before={t('live.lap')} value={shown} after={total && `/ ${total}`} />
@@ -109,7 +109,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
-    gap: space.s,
+    flexWrap: 'wrap',
+    columnGap: space.s,
   },
   figure: {flexDirection: 'row', alignItems: 'baseline', gap: 5},
 });

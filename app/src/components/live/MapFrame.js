@@ -4,14 +4,18 @@ import {useTranslation} from 'react-i18next';
 import {useSize} from '../../hooks/useSize';
 import {overviewOf, turnToFit} from '../../utils/mapCamera';
 
-/** The box that a map fills. Once measured, it draws `children({track, size, overview})`. */
-export const MapFrame = ({track, children}) => {
+/**
+ * The box that a map fills. Once measured, it draws `children({track, size, overview})`. The
+ * overview leaves `foot` points free at the bottom, for a button that floats there.
+ */
+export const MapFrame = ({track, foot = 0, children}) => {
   const {t} = useTranslation();
   const [size, onLayout] = useSize();
   const turned = useMemo(() => turnToFit(track), [track]);
   const stage = useMemo(
-    () => (size?.height > 0 ? {track: turned, size, overview: overviewOf(turned, size)} : null),
-    [turned, size],
+    () =>
+      size?.height > 0 ? {track: turned, size, overview: overviewOf(turned, size, foot)} : null,
+    [turned, size, foot],
   );
   return (
     <View accessible role="img" aria-label={t('live.map')} onLayout={onLayout} style={styles.map}>

@@ -1,6 +1,7 @@
 import {memo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
+import {useFirstRows} from '../../hooks/useFirstRows';
 import {formatDate} from '../../i18n/dates';
 import {colours, space, usePalette} from '../../theme';
 import {dotted, spoken} from '../../utils/phrases';
@@ -44,15 +45,18 @@ export const RaceControl = memo(({messages, count, hidden}) => {
         <Icon name="forward" size={14} colour="muted" />
       </Touchable>
       <Sheet visible={open} title={t('live.raceControl')} onClose={() => setOpen(false)}>
-        {count === 0 && <EmptyState icon="message" title={t('live.noMessages')} />}
-        {messages
-          .slice(0, count)
-          .map((message, index) => <Message key={index} {...message} />)
-          .reverse()}
+        <Messages messages={messages.slice(0, count).reverse()} />
       </Sheet>
     </>
   );
 });
+
+const Messages = ({messages}) => {
+  const {t} = useTranslation();
+  const shown = useFirstRows(messages);
+  if (messages.length === 0) return <EmptyState icon="message" title={t('live.noMessages')} />;
+  return shown.map((message, index) => <Message key={messages.length - index} {...message} />);
+};
 
 const Message = memo(message => {
   const {t} = useTranslation();

@@ -62,14 +62,11 @@ export const SessionView = ({playback, back = false, children}) => {
               <TrackMap
                 {...{track, warning, chosen, following}}
                 roster={timeline.roster}
+                foot={race ? TOUCH_SIZE : 0}
                 onTap={choose}
               />
             )}
-            {race && (
-              <View style={styles.offer}>
-                <BattleButton frame={frame} preferred={[chosen, favourite]} />
-              </View>
-            )}
+            {race && <BattleButton frame={frame} preferred={[chosen, favourite]} />}
           </View>
         )}
       </View>
@@ -91,6 +88,4 @@ const styles = StyleSheet.create({
   fill: {flex: 1},
   body: {flex: 1, flexDirection: 'row'},
   caption: {paddingHorizontal: space.s, textAlign: 'center'},
-  // The room is kept while there is no battle, so that the map does not resize for each one.
-  offer: {minHeight: TOUCH_SIZE},
 });

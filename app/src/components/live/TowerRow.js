@@ -25,16 +25,25 @@ export const TowerRow = memo(({figure, wide, height, chosen, favourite, onChoose
   const palette = usePalette();
   const top = (row.position - 1) * height;
   const sliding = useAnimatedStyle(() => ({transform: [{translateY: withTiming(top, SLIDE)}]}));
-  const fill = (chosen && palette.highlight) || (row.belowCut && tint(palette.bad, 0.08));
+  const danger = row.belowCut && {backgroundColor: tint(palette.bad, 0.08)};
 
+  // The button is the row's ground, and lets the lighter slot show through while it is pressed.
   return (
-    <Animated.View style={[styles.slot, {backgroundColor: palette.surface}, sliding]}>
+    <Animated.View style={[styles.slot, {backgroundColor: palette.ghost}, sliding]}>
       <Touchable
         testID={`row-${row.code}`}
         aria-label={rowLabel(row, {figure, wide}, t)}
         aria-expanded={chosen}
         onPress={() => onChoose(chosen ? null : row.number)}
-        style={[styles.row, {height, borderColor: palette.border}, fill && {backgroundColor: fill}]}
+        style={[
+          StyleSheet.absoluteFill,
+          {backgroundColor: chosen ? palette.highlight : palette.surface},
+        ]}
+      />
+      <View
+        aria-hidden
+        testID={`cells-${row.code}`}
+        style={[styles.row, {height, borderColor: palette.border}, danger]}
       >
         <Rank position={row.position} colour={row.colour} out={row.out} width={height * 0.45} />
         <View style={styles.main}>
@@ -61,14 +70,18 @@ export const TowerRow = memo(({figure, wide, height, chosen, favourite, onChoose
           />
         </View>
         {wide && <LapTimes row={row} figure={figure} />}
-      </Touchable>
+      </View>
     </Animated.View>
   );
 });
 
 const Rank = memo(({position, colour, out, width}) => (
   <>
-    <TowerText variant="row" colour={out ? 'muted' : 'text'} style={[styles.position, {width}]}>
+    <TowerText
+      variant="row"
+      colour={out ? 'muted' : 'text'}
+      style={[styles.position, {minWidth: width}]}
+    >
       {position}
     </TowerText>
     <ColourBar colour={out ? null : colour} style={styles.bar} />
@@ -146,6 +159,7 @@ const styles = StyleSheet.create({
     paddingLeft: space.xs,
     paddingRight: space.s,
     borderBottomWidth: StyleSheet.hairlineWidth,
+    pointerEvents: 'none',
   },
   position: {textAlign: 'center'},
   bar: {width: 3, height: 30, marginLeft: 3, marginRight: 6},

@@ -1,11 +1,10 @@
-import {useWindowDimensions} from 'react-native';
 import {AppText} from '../AppText';
+import {useTextScale} from '../ScaledText';
 
 // The tower shares the screen's width with the map, so it grows only so far with the text size.
 const MOST_GROWTH = 1.3;
 
-export const useTowerScale = () =>
-  Math.max(1, Math.min(useWindowDimensions().fontScale, MOST_GROWTH));
+export const useTowerScale = () => Math.max(1, Math.min(useTextScale(), MOST_GROWTH));
 
 /** Figures in a cell of fixed size. */
 export const TowerText = ({variant = 'meta', ...rest}) => (

@@ -15,8 +15,10 @@ const FOLLOW_ZOOM = 2.5;
 const withoutClick = event => event.preventDefault();
 
 /** The whole field on the track. The `chosen` car stands out, and is kept in view if `following`. */
-export const TrackMap = memo(({track, ...rest}) => (
-  <MapFrame track={track}>{stage => <Field stage={stage} {...rest} />}</MapFrame>
+export const TrackMap = memo(({track, foot, ...rest}) => (
+  <MapFrame track={track} foot={foot}>
+    {stage => <Field stage={stage} {...rest} />}
+  </MapFrame>
 ));
 
 const Field = ({stage, roster, warning, chosen, following, onTap}) => {

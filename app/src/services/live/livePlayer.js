@@ -24,7 +24,7 @@ let connectedAt = 0;
 // fan's doing.
 let mode = 'joining';
 
-const nothing = status => ({status, frame: null, motion: null});
+const nothing = status => ({status, frame: null, motion: null, battleEnd: null});
 
 /** Where to run from, and how fast, to be at `targetT` or to get there gently. */
 const steer = targetT => {
@@ -61,7 +61,7 @@ const beforeFirstPacket = () => {
 
 const step = () => {
   const delayMs = selectTvDelayMs(store.getState());
-  if (airing !== onAir && !airing?.isAheadOfTv(delayMs)) {
+  if (airing !== onAir && onAir.clock.isSet() && !airing?.isAheadOfTv(delayMs)) {
     airing = onAir;
     mode = 'joining';
   }
