@@ -4,7 +4,7 @@ import {useNavigation} from '@react-navigation/native';
 import {formatDate} from '../../i18n/dates';
 import {sessionName} from '../../i18n/names';
 import {space, usePalette} from '../../theme';
-import {AppText} from '../AppText';
+import {AppText, LARGE_TEXT_GROWTH} from '../AppText';
 import {Icon} from '../Icon';
 import {StatusPill} from '../StatusPill';
 import {Touchable} from '../Touchable';
@@ -45,7 +45,12 @@ const SessionState = ({session}) => {
   if (session.state === 'live') return <StatusPill label={t('agenda.live')} colour="bad" />;
   const [text, colour] = outcomeOf(session, t);
   return (
-    <AppText variant="meta" colour={colour} style={styles.state}>
+    <AppText
+      variant="meta"
+      colour={colour}
+      maxFontSizeMultiplier={LARGE_TEXT_GROWTH}
+      style={styles.state}
+    >
       {text}
     </AppText>
   );
