@@ -12,7 +12,6 @@ import {connectPhone} from '../support/feed.js';
 import {needs, postgresProgram} from '../support/needs.js';
 import {startCluster} from '../support/postgres.js';
 import {
-  assertFramesResume,
   castVote,
   countVotes,
   downloadVideo,
@@ -21,6 +20,7 @@ import {
   openVoting,
   publishNoise,
   serve,
+  untilFramesResume,
 } from '../support/raceDay.js';
 
 /** A way to a database whose open connections can be made to swallow all that they are sent. */
@@ -81,7 +81,7 @@ describe('PostgreSQL goes away during a race', needs('postgres'), () => {
 
   test('once it is back, all phones get frames, and no vote is lost or doubled', async () => {
     await cluster.start();
-    await Promise.all(phones.map(assertFramesResume));
+    await Promise.all(phones.map(untilFramesResume));
     assert.equal(await castVote(feeding, vote), 409);
     assert.equal(await castVote(other), 201);
     assert.equal(await countVotes(feeding), 2);
@@ -92,7 +92,7 @@ describe('PostgreSQL goes away during a race', needs('postgres'), () => {
 
   test('after an orderly restart too, and every second of the race is stored', async () => {
     await cluster.restart();
-    await Promise.all(phones.map(assertFramesResume));
+    await Promise.all(phones.map(untilFramesResume));
     const {sessionId, frame} = phones[1].packets.at(-1);
     assert.equal((await follower.stop()).code, 0);
     const from = phones[0].packets[0].frame.t;

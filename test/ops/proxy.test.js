@@ -14,11 +14,11 @@ import {eventually, scratchFolder} from '../support/backend.js';
 import {needs, ROOT} from '../support/needs.js';
 import {freePort, startCluster} from '../support/postgres.js';
 import {
-  assertFramesResume,
   followRace,
   openVoting,
   publishNoise,
   serve,
+  untilFramesResume,
 } from '../support/raceDay.js';
 
 const SELF_SIGNED = `req -x509 -newkey rsa:2048 -nodes -keyout key.pem -out certificate.pem
@@ -121,7 +121,7 @@ describe("two backends behind the manual's TLS proxy", needs('postgres', 'nginx'
     );
     const stayed = phones.find(phone => phone !== dropped);
     const returned = await connect();
-    await Promise.all([stayed, returned].map(assertFramesResume));
+    await Promise.all([stayed, returned].map(untilFramesResume));
     await eventually(() => returned.packets.length >= 4);
 
     const [first, last] = [stayed.packets[0], stayed.packets.at(-1)];

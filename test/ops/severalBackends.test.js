@@ -10,7 +10,6 @@ import {needs, ROOT} from '../support/needs.js';
 import {startCluster} from '../support/postgres.js';
 import {
   airFrame,
-  assertFramesResume,
   castVote,
   countVotes,
   downloadVideo,
@@ -19,6 +18,7 @@ import {
   openVoting,
   publishNoise,
   serve,
+  untilFramesResume,
 } from '../support/raceDay.js';
 
 describe('two backends on one PostgreSQL', needs('postgres'), () => {
@@ -112,12 +112,12 @@ describe('two backends on one PostgreSQL', needs('postgres'), () => {
     const phone = await connectPhone(first.url);
     t.after(phone.close);
     await second.stop('SIGKILL');
-    await assertFramesResume(phone);
+    await untilFramesResume(phone);
 
     second = await serve({databaseUrl, store: second.store});
     const returning = await connectPhone(second.url);
     t.after(returning.close);
-    await assertFramesResume(returning);
+    await untilFramesResume(returning);
   });
 
   test("when the one with the feed is killed and comes back, the other's phones go on", async t => {
@@ -126,7 +126,7 @@ describe('two backends on one PostgreSQL', needs('postgres'), () => {
     await first.stop('SIGKILL');
     assert.equal(await castVote(second), 201);
     first = await serve({databaseUrl, store: first.store});
-    await assertFramesResume(phone);
+    await untilFramesResume(phone);
     assert.equal(await countVotes(first), 51);
   });
 });
