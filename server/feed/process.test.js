@@ -1,12 +1,11 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import fc from 'fast-check';
-import {messagesAt, recorderPath} from '../../test/support/feed.js';
+import {messagesAt, readRecording, recorderPath} from '../../test/support/feed.js';
 import {needs} from '../../test/support/needs.js';
 import {LIMITS} from '../limits.js';
 import {RecordingInput} from './inputs.js';
 import {processInParallel, processRecording} from './process.js';
-import {readRecording} from './recording.js';
 
 const MONACO = recorderPath('signalr-2023-monaco-practice-2.txt');
 const ODD_VALUES = [null, true, '', 'x', -1, 0.5, 1e300, '9'.repeat(30), [], {}, [null], {0: null}];

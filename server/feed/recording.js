@@ -120,6 +120,3 @@ export const readRecordings = async path => {
   if (!isRecordingFolder(path)) throw notARecording(path, 'holds no timing data');
   return timingTopicOf(path) ? [readArchive(path)] : readRecorderFile(undercutFileIn(path));
 };
-
-/** The first session in a recording. */
-export const readRecording = async path => (await readRecordings(path))[0];

@@ -9,12 +9,13 @@ import {
   fileWith,
   linesOf,
   messagesAt,
+  readRecording,
   recorderPath,
   recordingPath,
 } from '../../test/support/feed.js';
 import {needs} from '../../test/support/needs.js';
 import {LIMITS} from '../limits.js';
-import {readRecording, readRecordings} from './recording.js';
+import {readRecordings} from './recording.js';
 
 const NOON = Date.parse('2026-03-14T12:00:00Z');
 const STATE = {TimingData: {Lines: {1: {InPit: true}}}, SessionInfo: {Key: 1, Name: 'Sprint'}};

@@ -6,12 +6,15 @@ import {promisify} from 'node:util';
 import {deflateRawSync} from 'node:zlib';
 import WebSocket from 'ws';
 import {decodePacket} from '../../core/frameCodec.js';
-import {readRecording} from '../../server/feed/recording.js';
+import {readRecordings} from '../../server/feed/recording.js';
 import {scratchFolder} from './backend.js';
 import {DATA} from './needs.js';
 
 export const recordingPath = name => join(DATA, 'recordings', name);
 export const recorderPath = name => join(DATA, 'recorder-formats', name);
+
+/** The first session in a recording. */
+export const readRecording = async path => (await readRecordings(path))[0];
 
 export const messagesAt = async path => [...(await readRecording(path)).messages];
 

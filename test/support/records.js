@@ -6,9 +6,9 @@ import {ControlMessage, FlagPeriod} from '../../core/schemas/live.js';
 import {Result} from '../../core/schemas/season.js';
 import {Lap, PitStop, Stint} from '../../core/schemas/timing.js';
 import {formatDuration} from '../../core/times.js';
-import {readRecording} from '../../server/feed/recording.js';
 import {mergeUpdate} from '../../server/timing/merge.js';
 import {createRecords} from '../../server/timing/records/index.js';
+import {readRecording} from './feed.js';
 import {DATA} from './needs.js';
 
 /** A session's records without the rest of the engine. `feed` merges and pushes more messages. */

@@ -21,7 +21,7 @@ const BARE_DATE = /^\d{4}-\d\d-\d\d$/;
 const formatters = new Map();
 
 /** The app's language in the phone's regional form where it has one: en-GB rather than en. */
-export const localeTag = () =>
+const localeTag = () =>
   getLocales().find(({languageCode}) => languageCode === i18n.language)?.languageTag ??
   i18n.language;
 

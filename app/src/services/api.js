@@ -3,7 +3,7 @@ import {BACKEND_URL} from '../constants/backendUrl';
 const TIMEOUT_MS = 10000;
 
 /** `status` is the HTTP status, or 0 when no answer came. */
-export class RequestError extends Error {
+class RequestError extends Error {
   constructor(status, {code = 'unknown', message = code} = {}) {
     super(message);
     this.status = status;

@@ -1,8 +1,7 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {recorderPath} from '../../../test/support/feed.js';
+import {readRecording, recorderPath} from '../../../test/support/feed.js';
 import {needs} from '../../../test/support/needs.js';
-import {readRecording} from '../recording.js';
 import {startRun} from '../run.js';
 import {watchSilence} from './silence.js';
 
