@@ -2,6 +2,9 @@ import {StyleSheet, View} from 'react-native';
 import {AppText} from './AppText';
 import {ColumnHeads} from './ColumnHeads';
 
+// A race time must stay on one line beside the name.
+const MOST_GROWTH = 1.3;
+
 /** The end of an EntrantRow: a `figure`, then a bold `count` such as points, each over its note. */
 export const Figures = ({figure, note, count, countNote}) => (
   <>
@@ -12,7 +15,12 @@ export const Figures = ({figure, note, count, countNote}) => (
 
 const Column = ({variant, text, note, style}) => {
   const main = (
-    <AppText variant={variant} tabular style={[styles.right, !note && style]}>
+    <AppText
+      variant={variant}
+      tabular
+      maxFontSizeMultiplier={MOST_GROWTH}
+      style={[styles.right, !note && style]}
+    >
       {text}
     </AppText>
   );
