@@ -1,7 +1,6 @@
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
-import {useNavigation} from '@react-navigation/native';
 import {isRace} from '../../../../core/sessions';
 import {formatClock} from '../../../../core/times';
 import {useSession} from '../../hooks/useSession';
@@ -11,32 +10,25 @@ import {partName, statusOf} from '../../utils/liveStatus';
 import {dotted, spoken} from '../../utils/phrases';
 import {NO_VALUE} from '../../utils/timeText';
 import {AppText} from '../AppText';
-import {IconButton} from '../IconButton';
+import {HeaderRow} from '../PageHeader';
 import {StatusPill} from '../StatusPill';
 
 /** Which session this is, how far it has got and its flag. */
-export const LiveHeader = ({timeline, frame, replay, back}) => {
-  const {t} = useTranslation();
-  const navigation = useNavigation();
-  return (
-    <View style={styles.header}>
-      {back && (
-        <IconButton icon="back" label={t('common.back')} onPress={() => navigation.goBack()} />
-      )}
-      <View style={styles.texts}>
-        <Title timeline={timeline} replay={replay} />
-        <View style={styles.progress}>
-          {isRace(timeline.type) ? (
-            <LapCounter lap={frame.lap} total={frame.totalLaps} />
-          ) : (
-            <Clock part={partName(timeline, frame)} remainingMs={frame.remainingMs} />
-          )}
-          <FlagPill {...statusOf(frame)} />
-        </View>
+export const LiveHeader = ({timeline, frame, replay, back}) => (
+  <HeaderRow back={back} style={styles.header}>
+    <View style={styles.texts}>
+      <Title timeline={timeline} replay={replay} />
+      <View style={styles.progress}>
+        {isRace(timeline.type) ? (
+          <LapCounter lap={frame.lap} total={frame.totalLaps} />
+        ) : (
+          <Clock part={partName(timeline, frame)} remainingMs={frame.remainingMs} />
+        )}
+        <FlagPill {...statusOf(frame)} />
       </View>
     </View>
-  );
-};
+  </HeaderRow>
+);
 
 export const FlagPill = memo(({name, colour}) => {
   const {t} = useTranslation();
@@ -96,13 +88,7 @@ const Figure = ({label, before, value, after}) => (
 );
 
 const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.m,
-    paddingHorizontal: space.gutter,
-    paddingTop: space.s,
-  },
+  header: {paddingBottom: 0},
   texts: {flex: 1},
   title: {flexDirection: 'row', alignItems: 'center', gap: space.s},
   progress: {

@@ -1,7 +1,6 @@
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {colours, radii} from '../../theme';
-import {Icon} from '../Icon';
 import {TowerText} from './TowerText';
 
 /** The compound's letter, as on TV, and the laps that the set has done. */
@@ -22,12 +21,10 @@ export const TyreCell = memo(({compound, age}) => {
 
 export const GainedCell = memo(({gained}) => {
   if (gained === 0) return null;
-  const colour = gained > 0 ? 'good' : 'bad';
-  return (
-    <View style={styles.gained}>
-      <Icon name={gained > 0 ? 'up' : 'down'} size={10} colour={colour} filled />
-      <TowerText colour={colour}>{Math.abs(gained)}</TowerText>
-    </View>
+  return gained > 0 ? (
+    <TowerText variant="caps" colour="good">{`▲${gained}`}</TowerText>
+  ) : (
+    <TowerText variant="caps" colour="bad">{`▼${-gained}`}</TowerText>
   );
 });
 
@@ -51,7 +48,6 @@ const styles = StyleSheet.create({
     borderWidth: 1.5,
   },
   letter: {fontSize: 9, letterSpacing: 0},
-  gained: {flexDirection: 'row', alignItems: 'center'},
   marks: {flex: 1, flexDirection: 'row', alignItems: 'flex-end', gap: 1, height: 11},
   mark: {flex: 1},
   none: {height: 3, backgroundColor: colours.sectors.none},
