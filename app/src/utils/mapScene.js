@@ -8,7 +8,8 @@ import {advanceClock, carsAt} from './motion';
 // Labels keep off the track by way of marks along it, this many points apart.
 const TRACK_MARK_STEP = 10;
 // After this many still pictures the labels have come to rest, and the map costs nothing more.
-const SETTLED_AFTER = 90;
+const SETTLED_AFTER = 180;
+const PICTURES_A_TURN = 2;
 const TAP_REACH = 30;
 
 export const EMPTY_SCENE = {
@@ -41,20 +42,21 @@ const marksAlong = ({outline, lengthM}, fit) => {
   return marks;
 };
 
-/** Labels take turns to look for a better slot, one in each picture, which spreads the work. */
+/** Labels take turns to look for a better slot, which spreads the work and keeps the map calm. */
 const nextLabels = (scene, dots, fit, view) => {
   'worklet';
+  const inTurn = (scene.turn / PICTURES_A_TURN) % dots.length;
+  const due = dots.filter((dot, index) => index === inTurn || !(dot.number in scene.labels));
+  if (due.length === 0) return scene.labels;
   const map = {
     size: view.size,
     dots,
     labels: scene.labels,
     trackPoints: marksAlong(view.track, fit),
   };
-  dots.forEach((dot, index) => {
-    const taken = map.labels[dot.number];
-    if (taken !== undefined && index !== scene.turn % dots.length) return;
+  due.forEach(dot => {
     const slot = bestSlot(dot, map);
-    if (slot !== taken) map.labels = {...map.labels, [dot.number]: slot};
+    if (slot !== map.labels[dot.number]) map.labels = {...map.labels, [dot.number]: slot};
   });
   return map.labels;
 };

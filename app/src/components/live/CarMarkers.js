@@ -80,13 +80,12 @@ const styles = StyleSheet.create({
   onTop: {zIndex: 1},
   dot: {...centred(DOT, DOT), borderRadius: radii.pill, borderWidth: 1},
   large: {...centred(LARGE_DOT, LARGE_DOT), borderWidth: 2},
-  tether: {...centred(TETHER, 1), ...OWN_LAYER},
+  tether: centred(TETHER, 1),
   label: {
     ...centred(LABEL.width, LABEL.height),
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: 4,
-    ...OWN_LAYER,
   },
   code: {fontSize: 10, letterSpacing: 0, userSelect: 'none'},
 });

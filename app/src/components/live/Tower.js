@@ -1,6 +1,7 @@
 import {useEffect, useReducer, useRef} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
+import {useFirstRows} from '../../hooks/useFirstRows';
 import {useSize} from '../../hooks/useSize';
 import {radii, TOUCH_SIZE, usePalette} from '../../theme';
 import {figuresFor} from '../../utils/towerText';
@@ -45,7 +46,7 @@ export const Tower = ({
     >
       <TowerHeader {...{figure, other, wide, warning, onWiden}} onSwap={swap} />
       <ScrollView {...scrolling} contentContainerStyle={{height: rows.length * height}}>
-        {rows.map(row => (
+        {useFirstRows(rows).map(row => (
           <TowerRow
             key={row.number}
             {...row}
