@@ -106,3 +106,42 @@ test('a frame that was cut short is refused', () => {
     );
   });
 });
+
+test('a frame stored in format 1 opens whole', () => {
+  const stored = Buffer.from(
+    'Ad2g080GAgQIFAARPgEBLamtMgIBCAblBPMgAeT2BYLuBQIKAgADOQEFwAw=',
+    'base64',
+  );
+  assert.deepEqual(decodeFrame(stored), {
+    t: 1773457500000,
+    phase: 'running',
+    flag: 'vsc',
+    lap: 7,
+    totalLaps: 19,
+    part: null,
+    cutoff: 16,
+    remainingMs: 61000,
+    estimated: true,
+    cars: [
+      {
+        number: 44,
+        place: 6.25,
+        path: 'pit',
+        state: 'running',
+        lap: 7,
+        miniSector: 5,
+        gapToAheadMs: 612,
+        gapToLeaderMs: 4210,
+        lapsDown: 0,
+        lastLapMs: 97123,
+        bestLapMs: 96001,
+        compound: 'medium',
+        tyreAge: 9,
+        stops: 1,
+        onFastLap: false,
+        segments: ['yellow', 'green', 'purple'],
+        crossings: [{miniSector: 4, at: 1773457499200}],
+      },
+    ],
+  });
+});
