@@ -13,7 +13,11 @@ export const WordTabs = ({options, value, onChange}) => {
   const offsets = useRef({});
 
   useEffect(() => {
-    scroller.current?.scrollTo({x: Math.max(0, (offsets.current[value] ?? 0) - LEAD_IN)});
+    // Scrolling at once would have the new page laid out twice.
+    const frame = requestAnimationFrame(() =>
+      scroller.current?.scrollTo({x: Math.max(0, (offsets.current[value] ?? 0) - LEAD_IN)}),
+    );
+    return () => cancelAnimationFrame(frame);
   }, [value]);
 
   return (
