@@ -9,13 +9,14 @@ const DOT_SIZE = 13;
 const BESIDE = (LABEL.width + DOT_SIZE) / 2 + 3;
 const COLUMNS = [BESIDE, -BESIDE, 0, BESIDE + LABEL.width, -BESIDE - LABEL.width];
 const ROWS = [0, -1, 1, -2, 2, -3, 3, -4, 4].map(row => row * (LABEL.height + 2));
-// Costs, as square points of overlap: of each point away from the dot, of changing slots, and of a
-// tether that strikes through another label.
+// Costs, as square points of overlap: of each point away from the dot, of changing slots, of each
+// point of the glide there, and of a tether that strikes through another label.
 const DISTANCE_COST = 1.5;
 const MOVE_COST = 60;
-const STRIKE_COST = 80;
-const LABEL_WEIGHT = 3;
-const EDGE_WEIGHT = 8;
+const GLIDE_COST = 1;
+const STRIKE_COST = 30;
+const LABEL_WEIGHT = 16;
+const EDGE_WEIGHT = 40;
 // A label heading for the map's edge moves before it gets there.
 const EDGE_MARGIN = 3;
 const TRACK_SIZE = 5;
@@ -39,7 +40,7 @@ const overlapOf = (x, y, box) => {
 /** The cost of a box to the label of `dot` at a point. To spoil another label is the worst. */
 const clashOf = (dot, x, y, box) => {
   'worklet';
-  if (box.width !== LABEL.width) return overlapOf(x, y, box);
+  if (!box.isLabel) return overlapOf(x, y, box);
   const isStruck =
     Math.abs((x + dot.x) / 2 - box.x) < box.width / 2 &&
     Math.abs((y + dot.y) / 2 - box.y) < box.height / 2;
@@ -50,14 +51,20 @@ const clashOf = (dot, x, y, box) => {
 const obstaclesNear = (dot, {dots, labels, trackPoints}) => {
   'worklet';
   const boxes = [];
-  const add = (x, y, width, height) => {
+  const add = (x, y, width, height, isLabel = false) => {
     if (Math.abs(x - dot.x) < REACH && Math.abs(y - dot.y) < REACH)
-      boxes.push({x, y, width, height});
+      boxes.push({x, y, width, height, isLabel});
   };
   for (const other of dots) {
     add(other.x, other.y, DOT_SIZE, DOT_SIZE);
     const slot = other !== dot && SLOTS[labels[other.number]];
-    if (slot) add(other.x + slot.x, other.y + slot.y, LABEL.width, LABEL.height);
+    if (!slot) continue;
+    // A label takes up all that it will pass over, as seen from `dot`.
+    const across = other.ahead.x - dot.ahead.x;
+    const down = other.ahead.y - dot.ahead.y;
+    const x = other.x + slot.x + across / 2;
+    const y = other.y + slot.y + down / 2;
+    add(x, y, LABEL.width + Math.abs(across), LABEL.height + Math.abs(down), true);
   }
   for (const point of trackPoints) add(point.x, point.y, TRACK_SIZE, TRACK_SIZE);
   return boxes;
@@ -65,7 +72,8 @@ const obstaclesNear = (dot, {dots, labels, trackPoints}) => {
 
 /**
  * The index of the slot where the label of `dot` hides least. `map` is `{size, dots, labels,
- * trackPoints}`, all on screen; `labels` holds the slots taken so far, by car number.
+ * trackPoints}`, all on screen; `labels` holds the slots taken so far, by car number. A dot's
+ * `ahead` is how far it will move before this label can change slots again.
  */
 export const bestSlot = (dot, map) => {
   'worklet';
@@ -85,7 +93,9 @@ export const bestSlot = (dot, map) => {
     const x = dot.x + SLOTS[index].x;
     const y = dot.y + SLOTS[index].y;
     const cutOff = LABEL.width * LABEL.height - overlapOf(x, y, whole);
-    let cost = SLOTS[index].cost + EDGE_WEIGHT * cutOff;
+    const from = SLOTS[taken ?? index];
+    const glide = Math.hypot(SLOTS[index].x - from.x, SLOTS[index].y - from.y);
+    let cost = SLOTS[index].cost + EDGE_WEIGHT * cutOff + GLIDE_COST * glide;
     for (let each = 0; each < boxes.length; each++) cost += clashOf(dot, x, y, boxes[each]);
     return cost;
   };

@@ -80,9 +80,12 @@ export const nextScene = (scene, motion, view, elapsedMs) => {
   if (isStill && scene.stills > SETTLED_AFTER) return scene;
 
   const spots = {};
+  const round = PICTURES_A_TURN * cars.length;
   const dots = cars.map(({number, point}) => {
     const {x, y} = toScreen(fit, point);
-    return (spots[number] = {number, x, y});
+    const before = scene.spots[number] ?? {x, y};
+    const ahead = {x: (x - before.x) * round, y: (y - before.y) * round};
+    return (spots[number] = {number, x, y, ahead});
   });
   const labels = nextLabels(scene, dots, fit, view);
   return {

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import {toScreen} from '../../../core/track';
-import {makeFrame, timeAt} from '../../test/madeUpRace';
+import {LAP_S, makeFrame, timeAt} from '../../test/madeUpRace';
 import {makeCircuit} from '../../test/season';
 import {overviewOf} from './mapCamera';
 import {LABEL, SLOTS} from './mapLabels';
@@ -49,22 +49,33 @@ test("the map's clock never runs backwards or past its frames, however motions j
   fc.assert(fc.property(fc.array(fc.nat(300)), holds), {seed: 1, numRuns: 30});
 });
 
-test('the codes of a train of 22 cars can all be read, and stay on the map', () => {
-  const {spots, labels} = sceneAfter(
-    90,
-    motionOf([makeFrame(100, {intervals: Array(21).fill(800)})]),
-  );
-  const boxes = Object.values(spots).map(({number, x, y}) => ({
+const labelsOf = ({spots, labels}) =>
+  Object.values(spots).map(({number, x, y}) => ({
     x: x + SLOTS[labels[number]].x,
     y: y + SLOTS[labels[number]].y,
   }));
-  const covers = (a, b) =>
-    a !== b &&
-    Math.abs(a.x - b.x) < LABEL.width * 0.75 &&
-    Math.abs(a.y - b.y) < LABEL.height * 0.75;
+const covers = (a, b) =>
+  a !== b && Math.abs(a.x - b.x) < LABEL.width * 0.75 && Math.abs(a.y - b.y) < LABEL.height * 0.75;
+const coveredOf = boxes => boxes.filter(box => boxes.some(other => covers(box, other)));
+const trainAt = second => makeFrame(second, {intervals: Array(21).fill(800)});
+
+test('the codes of a train of 22 cars can all be read, and stay on the map', () => {
+  const boxes = labelsOf(sceneAfter(90, motionOf([trainAt(100)])));
   expect(boxes).toHaveLength(22);
-  expect(boxes.filter(box => boxes.some(other => covers(box, other)))).toEqual([]);
+  expect(coveredOf(boxes)).toEqual([]);
   expect(boxes.filter(({x}) => Math.abs(x - 120) > 120 - LABEL.width / 2)).toEqual([]);
+});
+
+test('the codes of that train keep clear of each other while it does a lap', () => {
+  const motion = motionOf(Array.from({length: LAP_S + 1}, (_, second) => trainAt(100 + second)));
+  const pictures = (LAP_S * 1000) / 16;
+  let scene = EMPTY_SCENE;
+  let covered = 0;
+  for (let picture = 0; picture < pictures; picture++) {
+    scene = nextScene(scene, motion, VIEW, 16);
+    covered += coveredOf(labelsOf(scene)).length;
+  }
+  expect(covered).toBe(0);
 });
 
 test('the camera keeps a followed car in the middle, with the track slid along under it', () => {
