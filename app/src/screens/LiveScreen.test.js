@@ -105,6 +105,7 @@ test('L9: a delayed start says "Not started", not "Reconnecting"', async () => {
   const {feed} = await openLive({frameAt: second => ({...grid, t: makeFrame(second).t})});
   await feed.reach(80);
   expect(screen.getByTestId('flag')).toHaveTextContent('Not started');
+  expect(screen.getByLabelText('50 laps')).toHaveTextContent('Lap–/ 50');
   expect(screen.queryByText('Reconnecting')).toBeNull();
 });
 

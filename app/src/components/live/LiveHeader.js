@@ -56,11 +56,14 @@ const Title = memo(({timeline, replay}) => {
 
 const LapCounter = memo(({lap, total}) => {
   const {t} = useTranslation();
-  const shown = Math.min(lap ?? 0, total ?? Infinity);
+  const around = {before: t('live.lap'), after: total && `/ ${total}`};
+  if (lap === null) {
+    const label = total ? t('result.laps', {count: total}) : t('liveStatus.notStarted');
+    return <Figure label={label} value={NO_VALUE} {...around} />;
+  }
+  const shown = Math.min(lap, total ?? Infinity);
   const label = total ? t('live.lapOf', {lap: shown, total}) : t('live.lapNumber', {lap: shown});
-  return (
-    <Figure label={label} before={t('live.lap')} value={shown} after={total && `/ ${total}`} />
-  );
+  return <Figure label={label} value={shown} {...around} />;
 });
 
 const Clock = ({part, remainingMs}) => {
