@@ -49,7 +49,7 @@ const nextLabels = (scene, dots, fit, view) => {
   const due = dots.filter((dot, index) => index === inTurn || !(dot.number in scene.labels));
   if (due.length === 0) return scene.labels;
   const map = {
-    size: view.size,
+    size: {width: view.size.width, height: view.size.height - view.foot},
     dots,
     labels: scene.labels,
     trackPoints: marksAlong(view.track, fit),
@@ -62,8 +62,8 @@ const nextLabels = (scene, dots, fit, view) => {
 };
 
 /**
- * `view` is `{track, size, overview, followed, closeUp, centre, zoom}`. By car number, the scene's
- * `spots` say where each dot is on screen, and its `labels` which of the SLOTS each code is in.
+ * `view` is `{track, size, foot, overview, followed, closeUp, centre, zoom}`. By car number, the
+ * scene's `spots` say where each dot is on screen, and its `labels` which of the SLOTS a code is in.
  */
 export const nextScene = (scene, motion, view, elapsedMs) => {
   'worklet';

@@ -13,6 +13,7 @@ const track = makeCircuit('shanghai');
 const VIEW = {
   track,
   size,
+  foot: 0,
   overview: overviewOf(track, size, 0),
   followed: [],
   zoom: 1,
@@ -66,16 +67,25 @@ test('the codes of a train of 22 cars can all be read, and stay on the map', () 
   expect(boxes.filter(({x}) => Math.abs(x - 120) > 120 - LABEL.width / 2)).toEqual([]);
 });
 
-test('the codes of that train keep clear of each other while it does a lap', () => {
+/** The labels in each picture while the train does a lap. */
+const labelsOverALap = view => {
   const motion = motionOf(Array.from({length: LAP_S + 1}, (_, second) => trainAt(100 + second)));
-  const pictures = (LAP_S * 1000) / 16;
   let scene = EMPTY_SCENE;
-  let covered = 0;
-  for (let picture = 0; picture < pictures; picture++) {
-    scene = nextScene(scene, motion, VIEW, 16);
-    covered += coveredOf(labelsOf(scene)).length;
-  }
-  expect(covered).toBe(0);
+  return Array.from({length: (LAP_S * 1000) / 16}, () => {
+    scene = nextScene(scene, motion, {...VIEW, ...view}, 16);
+    return labelsOf(scene);
+  });
+};
+
+test('the codes of that train keep clear of each other while it does a lap', () => {
+  expect(labelsOverALap().flatMap(coveredOf)).toHaveLength(0);
+});
+
+test('on a small map, its codes keep out from under the button at the foot', () => {
+  const [small, foot] = [{width: 240, height: 240}, 44];
+  const labels = labelsOverALap({size: small, foot, overview: overviewOf(track, small, foot)});
+  const lowest = labels.flat().reduce((most, {y}) => Math.max(most, y), 0);
+  expect(lowest).toBeLessThan(small.height - foot);
 });
 
 test('the camera keeps a followed car in the middle, with the track slid along under it', () => {

@@ -5,8 +5,8 @@ import {useSize} from '../../hooks/useSize';
 import {overviewOf, turnToFit} from '../../utils/mapCamera';
 
 /**
- * The box that a map fills. Once measured, it draws `children({track, size, overview})`. The
- * overview leaves `foot` points free at the bottom, for a button that floats there.
+ * The box that a map fills. Once measured, it draws `children({track, size, foot, overview})`.
+ * Track and codes leave `foot` points free at the bottom, for a button that floats there.
  */
 export const MapFrame = ({track, foot = 0, children}) => {
   const {t} = useTranslation();
@@ -14,7 +14,9 @@ export const MapFrame = ({track, foot = 0, children}) => {
   const turned = useMemo(() => turnToFit(track), [track]);
   const stage = useMemo(
     () =>
-      size?.height > 0 ? {track: turned, size, overview: overviewOf(turned, size, foot)} : null,
+      size?.height > 0
+        ? {track: turned, size, foot, overview: overviewOf(turned, size, foot)}
+        : null,
     [turned, size, foot],
   );
   return (
