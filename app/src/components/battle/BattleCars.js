@@ -3,9 +3,9 @@ import {StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import {space} from '../../theme';
 import {spoken} from '../../utils/phrases';
-import {tyreText} from '../../utils/towerText';
-import {TyreCell} from '../live/TowerCells';
-import {TowerText} from '../live/TowerText';
+import {tyreText} from '../../utils/tower/text';
+import {TyreCell} from '../live/tower/TowerCells';
+import {TowerText} from '../live/tower/TowerText';
 
 /** The cars in the fight, as tower rows in running order. */
 export const BattleCars = ({rows}) => (

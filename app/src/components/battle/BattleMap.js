@@ -1,9 +1,9 @@
 import {memo, useMemo} from 'react';
 import {colours, tint} from '../../theme';
-import {CarMarkers} from '../live/CarMarkers';
-import {MapFrame} from '../live/MapFrame';
-import {TrackLines} from '../live/TrackLines';
-import {useMapScene} from '../live/useMapScene';
+import {CarMarkers} from '../live/map/CarMarkers';
+import {MapFrame} from '../live/map/MapFrame';
+import {TrackLines} from '../live/map/TrackLines';
+import {useMapScene} from '../live/map/useMapScene';
 
 const TRACK_WIDTH = 22;
 

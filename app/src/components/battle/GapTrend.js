@@ -5,7 +5,7 @@ import {BATTLE_OVER_MS, BATTLE_WITHIN_MS, changeOverLap} from '../../../../core/
 import {formatDuration} from '../../../../core/times';
 import {useSize} from '../../hooks/useSize';
 import {space, usePalette} from '../../theme';
-import {raceGapText} from '../../utils/towerText';
+import {raceGapText} from '../../utils/tower/text';
 import {AppText} from '../AppText';
 import {HISTORY_MS} from './useDeltas';
 

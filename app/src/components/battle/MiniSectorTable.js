@@ -2,9 +2,9 @@ import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import {radii, space, tint, usePalette} from '../../theme';
-import {raceGapText} from '../../utils/towerText';
+import {raceGapText} from '../../utils/tower/text';
 import {AppText} from '../AppText';
-import {TowerText} from '../live/TowerText';
+import {TowerText} from '../live/tower/TowerText';
 
 const COLUMNS = 6;
 // Less than this shows as 0.0.

@@ -5,7 +5,7 @@ import {useDispatch} from 'react-redux';
 import {usePlayer} from '../../hooks/usePlayback';
 import {playbackChanged} from '../../store/live';
 import {space, TOUCH_SIZE} from '../../theme';
-import {entryOf} from '../../utils/tower';
+import {entryOf} from '../../utils/tower/rows';
 import {Notice} from '../Notice';
 import {RaceControl} from './RaceControl';
 

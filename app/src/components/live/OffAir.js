@@ -16,7 +16,7 @@ import {PageHeader} from '../PageHeader';
 import {PageScroll} from '../PageScroll';
 import {PillButton} from '../PillButton';
 import {TrackOutline} from '../TrackOutline';
-import {TvDelayButton} from './TvDelay';
+import {TvDelayButton} from './playback/TvDelay';
 import {Waiting} from './Waiting';
 
 /** The Live tab with no frame to show. */

@@ -7,14 +7,14 @@ import {useBottomInset} from '../../hooks/useBottomInset';
 import {selectSettings} from '../../store/settings';
 import {space, TOUCH_SIZE} from '../../theme';
 import {messageCountAt, warningOf} from '../../utils/liveStatus';
-import {towerRows} from '../../utils/tower';
+import {towerRows} from '../../utils/tower/rows';
 import {AppText} from '../AppText';
 import {BattleButton} from './BattleButton';
-import {FollowedCard} from './FollowedCard';
+import {FollowedCard} from './tower/FollowedCard';
 import {LiveHeader} from './LiveHeader';
 import {NewsLine} from './NewsLine';
-import {Tower} from './Tower';
-import {TrackMap} from './TrackMap';
+import {Tower} from './tower/Tower';
+import {TrackMap} from './map/TrackMap';
 
 /** A session at the playhead, live or stored: header, tower and map. Children are the controls. */
 export const SessionView = ({playback, back = false, children}) => {

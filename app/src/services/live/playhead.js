@@ -1,6 +1,6 @@
 import {clamp} from 'react-native-reanimated';
 import {SECOND_MS} from '../../constants/time';
-import {timeAfter} from '../../utils/motion';
+import {timeAfter} from '../../utils/playback/motion';
 import {steadyNow} from '../../utils/steadyNow';
 import {createFrameBuffer, LONGEST_STEP_MS} from './frameBuffer';
 

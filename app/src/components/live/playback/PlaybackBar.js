@@ -1,12 +1,12 @@
 import {memo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
-import {SECOND_MS} from '../../constants/time';
-import {usePlayer} from '../../hooks/usePlayback';
-import {space} from '../../theme';
-import {IconButton} from '../IconButton';
-import {Sheet} from '../Sheet';
-import {ProjectedStandings} from './ProjectedStandings';
+import {SECOND_MS} from '../../../constants/time';
+import {usePlayer} from '../../../hooks/usePlayback';
+import {space} from '../../../theme';
+import {IconButton} from '../../IconButton';
+import {Sheet} from '../../Sheet';
+import {ProjectedStandings} from '../tower/ProjectedStandings';
 
 const REWIND_S = 15;
 

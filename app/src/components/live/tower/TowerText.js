@@ -1,5 +1,5 @@
-import {AppText} from '../AppText';
-import {useTextScale} from '../ScaledText';
+import {AppText} from '../../AppText';
+import {useTextScale} from '../../ScaledText';
 
 // The tower shares the screen's width with the map, so it grows only so far with the text size.
 const MOST_GROWTH = 1.3;

@@ -1,11 +1,11 @@
 import {useCallback, useMemo} from 'react';
 import {useDerivedValue, useFrameCallback, useSharedValue} from 'react-native-reanimated';
 import {useFocusEffect} from '@react-navigation/native';
-import {usePlayer} from '../../hooks/usePlayback';
-import {watchStore} from '../../store';
-import {selectPlayback} from '../../store/live';
-import {EMPTY_SCENE, nextScene} from '../../utils/mapScene';
-import {motionForMap} from '../../utils/motion';
+import {usePlayer} from '../../../hooks/usePlayback';
+import {watchStore} from '../../../store';
+import {selectPlayback} from '../../../store/live';
+import {EMPTY_SCENE, nextScene} from '../../../utils/map/scene';
+import {motionForMap} from '../../../utils/playback/motion';
 
 /**
  * Runs the map on the UI thread while its screen is shown. The player's motion goes there from the

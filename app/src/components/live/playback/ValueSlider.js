@@ -1,7 +1,7 @@
 import {useRef, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import Slider from '@react-native-community/slider';
-import {TOUCH_SIZE, usePalette} from '../../theme';
+import {TOUCH_SIZE, usePalette} from '../../../theme';
 
 /**
  * `[shown, handlers]` for a ValueSlider. `shown` follows the finger, and `onChange` is called once

@@ -1,7 +1,7 @@
 /* A tower row in words. `t` is i18next's. */
-import {formatDelta} from '../../../core/times';
-import {spoken} from './phrases';
-import {deltaText, NO_VALUE, timeText} from './timeText';
+import {formatDelta} from '../../../../core/times';
+import {spoken} from '../phrases';
+import {deltaText, NO_VALUE, timeText} from '../timeText';
 
 /** The two figures that the tower can show beside a car, the usual one first. */
 export const figuresFor = race => (race ? ['interval', 'toLeader'] : ['best', 'toLeader']);

@@ -1,6 +1,6 @@
 /* What part of the track the map shows. A camera is `{x, y, scale}`: metres, and points a metre. */
 import {clamp} from 'react-native-reanimated';
-import {boundsOf, fitToBox} from '../../../core/track';
+import {boundsOf, fitToBox} from '../../../../core/track';
 
 // The map's shape beside the tower on an upright phone. It is fixed, so that the track keeps its
 // bearing when a card opens, and in Battle.

@@ -2,7 +2,7 @@
  * Cars between frames. A motion is `{t, rate, frames}`: the playhead's time, its speed, and an
  * unbroken run of frames from that time on. The worklets run on the UI thread.
  */
-import {steadyNow} from './steadyNow';
+import {steadyNow} from '../steadyNow';
 
 // The map's clock eases towards the playhead's, unless they are so far apart that it has jumped.
 const EASE_MS = 500;

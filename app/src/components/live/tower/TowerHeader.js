@@ -1,9 +1,9 @@
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
-import {space, tint, usePalette} from '../../theme';
-import {Icon} from '../Icon';
-import {Touchable} from '../Touchable';
+import {space, tint, usePalette} from '../../../theme';
+import {Icon} from '../../Icon';
+import {Touchable} from '../../Touchable';
 import {extraFigure, TIMES_WIDTH} from './TowerRow';
 import {TowerText} from './TowerText';
 

@@ -1,7 +1,7 @@
 /* What the tower says of each car. Rows are flat, so one that has not changed is not drawn again. */
-import {findBattles} from '../../../core/battle';
-import {isRace} from '../../../core/sessions';
-import {palettes} from '../theme';
+import {findBattles} from '../../../../core/battle';
+import {isRace} from '../../../../core/sessions';
+import {palettes} from '../../theme';
 
 /** A car's roster entry. The feed can time a car before it has named it. */
 export const entryOf = (timeline, number) =>

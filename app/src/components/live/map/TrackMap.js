@@ -1,7 +1,7 @@
 import {memo, useEffect, useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
-import {usePalette} from '../../theme';
+import {usePalette} from '../../../theme';
 import {CarMarkers} from './CarMarkers';
 import {MapFrame} from './MapFrame';
 import {TrackLines} from './TrackLines';

@@ -1,12 +1,12 @@
 import fc from 'fast-check';
-import {toScreen} from '../../../core/track';
-import {LAP_S, makeFrame, timeAt} from '../../test/madeUpRace';
-import {makeCircuit} from '../../test/season';
-import {overviewOf} from './mapCamera';
-import {LABEL, SLOTS} from './mapLabels';
-import {slideOf} from './mapPaths';
-import {carNear, EMPTY_SCENE, nextScene} from './mapScene';
-import {advanceClock, carsAt} from './motion';
+import {toScreen} from '../../../../core/track';
+import {LAP_S, makeFrame, timeAt} from '../../../test/madeUpRace';
+import {makeCircuit} from '../../../test/season';
+import {overviewOf} from './camera';
+import {LABEL, SLOTS} from './labels';
+import {slideOf} from './paths';
+import {carNear, EMPTY_SCENE, nextScene} from './scene';
+import {advanceClock, carsAt} from '../playback/motion';
 
 const size = {width: 240, height: 500};
 const track = makeCircuit('shanghai');

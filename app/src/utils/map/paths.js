@@ -3,7 +3,7 @@
  * moving a drawing is not, so one reaches past the map's edges and is slid along until it runs out.
  * Coordinates are whole numbers of PATH_UNITS to a point, which are quick to print.
  */
-import {toScreen} from '../../../core/track';
+import {toScreen} from '../../../../core/track';
 
 export const PATH_UNITS = 10;
 export const OVERSCAN = 80;

@@ -2,12 +2,12 @@ import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import Animated, {useAnimatedStyle, withTiming} from 'react-native-reanimated';
-import {colours, space, tint, usePalette} from '../../theme';
-import {timeText} from '../../utils/timeText';
-import {figureText, rowLabel, tallyText} from '../../utils/towerText';
-import {ColourBar} from '../ColourBar';
-import {Icon} from '../Icon';
-import {Touchable} from '../Touchable';
+import {colours, space, tint, usePalette} from '../../../theme';
+import {timeText} from '../../../utils/timeText';
+import {figureText, rowLabel, tallyText} from '../../../utils/tower/text';
+import {ColourBar} from '../../ColourBar';
+import {Icon} from '../../Icon';
+import {Touchable} from '../../Touchable';
 import {FastLapCell, GainedCell, TyreCell} from './TowerCells';
 import {TowerText} from './TowerText';
 

@@ -1,6 +1,6 @@
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {colours, radii} from '../../theme';
+import {colours, radii} from '../../../theme';
 import {TowerText} from './TowerText';
 
 /** The compound's letter, as on TV, and the laps that the set has done. */

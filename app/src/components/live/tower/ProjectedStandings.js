@@ -3,18 +3,18 @@ import {StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {useQuery} from '@tanstack/react-query';
-import {seasonOf} from '../../../../core/sessions';
-import {usePlayback} from '../../hooks/usePlayback';
-import {useSession} from '../../hooks/useSession';
-import {standingsQuery} from '../../hooks/useStandings';
-import {selectSettings} from '../../store/settings';
-import {space} from '../../theme';
-import {entrantFinder} from '../../utils/entrants';
-import {standingsAt} from '../../utils/projection';
-import {AppText} from '../AppText';
-import {EntrantName, EntrantRow} from '../EntrantRow';
-import {QueryView} from '../QueryView';
-import {SegmentedControl} from '../SegmentedControl';
+import {seasonOf} from '../../../../../core/sessions';
+import {usePlayback} from '../../../hooks/usePlayback';
+import {useSession} from '../../../hooks/useSession';
+import {standingsQuery} from '../../../hooks/useStandings';
+import {selectSettings} from '../../../store/settings';
+import {space} from '../../../theme';
+import {entrantFinder} from '../../../utils/entrants';
+import {standingsAt} from '../../../utils/tower/projection';
+import {AppText} from '../../AppText';
+import {EntrantName, EntrantRow} from '../../EntrantRow';
+import {QueryView} from '../../QueryView';
+import {SegmentedControl} from '../../SegmentedControl';
 
 /** The championship tables with the points that the order at the playhead would bring. */
 export const ProjectedStandings = () => {

@@ -1,8 +1,8 @@
 import {useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
-import {useSize} from '../../hooks/useSize';
-import {overviewOf, turnToFit} from '../../utils/mapCamera';
+import {useSize} from '../../../hooks/useSize';
+import {overviewOf, turnToFit} from '../../../utils/map/camera';
 
 /**
  * The box that a map fills. Once measured, it draws `children({track, size, foot, overview})`.

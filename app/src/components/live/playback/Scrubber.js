@@ -2,12 +2,12 @@ import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
-import {formatClock} from '../../../../core/times';
-import {SECOND_MS} from '../../constants/time';
-import {watchPlayer, watchSpan} from '../../services/live/watchPlayer';
-import {selectPlayback} from '../../store/live';
-import {colours, space} from '../../theme';
-import {TowerText} from './TowerText';
+import {formatClock} from '../../../../../core/times';
+import {SECOND_MS} from '../../../constants/time';
+import {watchPlayer, watchSpan} from '../../../services/live/watchPlayer';
+import {selectPlayback} from '../../../store/live';
+import {colours, space} from '../../../theme';
+import {TowerText} from '../tower/TowerText';
 import {useSliding, ValueSlider} from './ValueSlider';
 
 // A slider's thumb travels between points this far from its ends.

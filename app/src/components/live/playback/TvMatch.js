@@ -1,16 +1,16 @@
 import {StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import {useMutation} from '@tanstack/react-query';
-import {isRace} from '../../../../core/sessions';
-import {formatClock} from '../../../../core/times';
-import {usePlayback} from '../../hooks/usePlayback';
-import {hapticTick} from '../../services/haptics';
-import {livePlayer} from '../../services/live/livePlayer';
-import {space} from '../../theme';
-import {AppText} from '../AppText';
-import {Notice} from '../Notice';
-import {PillButton} from '../PillButton';
-import {SegmentedControl} from '../SegmentedControl';
+import {isRace} from '../../../../../core/sessions';
+import {formatClock} from '../../../../../core/times';
+import {usePlayback} from '../../../hooks/usePlayback';
+import {hapticTick} from '../../../services/haptics';
+import {livePlayer} from '../../../services/live/livePlayer';
+import {space} from '../../../theme';
+import {AppText} from '../../AppText';
+import {Notice} from '../../Notice';
+import {PillButton} from '../../PillButton';
+import {SegmentedControl} from '../../SegmentedControl';
 
 /** Helps to find the delay: by the leader's crossing in a race, and otherwise by the clock. */
 export const TvMatch = props => {

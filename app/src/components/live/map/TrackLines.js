@@ -2,8 +2,8 @@ import {memo} from 'react';
 import {StyleSheet} from 'react-native';
 import Animated, {useAnimatedProps, useAnimatedStyle} from 'react-native-reanimated';
 import Svg, {Path} from 'react-native-svg';
-import {usePalette} from '../../theme';
-import {OVERSCAN, PATH_UNITS, slideOf, startLinePath, visiblePath} from '../../utils/mapPaths';
+import {usePalette} from '../../../theme';
+import {OVERSCAN, PATH_UNITS, slideOf, startLinePath, visiblePath} from '../../../utils/map/paths';
 import {OWN_LAYER} from './ownLayer';
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);

@@ -1,6 +1,6 @@
-import {eventIdOf, seasonOf} from '../../../core/sessions';
-import {projectStandings} from '../../../core/standings';
-import {entryOf, towerRows} from './tower';
+import {eventIdOf, seasonOf} from '../../../../core/sessions';
+import {projectStandings} from '../../../../core/standings';
+import {entryOf, towerRows} from './rows';
 
 /** Both tables if the race ended at this frame. Each row also has the points `scored` in it. */
 export const standingsAt = (frame, timeline, before) => {

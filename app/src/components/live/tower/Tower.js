@@ -1,10 +1,10 @@
 import {useEffect, useReducer, useRef} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
-import {useFirstRows} from '../../hooks/useFirstRows';
-import {useSize} from '../../hooks/useSize';
-import {radii, TOUCH_SIZE, usePalette} from '../../theme';
-import {figuresFor} from '../../utils/towerText';
+import {useFirstRows} from '../../../hooks/useFirstRows';
+import {useSize} from '../../../hooks/useSize';
+import {radii, TOUCH_SIZE, usePalette} from '../../../theme';
+import {figuresFor} from '../../../utils/tower/text';
 import {TowerHeader} from './TowerHeader';
 import {TowerRow} from './TowerRow';
 import {TowerText, useTowerScale} from './TowerText';

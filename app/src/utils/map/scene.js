@@ -1,9 +1,9 @@
 /* One picture of the map from the one before. All of this runs on the UI thread. */
-import {pointAt, toScreen} from '../../../core/track';
-import {closeUpOf, easeCamera, fitOf, zoomedView} from './mapCamera';
-import {bestSlot, SLOTS} from './mapLabels';
-import {fitToDraw} from './mapPaths';
-import {advanceClock, carsAt} from './motion';
+import {pointAt, toScreen} from '../../../../core/track';
+import {closeUpOf, easeCamera, fitOf, zoomedView} from './camera';
+import {bestSlot, SLOTS} from './labels';
+import {fitToDraw} from './paths';
+import {advanceClock, carsAt} from '../playback/motion';
 
 // Labels keep off the track by way of marks along it, this many points apart.
 const TRACK_MARK_STEP = 10;

@@ -7,8 +7,8 @@ import {
 } from 'react-native-gesture-handler';
 import {clamp} from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
-import {zoomedView} from '../../utils/mapCamera';
-import {carNear} from '../../utils/mapScene';
+import {zoomedView} from '../../../utils/map/camera';
+import {carNear} from '../../../utils/map/scene';
 
 const MOST_ZOOM = 10;
 

@@ -1,9 +1,9 @@
 import {memo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {watchPlayer} from '../../services/live/watchPlayer';
-import {spoken} from '../../utils/phrases';
-import {PickerSheet} from '../PickerSheet';
-import {PillButton} from '../PillButton';
+import {watchPlayer} from '../../../services/live/watchPlayer';
+import {spoken} from '../../../utils/phrases';
+import {PickerSheet} from '../../PickerSheet';
+import {PillButton} from '../../PillButton';
 
 const nameOf = speed => `${speed}×`;
 const OPTIONS = [1, 2, 4, 8, 16].map(value => ({value, label: nameOf(value)}));

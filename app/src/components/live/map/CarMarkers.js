@@ -1,9 +1,9 @@
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Animated, {useAnimatedStyle, useDerivedValue, withTiming} from 'react-native-reanimated';
-import {radii, usePalette} from '../../theme';
-import {LABEL, SLOTS} from '../../utils/mapLabels';
-import {AppText} from '../AppText';
+import {radii, usePalette} from '../../../theme';
+import {LABEL, SLOTS} from '../../../utils/map/labels';
+import {AppText} from '../../AppText';
 import {OWN_LAYER} from './ownLayer';
 
 const DOT = 11;

@@ -1,12 +1,12 @@
 import {StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
-import {radii, space, usePalette} from '../../theme';
-import {dotted} from '../../utils/phrases';
-import {deltaText, timeText} from '../../utils/timeText';
-import {raceGapText, tallyText, tyreText} from '../../utils/towerText';
-import {AppText} from '../AppText';
-import {ColourBar} from '../ColourBar';
-import {IconButton} from '../IconButton';
+import {radii, space, usePalette} from '../../../theme';
+import {dotted} from '../../../utils/phrases';
+import {deltaText, timeText} from '../../../utils/timeText';
+import {raceGapText, tallyText, tyreText} from '../../../utils/tower/text';
+import {AppText} from '../../AppText';
+import {ColourBar} from '../../ColourBar';
+import {IconButton} from '../../IconButton';
 import {TyreCell} from './TowerCells';
 import {TowerText} from './TowerText';
 
