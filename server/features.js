@@ -4,9 +4,9 @@ import {contentRoutes} from './content/routes.js';
 import {watchRevision} from './db/meta.js';
 import {tokenOperations} from './db/token.js';
 import {notFound} from './errors.js';
-import {feedOperations} from './feed/operations.js';
-import {timingRoutes} from './feed/routes.js';
-import {createCache} from './http/cache.js';
+import {recordingOperations} from './recordings/operations.js';
+import {recordingRoutes} from './recordings/routes.js';
+import {createCache} from './db/cache.js';
 import {createOnAir} from './live/onAir.js';
 import {liveOperations} from './live/operations.js';
 import {liveRoutes} from './live/routes.js';
@@ -23,7 +23,7 @@ export const routes = [
     handler: () => ({ok: true}),
   },
   ...seasonRoutes,
-  ...timingRoutes,
+  ...recordingRoutes,
   ...liveRoutes,
   ...contentRoutes,
   ...pushRoutes,
@@ -32,7 +32,7 @@ export const routes = [
 /** What an operator can do to a store, by name: each is `(context, input) => result`. */
 export const operations = {
   ...seasonOperations,
-  ...feedOperations,
+  ...recordingOperations,
   ...liveOperations,
   ...contentOperations,
   ...tokenOperations,

@@ -1,13 +1,13 @@
 #!/usr/bin/env node
 import {createRequire} from 'node:module';
 import {Command} from 'commander';
-import {addContentCommands} from '../content/commands.js';
-import {addDemoCommand} from '../demo/command.js';
-import {addFeedCommands} from '../feed/commands.js';
-import {addLiveCommands} from '../live/commands.js';
-import {addSeasonCommands} from '../season/commands.js';
-import {addServeCommand} from './serve.js';
-import {addTokenCommands} from './token.js';
+import {addContentCommands} from './commands/content.js';
+import {addDemoCommand} from './commands/demo.js';
+import {addFeedCommands} from './commands/feed.js';
+import {addLiveCommands} from './commands/live.js';
+import {addSeasonCommands} from './commands/season.js';
+import {addServeCommand} from './commands/serve.js';
+import {addTokenCommands} from './commands/token.js';
 
 const {version} = createRequire(import.meta.url)('../../package.json');
 // A message may quote a file, whose line breaks and escape codes must not reach the terminal.

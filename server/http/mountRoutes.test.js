@@ -6,7 +6,7 @@ import {z} from 'zod';
 import {clientOf, eventually} from '../../test/support/backend.js';
 import {CHANGED} from '../db/meta.js';
 import {notFound} from '../errors.js';
-import {createCache} from './cache.js';
+import {createCache} from '../db/cache.js';
 import {answerFailure} from './failures.js';
 import {mountRoutes} from './mountRoutes.js';
 

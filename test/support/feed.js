@@ -6,7 +6,7 @@ import {promisify} from 'node:util';
 import {deflateRawSync} from 'node:zlib';
 import WebSocket from 'ws';
 import {decodePacket} from '../../core/frameCodec.js';
-import {readRecordings} from '../../server/feed/recording.js';
+import {readRecordings} from '../../server/feed/sources/readRecordings.js';
 import {scratchFolder} from './backend.js';
 import {DATA} from './needs.js';
 

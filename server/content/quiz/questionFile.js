@@ -1,6 +1,6 @@
 import {FALLBACK_LOCALE, LOCALES} from '../../../core/locales.js';
 import {QUESTION_CATEGORIES} from '../../../core/quiz.js';
-import {readCsv} from '../../cli/csv.js';
+import {readCsv} from '../../csv.js';
 import {parseOrRefuse, Refusal} from '../../errors.js';
 import {ImportedQuestion} from '../inputs.js';
 import {localeNamed} from '../languages.js';

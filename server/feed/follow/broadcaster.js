@@ -1,4 +1,4 @@
-import {unlessOutage} from '../outages.js';
+import {unlessOutage} from '../client/outages.js';
 
 // Messages come in bunches, so frames do too. Beyond a few, phones get only the newest, and fetch
 // the others from the store if they want them.

@@ -1,4 +1,4 @@
-import {carsOf, countLaps, withStoredLaps} from '../cars.js';
+import {carsOf, countLaps, withStoredLaps} from '../../recordings/cars.js';
 
 /** Returns `changed(key, value)`: whether the value differs from the last one under that key. */
 const watchChanges = () => {

@@ -1,8 +1,8 @@
-import {openJournal} from '../journal.js';
-import {locate, namesItself} from '../naming.js';
-import {patiently} from '../outages.js';
-import {infoAfter} from '../recording.js';
-import {startRun} from '../run.js';
+import {openJournal} from '../processing/journal.js';
+import {locate, namesItself} from '../client/naming.js';
+import {patiently} from '../client/outages.js';
+import {infoAfter} from '../sources/readRecordings.js';
+import {startRun} from '../processing/engineRun.js';
 import {createBroadcaster} from './broadcaster.js';
 import {createPublisher} from './publisher.js';
 import {createSaver} from './saver.js';

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {readRecording, recorderPath} from '../../../test/support/feed.js';
 import {needs} from '../../../test/support/needs.js';
-import {startRun} from '../run.js';
+import {startRun} from '../processing/engineRun.js';
 import {watchSilence} from './silence.js';
 
 const STEP_MS = 250;

@@ -1,6 +1,6 @@
 /* The operator's CSV file of a classification. */
 import {formatDuration, parseDuration} from '../../../core/times.js';
-import {readCsv} from '../../cli/csv.js';
+import {readCsv} from '../../csv.js';
 import {Refusal} from '../../errors.js';
 import {slugOf} from '../names.js';
 import {naming} from './naming.js';

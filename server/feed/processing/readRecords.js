@@ -1,0 +1,29 @@
+import {mergeUpdate} from '../../timing/merge.js';
+import {createRecords} from '../../timing/records/index.js';
+import {MERGED_TOPICS} from '../formats/payloads.js';
+import {messagesFrom} from '../sources/messagesFrom.js';
+
+/**
+ * A session's laps, telemetry and other `records`, without the work of making its frames, and how
+ * many lines of car data were `skipped`. Timing is read first: a feed opens up to an hour before
+ * any lap, and the samples of that hour need not be unpacked.
+ */
+export const readRecords = (source, type) => {
+  const state = {};
+  const records = createRecords({type, state});
+  for (const message of messagesFrom(source, {topics: MERGED_TOPICS})) {
+    const {topic, data, snapshot} = message;
+    state[topic] = mergeUpdate(snapshot ? null : state[topic], data);
+    records.push(message);
+  }
+  records.finish();
+
+  let skipped = 0;
+  const span = records.telemetrySpan();
+  const addSamples = options => {
+    for (const message of messagesFrom(source, {...span, ...options})) records.pushSamples(message);
+  };
+  addSamples({topics: ['CarData.z'], onSkip: () => skipped++});
+  addSamples({topics: ['Position.z']});
+  return {records, skipped};
+};

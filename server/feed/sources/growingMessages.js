@@ -1,0 +1,108 @@
+/* A feed as it is being written, as an async iterable of messages. */
+import {constants, openSync, readdirSync} from 'node:fs';
+import {Socket} from 'node:net';
+import {addAbortSignal} from 'node:stream';
+import {setTimeout as sleep} from 'node:timers/promises';
+import {
+  ARCHIVE_SUFFIX,
+  archiveOrigin,
+  openArchive,
+  timingTopicOf,
+  TOO_EARLY,
+} from '../formats/archive.js';
+import {createLineSplitter, drain, RESTARTED} from '../formats/lines.js';
+import {unpackAll} from '../formats/payloads.js';
+import {
+  createLineDecoder,
+  notARecording,
+  openRecorderLines,
+  undercutFileIn,
+} from '../formats/recorder.js';
+import {isRecordingFolder, statRecording} from './readRecordings.js';
+import {LATEST_MS} from '../formats/sequence.js';
+
+// Files are polled, since change notices do not cross network mounts or containers.
+const POLL_MS = 50;
+const CATCH_UP_MS = 2000;
+// A recorder may log a few lines before its first record.
+const MOST_GREETING_LINES = 10;
+
+// Read as a file, a named pipe blocks a thread, and the process cannot stop until it is written to.
+const openNamedPipe = path =>
+  new Socket({fd: openSync(path, constants.O_RDONLY | constants.O_NONBLOCK), writable: false});
+
+async function* pipeMessages(stream, {name, onSkip, signal}) {
+  addAbortSignal(signal, stream);
+  const splitter = createLineSplitter();
+  const decoder = createLineDecoder(name, onSkip);
+  let isEmpty = true;
+  for await (const bytes of stream) {
+    isEmpty = false;
+    yield* unpackAll(splitter.push(bytes).flatMap(decoder.push), onSkip);
+  }
+  yield* unpackAll([...splitter.flush().flatMap(decoder.push), ...decoder.flush()], onSkip);
+  if (isEmpty) throw notARecording(name, 'is empty');
+  if (decoder.foreignLines() > 0) throw notARecording(name);
+}
+
+async function* fileMessages(file, {onSkip, signal}) {
+  const nextLine = openRecorderLines(file, {growing: true});
+  const decoder = createLineDecoder(file, onSkip);
+  while (!signal.aborted) {
+    for (const line of drain(nextLine)) yield* unpackAll(decoder.push(line), onSkip);
+    if (decoder.foreignLines() > MOST_GREETING_LINES) throw notARecording(file);
+    await sleep(POLL_MS);
+  }
+}
+
+/**
+ * Until a file begins again. Topics are written one file after another, so when one runs ahead of
+ * real time the others get a moment to catch up. What still comes late is taken as happening now.
+ */
+async function* archiveMessages(folder, {onSkip, signal}) {
+  const next = openArchive(folder, {origin: archiveOrigin(folder), growing: true, onSkip});
+  let [clock, heardAt, until] = [-Infinity, 0, -Infinity];
+  while (!signal.aborted) {
+    const message = next(until);
+    if (message === RESTARTED) return;
+    if (message === TOO_EARLY) {
+      await sleep(CATCH_UP_MS);
+      until = Infinity;
+    } else if (message) {
+      [clock, heardAt] = [Math.max(clock, message.time), performance.now()];
+      yield message.time < clock - LATEST_MS ? {...message, time: clock} : message;
+    } else {
+      await sleep(POLL_MS);
+      until = clock + performance.now() - heardAt + LATEST_MS;
+    }
+  }
+}
+
+async function* folderMessages(folder, options) {
+  // An archive's new files may hold another session, with another origin.
+  while (!options.signal.aborted) {
+    const file = undercutFileIn(folder);
+    if (file) yield* fileMessages(file, options);
+    else if (timingTopicOf(folder)) yield* archiveMessages(folder, options);
+    else await sleep(POLL_MS);
+  }
+}
+
+const mayBecomeRecording = folder => {
+  const names = readdirSync(folder).filter(name => !name.startsWith('.'));
+  const isEarlyFile = name => name.endsWith(ARCHIVE_SUFFIX) || name.startsWith('subscribe.');
+  return names.length === 0 || names.some(isEarlyFile) || isRecordingFolder(folder);
+};
+
+/**
+ * The messages in a file, a folder, a named pipe or (for `-`) standard input, from the start and
+ * then as they come. Only a pipe ends by itself; `signal` ends the others.
+ */
+export const growingMessages = (path, options) => {
+  if (path === '-') return pipeMessages(process.stdin, options);
+  const stats = statRecording(path);
+  if (stats.isFIFO()) return pipeMessages(openNamedPipe(path), options);
+  if (!stats.isDirectory()) return fileMessages(path, options);
+  if (!mayBecomeRecording(path)) throw notARecording(path, 'is not the folder of one recording');
+  return folderMessages(path, options);
+};
