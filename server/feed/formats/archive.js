@@ -3,9 +3,10 @@ import {statSync} from 'node:fs';
 import {join} from 'node:path';
 import {parseDuration} from '../../../core/times.js';
 import {startUtcOf} from '../../season/sessionInfo.js';
+import {parseUtc} from '../../timing/values.js';
 import {createStrayFilter} from './sequence.js';
 import {drain, oneByOne, openLines, RESTARTED} from './lines.js';
-import {FEED_TOPICS, parseUtc, SPARE_TIMING, unpack} from './payloads.js';
+import {FEED_TOPICS, SPARE_TIMING, unpack} from './payloads.js';
 
 export const ARCHIVE_SUFFIX = '.jsonStream';
 

@@ -41,12 +41,6 @@ const inflate = base64 => {
   return inflateRawSync(bytes, {maxOutputLength: LIMITS.inflatedBytes}).toString();
 };
 
-/** Epoch milliseconds, or NaN. Race control leaves the zone out, and means UTC. */
-export const parseUtc = text =>
-  typeof text === 'string' && /^\d{4}-\d\d-\d\dT/.test(text)
-    ? Date.parse(/(Z|[+-]\d\d:\d\d)$/.test(text) ? text : `${text}Z`)
-    : NaN;
-
 /** Turns a message as the feed sends it into one for the engine. Throws if it is corrupt. */
 export const unpack = message => {
   const {topic} = message;

@@ -3,9 +3,10 @@ import {existsSync} from 'node:fs';
 import {basename, dirname, join} from 'node:path';
 import {Refusal} from '../../errors.js';
 import {LIMITS} from '../../limits.js';
+import {parseUtc} from '../../timing/values.js';
 import {createIndentJoiner} from './indented.js';
 import {drain, oneByOne, openLines, RESTARTED} from './lines.js';
-import {FEED_TOPICS, parseUtc, SPARE_TIMING} from './payloads.js';
+import {FEED_TOPICS, SPARE_TIMING} from './payloads.js';
 import {entriesOfLine, SNAPSHOT} from './recorderLine.js';
 
 const UNDERCUT_LIVE = ['live.jsonl', 'live.txt'];

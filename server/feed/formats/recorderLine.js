@@ -22,6 +22,7 @@ const entriesOfRecord = record => {
   // undercut-f1
   if (record.A) return [record.A];
   if (record.Type) return [[record.Type, record.Json, record.DateTime]];
+  if (record.json) return [[record.type, record.json, record.dateTime]];
   // Classic SignalR
   if (record.R) return snapshotOf(record.R);
   if (record.M) return record.M.map(call => call.A);

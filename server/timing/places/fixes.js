@@ -1,4 +1,4 @@
-import {parseUtc} from '../../feed/formats/payloads.js';
+import {parseUtc} from '../values.js';
 
 const FARTHEST_UNITS = 1e7;
 // Samples are stamped at their source. Further than this from their message, that clock is wrong.

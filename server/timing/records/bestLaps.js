@@ -1,6 +1,6 @@
 import {Q_SEGMENTS} from '../../../core/laps.js';
 import {isQualifying, isRace} from '../../../core/sessions.js';
-import {countOf, durationOf} from './values.js';
+import {countOf, durationOf} from '../values.js';
 
 /**
  * Timing's own best laps for a car: one for each segment of qualifying, else one. A null time

@@ -1,7 +1,6 @@
-import {parseUtc} from '../../feed/formats/payloads.js';
 import {readSamples} from '../places/fixes.js';
 import {createOdometer, dropBefore} from './odometer.js';
-import {itemsOf} from './values.js';
+import {itemsOf, parseUtc} from '../values.js';
 
 const CHANNELS = {speed: 2, gear: 3, throttle: 4, brake: 5};
 const CAR_NUMBERS = 100;

@@ -1,5 +1,5 @@
 import {positionIn, snapshotTimes, timesIn} from './shownTimes.js';
-import {countOf, entriesOf} from './values.js';
+import {countOf, entriesOf} from '../values.js';
 
 /** How long after the event a time may still come. */
 export const LATE_MS = 10_000;

@@ -1,7 +1,7 @@
 import {Q_SEGMENTS, withLapGaps} from '../../../core/laps.js';
 import {isQualifying} from '../../../core/sessions.js';
 import {positionIn} from './shownTimes.js';
-import {countOf} from './values.js';
+import {countOf} from '../values.js';
 
 /**
  * Timing's order, which knows of ties, penalties and cars reordered under a red flag. Cars whose

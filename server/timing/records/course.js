@@ -1,6 +1,5 @@
-import {parseUtc} from '../../feed/formats/payloads.js';
 import {createHistory} from './history.js';
-import {countOf, itemsOf, textOf} from './values.js';
+import {countOf, itemsOf, parseUtc, textOf} from '../values.js';
 
 const TRACK_STATUSES = [
   {code: 1, name: 'AllClear', flag: 'green'},

@@ -1,5 +1,4 @@
-import {parseUtc} from '../../feed/formats/payloads.js';
-import {byCar, countOf, durationOf, itemsOf} from './values.js';
+import {byCar, countOf, durationOf, itemsOf, parseUtc} from '../values.js';
 
 // Any longer in the pit lane and the car was in its garage. Slow repairs in races take about 95 s.
 const LONGEST_RACE_STOP_MS = 180_000;

@@ -1,5 +1,5 @@
 import {inTimingOrder, lapCountOf, withPositions} from './classification.js';
-import {durationOf, itemsOf, textOf} from './values.js';
+import {durationOf, itemsOf, textOf} from '../values.js';
 
 const CLASSIFIED_SHARE = 0.9;
 // `Finished` and the first car's crossing come within this of each other, in either order.

@@ -1,5 +1,4 @@
-import {parseUtc} from '../../feed/formats/payloads.js';
-import {countOf, durationOf, itemsOf, textOf} from './values.js';
+import {countOf, durationOf, itemsOf, parseUtc, textOf} from '../values.js';
 
 const PROMPT_MS = 5000;
 const RULING = /^CAR (\d+) .*\b(DELETED|REINSTATED)\b/;

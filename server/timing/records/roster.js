@@ -1,4 +1,4 @@
-import {byCar, countOf, textOf} from './values.js';
+import {byCar, countOf, textOf} from '../values.js';
 
 const colourOf = value => {
   const [, digits] = /^#?([0-9a-f]{6})$/i.exec(textOf(value)) ?? [];

@@ -1,4 +1,4 @@
-import {countOf, durationOf, textOf} from './values.js';
+import {countOf, durationOf, textOf} from '../values.js';
 
 /** The sector and lap times in a car's timing line, or in an update to it. */
 export const timesIn = line => ({

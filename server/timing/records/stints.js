@@ -1,6 +1,6 @@
 import {COMPOUNDS} from '../../../core/schemas/live.js';
 import {sum} from '../maths.js';
-import {countOf, entriesOf, textOf} from './values.js';
+import {countOf, entriesOf, textOf} from '../values.js';
 
 const runsOf = sent =>
   entriesOf(sent)

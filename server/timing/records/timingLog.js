@@ -1,6 +1,6 @@
 import {isQualifying, isRace} from '../../../core/sessions.js';
 import {CarLog} from './carLog.js';
-import {byCar, countOf} from './values.js';
+import {byCar, countOf} from '../values.js';
 
 const PARTS = [1, 2, 3];
 

@@ -1,4 +1,4 @@
-import {countOf} from '../records/values.js';
+import {countOf} from '../values.js';
 import {createCrossings} from './crossings.js';
 import {applySegments, GRID_MINI_SECTORS, isInPitLane} from './segments.js';
 

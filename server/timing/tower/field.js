@@ -1,5 +1,5 @@
 import {COMPOUNDS} from '../../../core/schemas/live.js';
-import {countOf, durationOf, itemsOf, textOf} from '../records/values.js';
+import {countOf, durationOf, itemsOf, textOf} from '../values.js';
 import {createCar, moveCar, startRace} from './car.js';
 import {createPace} from './pace.js';
 import {createLayout} from './segments.js';

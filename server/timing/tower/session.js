@@ -1,6 +1,6 @@
 import {isQualifying, isRace} from '../../../core/sessions.js';
 import {createCourse} from '../records/course.js';
-import {countOf, itemsOf} from '../records/values.js';
+import {countOf, itemsOf} from '../values.js';
 import {createSessionClock} from './sessionClock.js';
 
 const LAST_PART = 3;

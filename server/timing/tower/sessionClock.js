@@ -1,6 +1,5 @@
 import {parseDuration} from '../../../core/times.js';
-import {parseUtc} from '../../feed/formats/payloads.js';
-import {textOf} from '../records/values.js';
+import {parseUtc, textOf} from '../values.js';
 
 const MINUTE = 60_000;
 const LONGEST_MS = 24 * 60 * MINUTE;

@@ -1,5 +1,5 @@
 /* Readers for the feed's loosely typed values. Each gives null, or nothing, for the wrong shape. */
-import {parseDuration} from '../../../core/times.js';
+import {parseDuration} from '../../core/times.js';
 
 const DAY_MS = 86_400_000;
 const SMALL_COUNT = /^\d{1,3}$/;
@@ -15,6 +15,12 @@ export const durationOf = value => {
   const ms = textOf(value) && parseDuration(value);
   return ms > 0 && ms < DAY_MS ? ms : null;
 };
+
+/** Epoch milliseconds, or NaN. Race control leaves the zone out, and means UTC. */
+export const parseUtc = text =>
+  typeof text === 'string' && /^\d{4}-\d\d-\d\dT/.test(text)
+    ? Date.parse(/(Z|[+-]\d\d:\d\d)$/.test(text) ? text : `${text}Z`)
+    : NaN;
 
 const asObject = value => (typeof value === 'object' && value) || {};
 
