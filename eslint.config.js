@@ -6,6 +6,56 @@ const PHONE_CODE = ['app/index.js', 'app/App.js', 'app/src/**/*.js', 'core/**/*.
 const TESTS = ['**/*.test.js', 'app/test/**'];
 const notOnHermes = name => `Hermes has no ${name}; Node and Chromium would hide that.`;
 
+// Each part of the server imports only from the rows above its own.
+const SERVER_LAYERS = [
+  ['db/'],
+  ['timing/'],
+  ['season/'],
+  ['live/'],
+  ['content/', 'push/'],
+  ['recordings/'],
+  ['feed/'],
+  ['features.js'],
+  ['http/'],
+  ['backend.js'],
+  ['demo/'],
+  ['cli/'],
+];
+const FEED_LAYERS = [
+  ['formats/'],
+  ['sources/'],
+  ['processing/', 'client/'],
+  ['import/', 'replay/', 'follow/'],
+];
+
+const partsNotFor = (layers, part) =>
+  layers
+    .slice(layers.findIndex(row => row.includes(part)))
+    .flatMap(row => row.filter(other => other !== part));
+
+const forbidImports = (place, parts) => {
+  const pattern = `^(\\.+/)+(${parts.join('|')})`.replaceAll('/', '\\u002F');
+  const selector = `:matches(ImportDeclaration, ImportExpression, ExportNamedDeclaration)[source.value=/${pattern}/]`;
+  const message = `${place} must not import ${parts.join(', ')}: imports run one way.`;
+  return {
+    files: [place.endsWith('/') ? `${place}**/*.js` : place],
+    ignores: [...TESTS, 'server/timing/**'],
+    rules: {'no-restricted-syntax': ['error', {selector, message}]},
+  };
+};
+
+const LAYER_RULES = [
+  ...SERVER_LAYERS.slice(0, -1)
+    .flat()
+    .map(part => forbidImports(`server/${part}`, partsNotFor(SERVER_LAYERS, part))),
+  ...FEED_LAYERS.flat().map(part =>
+    forbidImports(`server/feed/${part}`, [
+      ...partsNotFor(FEED_LAYERS, part),
+      ...partsNotFor(SERVER_LAYERS, 'feed/'),
+    ]),
+  ),
+];
+
 export default [
   {ignores: ['app/android', 'app/ios', 'app/preview/dist', '.cache']},
   js.configs.recommended,
@@ -21,6 +71,7 @@ export default [
     },
   },
   {files: ['test/**', 'bench/**', 'scripts/**'], languageOptions: {globals: globals.browser}},
+  ...LAYER_RULES,
   ...reactNative.map(config => ({...config, basePath: 'app', ignores: ['**/*.mjs']})),
   {
     files: ['app/**/*.js'],
