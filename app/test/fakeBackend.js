@@ -1,4 +1,5 @@
 import {BACKEND_URL} from '../src/constants/backendUrl';
+import {fakeRequestFor} from './fakeRequest';
 import {fakeSocketFor} from './fakeSocket';
 
 /** An answer with a status of its own, for `routes`. */
@@ -29,7 +30,7 @@ export const fakeBackend = routes => {
   };
 
   global.WebSocket = fakeSocketFor(backend);
-  global.fetch = async (url, {method = 'GET', body} = {}) => {
+  global.XMLHttpRequest = fakeRequestFor(async ({url, method, body}) => {
     if (backend.offline) throw new TypeError('Network request failed');
     const path = url.slice(BACKEND_URL.length);
     const request = {url, method, path, body: body && JSON.parse(body)};
@@ -41,6 +42,6 @@ export const fakeBackend = routes => {
     const answer = typeof route === 'function' ? await route(request) : route;
     if (answer instanceof Response) return answer;
     return ArrayBuffer.isView(answer) ? new Response(answer) : reply(200, answer);
-  };
+  });
   return backend;
 };
