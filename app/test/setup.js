@@ -17,6 +17,10 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('react-native-haptic-feedback', () => ({trigger: jest.fn()}));
+jest.mock('@sayem314/react-native-keep-awake', () => ({
+  activateKeepAwake: jest.fn(),
+  deactivateKeepAwake: jest.fn(),
+}));
 jest.mock('react-native-webview', () => ({WebView: 'WebView'}));
 
 // Reanimated sets up its frame callbacks on a real timer, before a test may fake them.

@@ -3,6 +3,7 @@ import {BattleView} from '../components/battle/BattleView';
 import {useBattle} from '../components/battle/useBattle';
 import {Page} from '../components/Page';
 import {Player, usePlayback} from '../hooks/usePlayback';
+import {useStayAwake} from '../hooks/useStayAwake';
 import {livePlayer} from '../services/live/livePlayer';
 import {watchPlayer} from '../services/live/watchPlayer';
 
@@ -21,6 +22,7 @@ export const BattleScreen = ({route: {params}}) => {
 
 const Fight = ({opening}) => {
   const playback = usePlayback();
+  useStayAwake(playback);
   const battle = useBattle(opening, playback);
   return battle && <BattleView battle={battle} playback={playback} />;
 };

@@ -9,6 +9,7 @@ import {TvDelayButton, TvDelaySheet} from '../components/live/playback/TvDelay';
 import {Page} from '../components/Page';
 import {PillButton} from '../components/PillButton';
 import {Player, usePlayback} from '../hooks/usePlayback';
+import {useStayAwake} from '../hooks/useStayAwake';
 import {livePlayer} from '../services/live/livePlayer';
 
 export const LiveScreen = () => {
@@ -30,6 +31,7 @@ export const LiveScreen = () => {
 const OnAir = ({onTvDelay}) => {
   const {t} = useTranslation();
   const playback = usePlayback();
+  useStayAwake(playback);
   const {status, timeline, frame, paused, behind} = playback;
   if (!frame) return <OffAir status={status} onTvDelay={onTvDelay} />;
 

@@ -12,6 +12,7 @@ import {Page} from '../components/Page';
 import {PageHeader} from '../components/PageHeader';
 import {QueryView} from '../components/QueryView';
 import {Player, usePlayback} from '../hooks/usePlayback';
+import {useStayAwake} from '../hooks/useStayAwake';
 import {useStoredTimeline} from '../hooks/useStoredTimeline';
 import {watchPlayer} from '../services/live/watchPlayer';
 
@@ -35,6 +36,7 @@ export const WatchScreen = ({route}) => {
 const Recording = ({query}) => {
   const {t} = useTranslation();
   const playback = usePlayback();
+  useStayAwake(playback);
   const {status, timeline, frame, paused, speed} = playback;
 
   if (frame) {
