@@ -9,6 +9,8 @@ import {IconButton} from './IconButton';
 
 const RISE = 160;
 const SPRING = {duration: 250, dampingRatio: 1};
+// Left to itself, a modal turns an iPhone's screen upright.
+const ORIENTATIONS = ['portrait', 'portrait-upside-down', 'landscape'];
 
 /** A bottom sheet in the tone of the page that opens it. Its children scroll. */
 export const Sheet = ({visible, title, onClose, children}) => (
@@ -18,6 +20,7 @@ export const Sheet = ({visible, title, onClose, children}) => (
     statusBarTranslucent
     navigationBarTranslucent
     animationType="fade"
+    supportedOrientations={ORIENTATIONS}
     aria-label={title}
     onRequestClose={onClose}
   >
@@ -33,7 +36,9 @@ export const Sheet = ({visible, title, onClose, children}) => (
 const Panel = ({title, onClose, children}) => {
   const {t} = useTranslation();
   const palette = usePalette();
-  const paddingBottom = useSafeAreaInsets().bottom + space.section;
+  const {bottom, left, right} = useSafeAreaInsets();
+  const paddingBottom = bottom + space.section;
+  const ground = {backgroundColor: palette.surface, paddingLeft: left, paddingRight: right};
   const drop = useSharedValue(RISE);
   const rising = useAnimatedStyle(() => ({transform: [{translateY: drop.get()}]}));
 
@@ -42,7 +47,7 @@ const Panel = ({title, onClose, children}) => {
   }, [drop]);
 
   return (
-    <Animated.View style={[styles.panel, {backgroundColor: palette.surface}, rising]}>
+    <Animated.View style={[styles.panel, ground, rising]}>
       <View style={styles.header}>
         <AppText role="heading" variant="section" style={styles.title}>
           {title}

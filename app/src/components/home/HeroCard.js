@@ -15,9 +15,10 @@ export const HeroCard = ({event, caption, title, action, onPress, children}) => 
     <Tone value="dark">
       <View style={styles.card}>
         {event && !(circuit.isError && !circuit.data) && (
-          <LinearGradient colors={GLOW} style={styles.picture}>
+          <View style={styles.picture}>
+            <LinearGradient colors={GLOW} style={StyleSheet.absoluteFill} />
             <TrackOutline outline={circuit.data?.outline} style={styles.outline} />
-          </LinearGradient>
+          </View>
         )}
         <View style={styles.panel}>
           <View style={styles.titles}>

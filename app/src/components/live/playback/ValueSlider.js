@@ -40,6 +40,8 @@ export const ValueSlider = ({label, text, value, most, ...rest}) => {
       aria-valuetext={text}
       value={value}
       maximumValue={most}
+      // Without a step, Android's slider has 128 positions, whatever its range.
+      step={1}
       minimumTrackTintColor={palette.link}
       maximumTrackTintColor={palette.ghost}
       thumbTintColor={palette.text}
