@@ -39,7 +39,7 @@ const forbidImports = (place, parts) => {
   const message = `${place} must not import ${parts.join(', ')}: imports run one way.`;
   return {
     files: [place.endsWith('/') ? `${place}**/*.js` : place],
-    ignores: [...TESTS, 'server/timing/**'],
+    ignores: TESTS,
     rules: {'no-restricted-syntax': ['error', {selector, message}]},
   };
 };
