@@ -5,7 +5,8 @@ import {formatDelta} from '../../../../core/times';
 import {usePalette} from '../../theme';
 import {pathThrough} from '../../utils/chartScale';
 import {Chart} from './Chart';
-import {Label, Layer} from './Grid';
+import {Layer} from './Grid';
+import {Label} from './Label';
 
 const TENTH_MS = 100;
 
@@ -32,12 +33,14 @@ export const DeltaChart = ({points, names: [a, b], placeOf, ...chart}) => {
     const {yOf, left, top, bottom} = plot;
     const line = pathThrough(points, plot);
     return (
-      <Layer plot={plot}>
-        <Path d={`${line}V${yOf(0)}Z`} fill={link} opacity={0.2} />
-        <Path d={line} fill="none" stroke={link} strokeWidth={2} strokeLinejoin="round" />
+      <>
+        <Layer plot={plot}>
+          <Path d={`${line}V${yOf(0)}Z`} fill={link} opacity={0.2} />
+          <Path d={line} fill="none" stroke={link} strokeWidth={2} strokeLinejoin="round" />
+        </Layer>
         <Label x={left + 2} y={top + 9} anchor="start" text={t('duel.ahead', {name: b})} />
         <Label x={left + 2} y={bottom - 9} anchor="start" text={t('duel.ahead', {name: a})} />
-      </Layer>
+      </>
     );
   };
 

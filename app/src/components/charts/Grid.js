@@ -1,11 +1,12 @@
 import {StyleSheet} from 'react-native';
 import {useTranslation} from 'react-i18next';
-import Svg, {Path, Rect, Text} from 'react-native-svg';
-import {colours, fonts, usePalette} from '../../theme';
+import Svg, {Path, Rect} from 'react-native-svg';
+import {colours, usePalette} from '../../theme';
+import {Label} from './Label';
 
-const LABEL_SIZE = 11;
 const BAND_OVERHANG = 6;
 const BAND_LABEL_WIDTH = 26;
+const BAND_LABEL_Y = 9;
 
 /** An SVG that covers the plot. */
 export const Layer = ({plot: {width, height}, children}) => (
@@ -14,69 +15,73 @@ export const Layer = ({plot: {width, height}, children}) => (
   </Svg>
 );
 
-/** Small text whose middle is at height `y`. */
-export const Label = ({x, y, anchor = 'middle', colour = 'muted', font = 'medium', text}) => (
-  <Text
-    x={x}
-    y={y + LABEL_SIZE / 3}
-    textAnchor={anchor}
-    fill={usePalette()[colour] ?? colour}
-    fontSize={LABEL_SIZE}
-    {...fonts[font]}
-  >
-    {text}
-  </Text>
-);
-
-const Band = ({plot, band: {flag, from, to}, before}) => {
-  const {t} = useTranslation();
-  const left = Math.max(plot.left, plot.xOf(from));
-  const right = Math.min(plot.right, plot.xOf(to));
-  if (right <= left) return null;
-  const crowded = before?.flag === flag && left - plot.xOf(before.from) < BAND_LABEL_WIDTH;
-  return (
-    <>
-      <Rect
-        x={left}
-        y={plot.top - BAND_OVERHANG}
-        width={right - left}
-        height={plot.bottom - plot.top + 2 * BAND_OVERHANG}
-        fill={colours.flags[flag]}
-        opacity={0.16}
-      />
-      <Label
-        x={(left + right) / 2}
-        y={LABEL_SIZE - 2}
-        colour={colours.flags[flag]}
-        font="bold"
-        text={crowded ? '' : t(`band.${flag}`)}
-      />
-    </>
-  );
-};
+/** The bands that fall on the plot. One that closely follows another of its flag is not `named`. */
+const placeBands = (bands, plot) =>
+  bands
+    .map(({flag, from, to}) => ({
+      flag,
+      left: Math.max(plot.left, plot.xOf(from)),
+      right: Math.min(plot.right, plot.xOf(to)),
+    }))
+    .filter(({left, right}) => right > left)
+    .map((band, index, {[index - 1]: before}) => ({
+      ...band,
+      named: before?.flag !== band.flag || band.left - before.left >= BAND_LABEL_WIDTH,
+    }));
 
 /** The rules, axis labels and flag bands behind a chart's lines. */
 export const Grid = ({plot, x, y, marks = [], bands = []}) => {
+  const {t} = useTranslation();
   const {left, right, top, bottom, xOf, yOf} = plot;
   const rules = [
     ...y.ticks.map(tick => `M${left} ${yOf(tick)}H${right}`),
     ...marks.map(mark => `M${xOf(mark)} ${top}V${bottom}`),
   ];
+  const placed = placeBands(bands, plot);
   const textOf = ({format = String}, tick) => format(tick);
 
   return (
-    <Layer plot={plot}>
-      {bands.map((band, index) => (
-        <Band key={index} plot={plot} band={band} before={bands[index - 1]} />
-      ))}
-      <Path d={rules.join('')} stroke={usePalette().border} />
+    <>
+      <Layer plot={plot}>
+        {placed.map((band, index) => (
+          <Rect
+            key={index}
+            x={band.left}
+            y={top - BAND_OVERHANG}
+            width={band.right - band.left}
+            height={bottom - top + 2 * BAND_OVERHANG}
+            fill={colours.flags[band.flag]}
+            opacity={0.16}
+          />
+        ))}
+        <Path testID="rules" d={rules.join('')} stroke={usePalette().border} />
+      </Layer>
+      {placed
+        .filter(band => band.named)
+        .map(band => (
+          <Label
+            key={band.left}
+            x={(band.left + band.right) / 2}
+            y={BAND_LABEL_Y}
+            colour={colours.flags[band.flag]}
+            font="bold"
+            text={t(`band.${band.flag}`)}
+          />
+        ))}
       {y.ticks.map(tick => (
-        <Label key={tick} x={left - 6} y={yOf(tick)} anchor="end" text={textOf(y, tick)} />
+        <Label
+          key={tick}
+          testID="y-tick"
+          x={left - 6}
+          y={yOf(tick)}
+          anchor="end"
+          text={textOf(y, tick)}
+        />
       ))}
       {x?.ticks.map(tick => (
-        <Label key={tick} x={xOf(tick)} y={bottom + 15} text={textOf(x, tick)} />
+        <Label key={tick} testID="x-tick" x={xOf(tick)} y={bottom + 15} text={textOf(x, tick)} />
       ))}
-    </Layer>
+    </>
   );
 };
 

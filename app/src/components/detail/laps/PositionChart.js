@@ -7,7 +7,8 @@ import {bandsByLap, positionLines, styledLines} from '../../../utils/lapCharts';
 import {NO_VALUE} from '../../../utils/timeText';
 import {Chart} from '../../charts/Chart';
 import {ChartArea} from '../../charts/ChartArea';
-import {Label, Layer} from '../../charts/Grid';
+import {Layer} from '../../charts/Grid';
+import {Label} from '../../charts/Label';
 import {LinePicker, targetsOf} from '../../charts/LinePicker';
 import {Lines} from '../../charts/Lines';
 import {useSessionScope} from '../SessionScope';
@@ -57,17 +58,17 @@ export const PositionChart = ({laps, drivers, onPick}) => {
           {endsEarly.map(({id, x, y, colour}) => (
             <Circle key={id} cx={plot.xOf(x)} cy={plot.yOf(y)} r={2.5} fill={colour} />
           ))}
-          {names.map(({id, x, y, code, picked}) => (
-            <Label
-              key={id}
-              x={x}
-              y={y}
-              anchor="start"
-              text={code}
-              {...(picked && {colour: 'text', font: 'heavy'})}
-            />
-          ))}
         </Layer>
+        {names.map(({id, x, y, code, picked}) => (
+          <Label
+            key={id}
+            x={x}
+            y={y}
+            anchor="start"
+            text={code}
+            {...(picked && {colour: 'text', font: 'heavy'})}
+          />
+        ))}
         <LinePicker targets={() => [...names, ...targetsOf(lines, plot)]} onPick={onPick} />
       </>
     );
