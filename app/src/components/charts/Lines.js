@@ -33,8 +33,15 @@ const dataOf = (points, {xOf, yOf, height}) => {
   }));
 };
 
-/** The library makes three views for each point of its first line. This one has a single point. */
-const spacerOf = ({width}) => ({data: [{value: 0, spacing: width}]});
+/**
+ * The library makes three views for each point of its first line, so a line of one point leads.
+ * It works out its paths again only when `data` changes, and never when `dataSet` alone does, so
+ * that line is also given as `data`, new each time. A new `key` would blank the chart for a frame.
+ */
+const libraryData = (sets, {width}) => {
+  const data = [{value: 0, spacing: width}];
+  return {data, dataSet: [{data}, ...sets]};
+};
 
 const withoutLevelRuns = points =>
   points.filter(({y}, index) => y !== points[index - 1]?.y || y !== points[index + 1]?.y);
@@ -86,7 +93,7 @@ export const Lines = memo(({plot, lines}) => {
         <View aria-hidden style={styles.lines}>
           <LineChart
             {...BARE}
-            dataSet={[spacerOf(plot), ...sets]}
+            {...libraryData(sets, plot)}
             width={plot.width}
             height={plot.height}
             maxValue={plot.height}
