@@ -1,7 +1,9 @@
 /*
- * Frames as bytes, on the socket and in the database: unsigned varints in the order written below,
- * with 0 for null and value + 1 otherwise. Each frame is whole and begins with the format number.
- * The tables of field names drive both directions.
+ * Frames as bytes, on the socket and in the database. Each frame is whole, and it and each packet
+ * begin with a mark and the format number.
+ *
+ * To add a field, give it a tag that was never used: older apps skip it, and stored frames read it
+ * as absent. Only a change to what a tag means needs a new format number, and a migration.
  */
 import Pbf from 'pbf';
 import {
@@ -13,169 +15,144 @@ import {
   PHASES,
   SEGMENT_COLOURS,
 } from './schemas/live.js';
+import {
+  count,
+  json,
+  listOf,
+  message,
+  oneOf,
+  scaled,
+  seconds,
+  shortNames,
+  signed,
+  table,
+  text,
+  whole,
+  yesNo,
+} from './wire.js';
 
-const FRAME_FORMAT = 1;
-const PLACE_STEPS = 100000;
-// The grid lies before the line, at a small negative place.
-const PLACE_OFFSET = 2;
+const MARK = 0xf1;
+const FORMAT = 2;
 
-const whole = {
-  write: (pbf, value) => pbf.writeVarint(value == null ? 0 : Math.max(0, Math.round(value)) + 1),
-  read: pbf => {
-    const value = pbf.readVarint();
-    return value === 0 ? null : value - 1;
+const place = scaled(100_000);
+const tenths = scaled(10);
+
+const times = listOf(
+  (pbf, ms) => pbf.writeVarint(ms ?? 0),
+  pbf => pbf.readVarint() || null,
+);
+
+const crossings = listOf(
+  (pbf, {miniSector, at}, frame) => {
+    pbf.writeVarint(miniSector);
+    pbf.writeSVarint(Math.round(frame.t - at));
   },
+  (pbf, frame) => ({miniSector: pbf.readVarint(), at: frame.t - pbf.readSVarint()}),
+);
+
+const heading = message({
+  lapMs: [1, whole],
+  position: [2, whole],
+  toBestMs: [3, signed],
+  toCutMs: [4, signed],
+});
+
+const cars = table({
+  number: [1, whole],
+  place: [2, place],
+  path: [3, oneOf(PATHS)],
+  state: [4, oneOf(CAR_STATES)],
+  lap: [5, count],
+  miniSector: [6, whole],
+  gapToAheadMs: [7, whole],
+  gapToLeaderMs: [8, whole],
+  lapsDown: [9, count],
+  lastLapMs: [10, whole],
+  bestLapMs: [11, whole],
+  compound: [12, oneOf(COMPOUNDS, null)],
+  tyreAge: [13, whole],
+  stops: [14, count],
+  crossings: [15, crossings],
+  onFastLap: [16, yesNo],
+  segments: [17, shortNames(SEGMENT_COLOURS)],
+  sectorsMs: [18, times],
+  heading: [19, heading],
+});
+
+const weather = message({
+  airC: [1, tenths],
+  trackC: [2, tenths],
+  windKph: [3, whole],
+  windFromDeg: [4, whole],
+  rain: [5, yesNo],
+});
+
+// `t` comes first, as crossings count from it.
+const frame = message({
+  t: [1, seconds],
+  phase: [2, oneOf(PHASES)],
+  flag: [3, oneOf(FLAGS)],
+  lap: [4, whole],
+  totalLaps: [5, whole],
+  part: [6, whole],
+  cutoff: [7, whole],
+  remainingMs: [8, seconds],
+  estimated: [9, yesNo],
+  cars: [10, cars],
+  weather: [11, weather],
+  safetyCarPlace: [12, place],
+});
+
+const packetHead = message({
+  timelineId: [1, text],
+  sessionId: [2, text],
+  kind: [3, oneOf(AIRING_KINDS)],
+  speed: [4, {...scaled(100), absent: 1}],
+  revision: [5, count],
+  lagMs: [6, count],
+  ended: [7, yesNo],
+  sentAt: [8, count],
+  ageMs: [9, count],
+  news: [10, json],
+});
+
+/** Thrown for bytes that are ours, but from a release that this one cannot read. */
+export class UnknownFormat extends Error {}
+
+const written = (type, value, size) => {
+  const pbf = new Pbf(new Uint8Array(size));
+  pbf.buf[pbf.pos++] = MARK;
+  pbf.writeVarint(FORMAT);
+  type.write(pbf, value);
+  return pbf;
 };
-const scaled = (steps, offset = 0) => ({
-  write: (pbf, value) => whole.write(pbf, value == null ? null : (value + offset) * steps),
-  read: pbf => {
-    const value = whole.read(pbf);
-    return value === null ? null : (value - offset * steps) / steps;
-  },
-});
-const seconds = {
-  write: (pbf, value) => whole.write(pbf, value == null ? null : value / 1000),
-  read: pbf => {
-    const value = whole.read(pbf);
-    return value === null ? null : value * 1000;
-  },
-};
-const oneOf = names => ({
-  write: (pbf, value) => pbf.writeVarint(names.indexOf(value) + 1),
-  read: pbf => names[pbf.readVarint() - 1] ?? null,
-});
-const yesNo = {write: (pbf, value) => pbf.writeBoolean(value), read: pbf => pbf.readBoolean()};
-const text = {write: (pbf, value) => pbf.writeString(value), read: pbf => pbf.readString()};
-const beforeFrame = {
-  write: (pbf, at, frame) => pbf.writeSVarint(Math.round(frame.t - at)),
-  read: (pbf, frame) => frame.t - pbf.readSVarint(),
-};
 
-const listOf = item => ({
-  write: (pbf, values, frame) => {
-    pbf.writeVarint(values.length);
-    for (const value of values) item.write(pbf, value, frame);
-  },
-  read: (pbf, frame) => {
-    const values = [];
-    for (let left = pbf.readVarint(); left > 0; left--) values.push(item.read(pbf, frame));
-    return values;
-  },
-});
-
-const record = fields => {
-  const names = Object.keys(fields);
-  const types = Object.values(fields);
-  return {
-    write: (pbf, value, frame = value) => {
-      for (let i = 0; i < names.length; i++) types[i].write(pbf, value[names[i]], frame);
-    },
-    read: (pbf, frame) => {
-      const value = {};
-      for (let i = 0; i < names.length; i++) value[names[i]] = types[i].read(pbf, frame ?? value);
-      return value;
-    },
-  };
-};
-
-// Fourteen colours, at two bits each, fill a four-byte varint.
-const COLOURS_PER_WORD = 14;
-const colours = {
-  write: (pbf, values) => {
-    pbf.writeVarint(values.length);
-    for (let from = 0; from < values.length; from += COLOURS_PER_WORD) {
-      let word = 0;
-      for (let i = Math.min(values.length, from + COLOURS_PER_WORD) - 1; i >= from; i--) {
-        word = word * 4 + SEGMENT_COLOURS.indexOf(values[i]);
-      }
-      pbf.writeVarint(word);
-    }
-  },
-  read: pbf => {
-    const values = [];
-    for (let count = pbf.readVarint(), word = 0; values.length < count; word >>= 2) {
-      if (values.length % COLOURS_PER_WORD === 0) word = pbf.readVarint();
-      values.push(SEGMENT_COLOURS[word & 3]);
-    }
-    return values;
-  },
-};
-
-const car = record({
-  number: whole,
-  place: scaled(PLACE_STEPS, PLACE_OFFSET),
-  path: oneOf(PATHS),
-  state: oneOf(CAR_STATES),
-  lap: whole,
-  miniSector: whole,
-  gapToAheadMs: whole,
-  gapToLeaderMs: whole,
-  lapsDown: whole,
-  lastLapMs: whole,
-  bestLapMs: whole,
-  compound: oneOf(COMPOUNDS),
-  tyreAge: whole,
-  stops: whole,
-  onFastLap: yesNo,
-  segments: colours,
-  crossings: listOf(record({miniSector: whole, at: beforeFrame})),
-});
-
-const frameBody = record({
-  t: seconds,
-  phase: oneOf(PHASES),
-  flag: oneOf(FLAGS),
-  lap: whole,
-  totalLaps: whole,
-  part: whole,
-  cutoff: whole,
-  remainingMs: seconds,
-  estimated: yesNo,
-  cars: listOf(car),
-});
-
-const packetHead = record({
-  timelineId: text,
-  sessionId: text,
-  kind: oneOf(AIRING_KINDS),
-  speed: scaled(100),
-  revision: whole,
-  lagMs: whole,
-  ended: yesNo,
-  sentAt: whole,
-  ageMs: whole,
-});
-
-const readFrame = pbf => {
+const read = (type, pbf) => {
+  if (pbf.buf[pbf.pos++] !== MARK) throw new Error('These bytes are not a frame');
   const format = pbf.readVarint();
-  if (format !== FRAME_FORMAT) throw new Error(`Frame format ${format} is not known`);
-  return frameBody.read(pbf);
+  if (format !== FORMAT) throw new UnknownFormat(`Frame format ${format} is not known`);
+  return type.read(pbf);
 };
 
-export const encodeFrame = frame => {
-  const pbf = new Pbf(new Uint8Array(1024));
-  pbf.writeVarint(FRAME_FORMAT);
-  frameBody.write(pbf, frame);
-  return pbf.finish();
-};
+export const encodeFrame = value => written(frame, value, 1024).finish();
 
-export const decodeFrame = bytes => readFrame(new Pbf(bytes));
+export const decodeFrame = bytes => read(frame, new Pbf(bytes));
 
 /** Frames whose bytes lie end to end, as `GET /timelines/:id/frames` sends them. */
 export const decodeFrames = bytes => {
   const pbf = new Pbf(bytes);
   const frames = [];
-  while (pbf.pos < pbf.length) frames.push(readFrame(pbf));
+  while (pbf.pos < pbf.length) frames.push(read(frame, pbf));
   return frames;
 };
 
 /**
  * A socket message: an Airing, the backend's time when the frame went out (`sentAt`), how long ago
- * that was (`ageMs`, for a phone that joins late), then the frame.
+ * that was (`ageMs`, for a phone that joins late), any `news` of the timeline, then the frame.
  */
 export const encodePacket = (head, frameBytes) => {
-  const pbf = new Pbf();
-  packetHead.write(pbf, head);
+  const sessionId = head.sessionId === head.timelineId ? null : head.sessionId;
+  const pbf = written(packetHead, {...head, sessionId}, 128 + frameBytes.length);
   pbf.writeBytes(frameBytes);
   return pbf.finish();
 };
@@ -184,5 +161,7 @@ export const encodePacket = (head, frameBytes) => {
 export const decodePacket = bytes => {
   if (bytes.byteLength === 0) return null;
   const pbf = new Pbf(bytes);
-  return {...packetHead.read(pbf), frame: decodeFrame(pbf.readBytes())};
+  const head = read(packetHead, pbf);
+  const sessionId = head.sessionId ?? head.timelineId;
+  return {...head, sessionId, frame: decodeFrame(pbf.readBytes())};
 };

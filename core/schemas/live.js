@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import {SESSION_TYPES} from '../sessions.js';
 import {Colour, EpochMs, Id, Instant, Ms} from './common.js';
+import {Moment} from './moments.js';
 
 // Stored frames hold indexes into these lists: add at the end, and never reorder.
 export const PHASES = ['notStarted', 'running', 'suspended', 'break', 'finished', 'final'];
@@ -34,6 +35,14 @@ export const Track = z.object({
     .describe('Points at even steps of lap share, from entry to exit'),
 });
 
+/** Where a fast lap will end up if the rest of it is as good as it should be. */
+const Heading = z.object({
+  lapMs: Ms.nullable(),
+  position: z.int().nullable(),
+  toBestMs: Ms.nullable().describe('Its gap so far to the best lap; negative is quicker'),
+  toCutMs: Ms.nullable().describe('The same to the last lap that goes through'),
+});
+
 export const FrameCar = z.object({
   number: z.int(),
   place: z.number().nullable().describe('Laps done plus share of the lap; null means no dot'),
@@ -56,6 +65,19 @@ export const FrameCar = z.object({
   crossings: z
     .array(z.object({miniSector: z.int(), at: EpochMs}))
     .describe('Mini-sectors completed since the frame before'),
+  sectorsMs: z
+    .array(Ms.nullable())
+    .default([])
+    .describe('Outside races: the sector times of this lap so far, or of the lap just ended'),
+  heading: Heading.nullable().default(null).describe('Outside races, while on a fast lap'),
+});
+
+const Weather = z.object({
+  airC: z.number().nullable(),
+  trackC: z.number().nullable(),
+  windKph: z.int().nullable(),
+  windFromDeg: z.int().nullable(),
+  rain: z.boolean(),
 });
 
 export const Frame = z.object({
@@ -69,6 +91,8 @@ export const Frame = z.object({
   remainingMs: Ms.nullable(),
   estimated: z.boolean().describe('Places come from timing, without positions'),
   cars: z.array(FrameCar).describe('In running order'),
+  weather: Weather.nullable().default(null).describe('Null when the feed has none'),
+  safetyCarPlace: z.number().nullable().default(null).describe('While positions have it on track'),
 });
 
 export const RosterEntry = z.object({
@@ -112,6 +136,7 @@ export const Timeline = z.object({
   roster: z.array(RosterEntry),
   messages: z.array(ControlMessage),
   flags: z.array(FlagPeriod),
+  moments: z.array(Moment).default([]),
 });
 
 export const AIRING_KINDS = ['live', 'replay'];

@@ -4,7 +4,14 @@ import {Refusal} from '../errors.js';
 const FOLDER = new URL('./migrations/', import.meta.url);
 const MIGRATION_LOCK = 461_001;
 
-/** Applies the numbered SQL files not yet applied, under a lock that other backends wait for. */
+/** A migration is SQL or, where SQL cannot do the job, a module that exports `apply(tx)`. */
+const apply = async (tx, name) => {
+  const file = new URL(name, FOLDER);
+  if (name.endsWith('.js')) await (await import(file)).apply(tx);
+  else await tx.script(await readFile(file, 'utf8'));
+};
+
+/** Applies the numbered files not yet applied, under a lock that other backends wait for. */
 export const migrate = async db => {
   const names = (await readdir(FOLDER)).sort();
   await db.transaction(async tx => {
@@ -16,7 +23,7 @@ export const migrate = async db => {
       throw new Refusal(`The database is from a newer release (migration ${unknown}); upgrade f1c`);
     }
     for (const name of names.filter(each => !applied.includes(each))) {
-      await tx.script(await readFile(new URL(name, FOLDER), 'utf8'));
+      await apply(tx, name);
       await tx.query('insert into migrations values ($1)', [name]);
     }
   });

@@ -25,3 +25,17 @@ export const insertRows = async (tx, table, rows, {key} = {}) => {
     ],
   );
 };
+
+/**
+ * Query parameters for inserting many rows that have `bytes`: all the bytes end to end, then JSON
+ * of the rows with the `start` and `length` of their own.
+ */
+export const sliceParams = rows => {
+  let next = 1;
+  const slices = rows.map(({bytes, ...row}) => {
+    const start = next;
+    next += bytes.length;
+    return {...row, start, length: bytes.length};
+  });
+  return [Buffer.concat(rows.map(row => row.bytes)), JSON.stringify(slices)];
+};

@@ -1,4 +1,5 @@
 import {markStale} from '../db/meta.js';
+import {sliceParams} from '../db/rows.js';
 
 /**
  * Stores a timeline's header (`type`, `eventName`, `startT`, `roster`, `messages`, `flags`) and
@@ -25,20 +26,6 @@ export const saveTimeline = async (
   );
   await markStale(tx, id);
   return revision;
-};
-
-/**
- * Query parameters for inserting many rows that have `bytes`: all the bytes end to end, then JSON
- * of the rows with the `start` and `length` of their own.
- */
-export const sliceParams = rows => {
-  let next = 1;
-  const slices = rows.map(({bytes, ...row}) => {
-    const start = next;
-    next += bytes.length;
-    return {...row, start, length: bytes.length};
-  });
-  return [Buffer.concat(rows.map(row => row.bytes)), JSON.stringify(slices)];
 };
 
 /** Stores frames, each `{t, bytes}` from `encodeFrame`. One that phones may have seen stays. */

@@ -1,6 +1,6 @@
 /* What a recording leaves beside its frames, kept by session and car number. */
-import {insertRows} from '../db/rows.js';
-import {deleteTimeline, sliceParams} from '../live/timelines.js';
+import {insertRows, sliceParams} from '../db/rows.js';
+import {deleteTimeline} from '../live/timelines.js';
 
 /** How much of a session is stored, as `{laps, final, telemetry, frames}`, or null for nothing. */
 export const readExtent = async (db, sessionId) => {

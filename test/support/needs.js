@@ -1,10 +1,14 @@
-import {execFileSync} from 'node:child_process';
+import {execFileSync, spawnSync} from 'node:child_process';
 import {existsSync, readdirSync} from 'node:fs';
 import {join} from 'node:path';
 import {fileURLToPath} from 'node:url';
 
 export const ROOT = fileURLToPath(new URL('../../', import.meta.url));
 export const DATA = fileURLToPath(new URL('../../../shared/data', import.meta.url));
+
+export const FIRST_RELEASE = '358552a';
+
+const hasCommit = commit => spawnSync('git', ['cat-file', '-e', commit], {cwd: ROOT}).status === 0;
 
 const findProgram = (...names) => {
   for (const name of names) {
@@ -31,6 +35,7 @@ export const postgresProgram = name => {
 
 const NEEDS = {
   data: ['the real recordings in ../shared/data', () => existsSync(DATA)],
+  history: ["the first release in git's history", () => hasCommit(FIRST_RELEASE)],
   chromium: ['Chromium on PATH or in CHROMIUM', chromiumPath],
   ffmpeg: ['ffmpeg on PATH', () => findProgram('ffmpeg')],
   nginx: ['nginx and openssl on PATH', () => findProgram('nginx') && findProgram('openssl')],
