@@ -2,11 +2,17 @@ import {z} from 'zod';
 import {EpochMs, Id, Ms} from './common.js';
 import {COMPOUNDS} from './live.js';
 
+const Speed = z.int().nullable();
+
 export const Lap = z.object({
   sessionId: Id,
   driverId: Id,
   lap: z.int(),
   timeMs: Ms.nullable(),
+  timeEstimated: z
+    .boolean()
+    .optional()
+    .describe("True for a race's first lap, whose time is worked out from the start signal"),
   s1Ms: Ms.nullable(),
   s2Ms: Ms.nullable(),
   s3Ms: Ms.nullable(),
@@ -16,6 +22,10 @@ export const Lap = z.object({
   pitIn: z.boolean(),
   pitOut: z.boolean(),
   endedAt: EpochMs.nullable(),
+  speedsKph: z
+    .object({i1: Speed, i2: Speed, fl: Speed, st: Speed})
+    .nullish()
+    .describe('At the ends of sectors 1 and 2, the finish line and the speed trap'),
   hasTelemetry: z.boolean(),
 });
 
@@ -24,6 +34,7 @@ export const PitStop = z.object({
   driverId: Id,
   lap: z.int(),
   durationMs: Ms.describe('Time in the pit lane'),
+  stationaryMs: Ms.nullish().describe('Time at a standstill, where the feed gives it'),
 });
 
 export const Stint = z.object({
