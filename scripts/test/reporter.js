@@ -13,7 +13,13 @@ export default async function* reportOutcomes(events) {
     const state = (type === 'test:pass' || type === 'test:fail') && stateOf(type, data);
     if (!state) continue;
     const reason = typeof data.skip === 'string' ? ` (${data.skip})` : '';
-    outcomes.push({state, name: `${relative('.', data.file ?? '.')}: ${data.name}${reason}`});
+    const file = relative('.', data.file ?? '.');
+    outcomes.push({
+      state,
+      name: `${file}: ${data.name}${reason}`,
+      file,
+      ms: data.details.duration_ms,
+    });
   }
   yield JSON.stringify(outcomes);
 }

@@ -1,9 +1,9 @@
 import {readdirSync, readFileSync} from 'node:fs';
-import {availableParallelism} from 'node:os';
+import {availableParallelism, totalmem} from 'node:os';
 import {join} from 'node:path';
 import {needs, ROOT} from '../../test/support/needs.js';
 import {startCluster} from '../../test/support/postgres.js';
-import {runCheck, runJest, runNodeTests} from './runners.js';
+import {runCheck, runJest, runNodeTests, withScratchFile} from './runners.js';
 
 // An embedded database or a browser takes a good part of a gigabyte, and more than one core.
 const CORES = Math.min(availableParallelism(), 4);
@@ -19,45 +19,46 @@ const allTests = ['core', 'server', 'scripts', 'test']
 const backendTests = allTests.filter(file => !OWN_STAGE.test(file));
 const testsIn = folder => allTests.filter(file => file.startsWith(`${folder}/`));
 
-/** Whether a file opens the kind of store under test, itself or through a helper that it imports. */
-const opensTestStore = file => {
-  const source = readFileSync(join(ROOT, file), 'utf8');
-  const helpers = source.match(/(?<=\/)support\/(?!backend)\w+\.js/g) ?? [];
-  return (
-    /\b(startTestBackend|testStore)\b/.test(source) ||
-    helpers.some(helper => opensTestStore(join('test', helper)))
-  );
-};
+/** Those that asked for a store in the backend stage; until that has run, any might. */
+let storeTests = backendTests;
+
+const runOnEmbedded = options =>
+  withScratchFile(async list => {
+    const env = {F1C_TEST_STORE_USERS: list};
+    const outcomes = await runNodeTests(backendTests, {...options, env, concurrency: CORES});
+    const users = readFileSync(list, 'utf8').split('\n');
+    storeTests = backendTests.filter(file => users.includes(join(ROOT, file)));
+    return outcomes;
+  });
 
 /** Uses the server in F1C_TEST_POSTGRES, or else a throw-away one. */
-const runOnPostgres = async signal => {
+const runOnPostgres = async options => {
   const given = process.env.F1C_TEST_POSTGRES;
   const {skip} = given ? {} : needs('postgres');
   if (skip) return [{state: 'skipped', name: `the whole stage (${skip})`}];
   const cluster = given ? null : await startCluster();
   const env = {F1C_TEST_DATABASE: 'postgres', F1C_TEST_POSTGRES: given || cluster.url};
   try {
-    const files = backendTests.filter(opensTestStore);
-    return await runNodeTests(files, {signal, env, concurrency: CORES});
+    return await runNodeTests(storeTests, {...options, env, concurrency: CORES});
   } finally {
     cluster?.remove();
   }
 };
 
-/** `run(signal)` resolves with outcomes, and the signal aborts after `minutes`. */
+/** `run(options)` resolves with outcomes, and `options.signal` aborts after `minutes`. */
 export const STAGES = {
   lint: {
     title: 'ESLint and Prettier',
-    minutes: 5,
-    run: async signal => [
-      await runCheck(['eslint', '--max-warnings=0', '.'], {signal}),
-      await runCheck(['prettier', '--check', '.'], {signal}),
+    minutes: 10,
+    run: async options => [
+      await runCheck(['eslint', '--max-warnings=0', '.'], options),
+      await runCheck(['prettier', '--check', '.'], options),
     ],
   },
   backend: {
     title: 'the shared rules and the backend, on the embedded database',
     minutes: 20,
-    run: signal => runNodeTests(backendTests, {signal, concurrency: CORES}),
+    run: runOnEmbedded,
   },
   postgres: {
     title: 'the backend again, on a PostgreSQL server',
@@ -67,21 +68,36 @@ export const STAGES = {
   ops: {
     title: 'limits, faults, several backends and the installed package',
     minutes: 15,
-    run: signal => runNodeTests(testsIn('test/ops'), {signal, concurrency: CORES}),
+    run: options => runNodeTests(testsIn('test/ops'), {...options, concurrency: CORES}),
   },
   app: {
     title: "the app's screens and services, in Jest",
     minutes: 15,
-    run: signal => runJest({signal, concurrency: CORES}),
+    run: options => runJest({...options, concurrency: CORES}),
   },
   e2e: {
     title: 'the preview in Chromium',
     minutes: 25,
-    run: signal => runNodeTests(testsIn('test/e2e'), {signal, concurrency: HALF_THE_CORES}),
+    run: options => runNodeTests(testsIn('test/e2e'), {...options, concurrency: HALF_THE_CORES}),
   },
   native: {
     title: 'the release bundles and native projects',
     minutes: 20,
-    run: signal => runNodeTests(testsIn('test/native'), {signal, concurrency: HALF_THE_CORES}),
+    run: options => runNodeTests(testsIn('test/native'), {...options, concurrency: HALF_THE_CORES}),
   },
 };
+
+/*
+ * Stages in a lane run in turn, and lanes side by side. The first lane's tests spend much of their
+ * time waiting on the real clock, so the second, at a lower priority, has the cores meanwhile.
+ */
+const WAITING = ['e2e', 'ops'];
+const BUSY = ['lint', 'native', 'app', 'backend', 'postgres'];
+const HAS_ROOM = CORES === 4 && totalmem() > 7e9;
+
+export const LANES = HAS_ROOM
+  ? [
+      {stages: WAITING, yields: false},
+      {stages: BUSY, yields: true},
+    ]
+  : [{stages: Object.keys(STAGES), yields: false}];
