@@ -1,17 +1,33 @@
 import {spawn} from 'node:child_process';
 import {hash, randomUUID} from 'node:crypto';
 import {once} from 'node:events';
-import {cpSync, existsSync, mkdtempSync, readdirSync, readFileSync, rmSync} from 'node:fs';
+import {
+  appendFileSync,
+  cpSync,
+  existsSync,
+  mkdtempSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+} from 'node:fs';
 import {rename} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {setTimeout as sleep} from 'node:timers/promises';
+import {setFlagsFromString} from 'node:v8';
 import pg from 'pg';
 import {startBackend} from '../../server/backend.js';
 import {openDatabase} from '../../server/db/database.js';
 import {ROOT} from './needs.js';
 
-export const F1C = [process.execPath, join(ROOT, 'server/cli/f1c.js')];
+// Optimising the embedded database's WebAssembly costs each test backend seconds that its short
+// life never wins back. Benchmarks, which `node --test` does not start, run as users do.
+const V8_FLAGS = process.env.NODE_TEST_CONTEXT
+  ? ['--no-wasm-dynamic-tiering', '--no-wasm-tier-up']
+  : [];
+for (const flag of V8_FLAGS) setFlagsFromString(flag);
+
+export const F1C = [process.execPath, ...V8_FLAGS, join(ROOT, 'server/cli/f1c.js')];
 const MIGRATIONS = join(ROOT, 'server/db/migrations');
 
 const folders = [];
@@ -56,11 +72,17 @@ export const emptyPostgres = async (server = process.env.F1C_TEST_POSTGRES) => {
   return Object.assign(new URL(server), {pathname: `/${name}`}).href;
 };
 
-/** An empty store of the kind under test: embedded, unless F1C_TEST_DATABASE is `postgres`. */
-export const testStore = async () =>
-  process.env.F1C_TEST_DATABASE === 'postgres'
+/**
+ * An empty store of the kind under test: embedded, unless F1C_TEST_DATABASE is `postgres`. The test
+ * file signs the list in F1C_TEST_STORE_USERS, by which `npm test` knows what to run on both kinds.
+ */
+export const testStore = async () => {
+  const {F1C_TEST_DATABASE: kind, F1C_TEST_STORE_USERS: list} = process.env;
+  if (list) appendFileSync(list, `${process.argv[1]}\n`);
+  return kind === 'postgres'
     ? {store: scratchFolder(), databaseUrl: await emptyPostgres()}
     : {store: await emptyStore()};
+};
 
 /** `get(path)` gives the JSON of a 2xx and throws otherwise; `request` is fetch. */
 export const clientOf = url => {
