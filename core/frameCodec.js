@@ -134,6 +134,8 @@ const read = (type, pbf) => {
   return type.read(pbf);
 };
 
+export const isCurrentFrame = bytes => bytes[0] === MARK && bytes[1] === FORMAT;
+
 export const encodeFrame = value => written(frame, value, 1024).finish();
 
 export const decodeFrame = bytes => read(frame, new Pbf(bytes));

@@ -12,6 +12,8 @@ export const LIMITS = {
   socketsPerBackend: 50_000,
   // A frame must fit in a PostgreSQL notification (8,000 bytes) as base64; 22 cars take under 900.
   frameBytes: 5000,
+  // So must one revision's news of a timeline, which is about 200 bytes.
+  newsBytes: 5000,
   framesPerRequest: 600,
   // From one address, which a mobile carrier may share among thousands of phones.
   readsPerMinute: 120_000,

@@ -8,14 +8,15 @@ let airings = 0;
 
 /**
  * Airs a made-up session on a fake backend, a frame a second, from second `from` to `to`. The feed
- * that it returns has the `second` on air, and sends nothing while it is `paused`.
+ * that it returns has the `second` on air, sends nothing while it is `paused`, and puts the
+ * fields of its `head` into each packet.
  */
 export const goOnAir = (
   backend,
   {from = 60, to = Infinity, frameAt = makeFrame, ...header} = {},
 ) => {
   const id = `airing-${++airings}`;
-  const feed = {second: from - 1, paused: false};
+  const feed = {id, second: from - 1, paused: false, head: {}};
   Object.assign(
     backend.routes,
     timelineRoutes({...header, id, frameAt, lastSecond: () => feed.second}),
@@ -27,6 +28,7 @@ export const goOnAir = (
     if (feed.paused) return;
     const sentAt = Date.now();
     const head = {timelineId: id, sessionId: id, kind: 'live', speed: 1, revision: 1, lagMs: 0};
+    Object.assign(head, feed.head);
     const bytes = encodeFrame(frameAt(feed.second));
     const packet = () => encodePacket({...head, ended, sentAt, ageMs: Date.now() - sentAt}, bytes);
     backend.routes['/live/packet'] = packet;

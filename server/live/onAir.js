@@ -1,6 +1,7 @@
 import {EventEmitter} from 'node:events';
 import {encodePacket} from '../../core/frameCodec.js';
 import {Refusal} from '../errors.js';
+import {createNewsDesk} from './newsDesk.js';
 
 const FRAME = 'frame';
 const PAUSE = 'pause';
@@ -13,19 +14,20 @@ const HOLDS_AIR_MS = 3000;
 /** What is on air, the same on every backend. Emits `packet` with the bytes to send to phones. */
 export const createOnAir = db => {
   const events = new EventEmitter();
+  const desk = createNewsDesk(db);
   let latest = null;
   let paused = false;
   let expiry;
 
   const ageMs = () => Math.round(performance.now() - latest.heardAt);
-  const packet = () =>
-    latest ? encodePacket({...latest.head, ageMs: ageMs()}, latest.bytes) : NOTHING_ON_AIR;
+  const packetWith = news =>
+    latest ? encodePacket({...latest.head, ageMs: ageMs(), news}, latest.bytes) : NOTHING_ON_AIR;
 
   const show = next => {
     latest = next;
     clearTimeout(expiry);
     if (next) expiry = setTimeout(show, LINGER_MS, null).unref();
-    events.emit('packet', packet());
+    events.emit('packet', packetWith(next && desk.takeFor(next.head)));
   };
   db.listen(FRAME, ({head, frame}) =>
     show({head, bytes: Buffer.from(frame, 'base64'), heardAt: performance.now()}),
@@ -41,7 +43,8 @@ export const createOnAir = db => {
 
   return {
     events,
-    packet,
+    /** For a phone that polls or has just joined, and so may have missed the last few. */
+    packet: () => packetWith(desk.recent()),
     latest: () => latest,
 
     /** Sends a frame to phones. A live feed displaces a replay; otherwise the first keeps the air. */

@@ -1,11 +1,13 @@
 import {z} from 'zod';
+import {isCurrentFrame} from '../../core/frameCodec.js';
 import {Airing} from '../../core/schemas/live.js';
 import {parseOrRefuse} from '../errors.js';
 import {LIMITS} from '../limits.js';
 
 export const FrameBytes = z
   .instanceof(Uint8Array)
-  .refine(bytes => bytes.length <= LIMITS.frameBytes, 'Too large');
+  .refine(bytes => bytes.length <= LIMITS.frameBytes, 'Too large')
+  .refine(isCurrentFrame, 'In another format: run the same release of f1c as the backend');
 
 const AirInput = Airing.extend({frame: FrameBytes});
 

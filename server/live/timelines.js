@@ -1,31 +1,54 @@
+import {isDeepStrictEqual} from 'node:util';
+import {newsBetween} from '../../core/timelineNews.js';
 import {markStale} from '../db/meta.js';
 import {sliceParams} from '../db/rows.js';
+import {LIMITS} from '../limits.js';
+
+/** The topic on which every backend hears what is new in a timeline. */
+export const NEWS = 'news';
+
+/** News that is too long for a notification goes untold, and phones fetch the timeline instead. */
+const announce = async (tx, id, before, after) => {
+  const news = newsBetween(before, after, isDeepStrictEqual);
+  if (!news || Buffer.byteLength(JSON.stringify(news)) > LIMITS.newsBytes) return;
+  await tx.notify(NEWS, {id, news});
+};
+
+const withHeader = ({header, ...row}) => ({...header, ...row});
 
 /**
- * Stores a timeline's header (`type`, `eventName`, `startT`, `roster`, `messages`, `flags`) and
- * returns its revision. `track` is the geometry learned from this session; without one, the
- * layout's is served.
+ * Stores a timeline's header (`type`, `eventName`, `startT`, `roster`, `messages`, `flags`,
+ * `moments`) and returns its revision. `track` is the geometry learned from this session; without
+ * one, the layout's is served.
  */
 export const saveTimeline = async (
   tx,
   {id, sessionId, layoutId = null, track = null, ...header},
 ) => {
-  const [{revision}] = await tx.query(
-    `insert into timelines as old (id, session_id, layout_id, header, track)
-     values ($1, $2, $3, $4::jsonb, $5::jsonb)
+  const [before] = await tx.query(
+    'select header, revision, track_revision from timelines where id = $1 for update',
+    [id],
+  );
+  const [after] = await tx.query(
+    `insert into timelines as old (id, session_id, layout_id, header, track, revision, track_revision)
+     select $1, $2, $3, $4::jsonb, $5::jsonb, next, next from nextval('timeline_revisions') as next
      on conflict (id) do update set
        session_id = excluded.session_id,
        layout_id = excluded.layout_id,
        header = excluded.header,
        track = excluded.track,
-       revision = old.revision +
-         ((old.header, old.track) is distinct from (excluded.header, excluded.track))::int,
-       track_revision = old.track_revision + (old.track is distinct from excluded.track)::int
-     returning revision`,
+       revision = case when (old.header, old.track) is distinct from (excluded.header, excluded.track)
+         then excluded.revision else old.revision end,
+       track_revision = case when old.track is distinct from excluded.track
+         then excluded.revision else old.track_revision end
+     returning header, revision, track_revision`,
     [id, sessionId, layoutId, JSON.stringify(header), track && JSON.stringify(track)],
   );
   await markStale(tx, id);
-  return revision;
+  if (before && before.revision !== after.revision) {
+    await announce(tx, id, withHeader(before), withHeader(after));
+  }
+  return after.revision;
 };
 
 /** Stores frames, each `{t, bytes}` from `encodeFrame`. One that phones may have seen stays. */
@@ -68,9 +91,7 @@ export const readTimeline = async (db, id) => {
      from timelines where id = $1`,
     [id],
   );
-  if (!row) return null;
-  const {header, ...rest} = row;
-  return {...header, ...rest};
+  return row ? withHeader(row) : null;
 };
 
 /** Frames from `from` to `to` inclusive, oldest first, each `{t, bytes}`. */

@@ -62,8 +62,9 @@ export const refreshTimelines = tx =>
     `update timelines t set
        layout_id = e.layout_id,
        header = jsonb_set(t.header, '{eventName}', to_jsonb(e.name)),
-       revision = t.revision + 1,
-       track_revision = t.track_revision + (t.layout_id is distinct from e.layout_id)::int
+       revision = nextval('timeline_revisions'),
+       track_revision = case when t.layout_id is distinct from e.layout_id
+         then nextval('timeline_revisions') else t.track_revision end
      from sessions s join events e on e.id = s.event_id
      where s.id = t.session_id
        and (t.layout_id, t.header->>'eventName') is distinct from (e.layout_id, e.name)`,

@@ -16,7 +16,7 @@ export const backendSlice = createSavedSlice({
 
 export const connectionSlice = createSlice({
   name: 'connection',
-  initialState: {online: true, onAirSessionId: null, onAirKind: null},
+  initialState: {online: true, onAirSessionId: null, onAirKind: null, outdated: false},
   reducers: {connectionChanged: (state, {payload}) => Object.assign(state, payload)},
 });
 
@@ -24,4 +24,5 @@ export const {backendDescribed} = backendSlice.actions;
 export const {connectionChanged} = connectionSlice.actions;
 export const selectDemo = state => state.backend.demo;
 export const selectOnline = state => state.connection.online;
+export const selectOutdated = state => state.connection.outdated;
 export const selectConnection = state => state.connection;

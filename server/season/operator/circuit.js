@@ -43,7 +43,8 @@ export const setCircuit = async (tx, {id, start, direction, reset}) => {
     direction ? direction === 'clockwise' : kept.clockwise,
   ]);
   await tx.query(
-    `update timelines set revision = revision + 1, track_revision = track_revision + 1
+    `update timelines
+     set revision = nextval('timeline_revisions'), track_revision = nextval('timeline_revisions')
      where layout_id = $1 and track is null`,
     [layout.id],
   );

@@ -51,7 +51,7 @@ test('phones are told to fetch the track of a session stored on that outline aga
   await saveTimeline(db, {id, sessionId: id, layoutId: 'north-ring-1'});
   const {trackRevision} = await readTimeline(db, id);
   await f1c('circuit', 'set', 'north-ring', '--start', '5');
-  assert.equal((await readTimeline(db, id)).trackRevision, trackRevision + 1);
+  assert.ok((await readTimeline(db, id)).trackRevision > trackRevision);
 });
 
 test('an unknown circuit or an unsure setting gives one line and changes nothing', async () => {

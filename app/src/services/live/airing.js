@@ -4,9 +4,6 @@ import {LONGEST_STEP_MS} from './frameBuffer';
 import {createPlayhead} from './playhead';
 import {createTimelineKeeper} from './timeline';
 
-// After so long without a packet, the timeline may have begun again under the same id.
-const LONG_ABSENCE_MS = 60_000;
-
 /** One run of one timeline on air, from its first packet: its frames, header and clock. */
 export const createAiring = (first, onLoaded) => {
   const keeper = createTimelineKeeper(first.timelineId, onLoaded);
@@ -25,8 +22,8 @@ export const createAiring = (first, onLoaded) => {
 
     hear: packet => {
       airing.playhead.buffer.add(packet.frame);
+      if (packet.news) keeper.hear(packet.news);
       if (packet.frame.t < airing.newest.frame.t) return;
-      if (packet.frame.t - airing.newest.frame.t > LONG_ABSENCE_MS) keeper.doubt();
       heardAt = steadyNow() - packet.ageMs;
       airing.newest = packet;
       airing.clock.hear(packet);

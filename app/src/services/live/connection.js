@@ -1,6 +1,7 @@
 import {decodePacket} from '../../../../core/frameCodec';
 import {steadyNow} from '../../utils/steadyNow';
 import {addressOf, requestBytes} from '../api';
+import {decodeFromBackend} from './decoding';
 
 const POLL_EVERY_MS = 1000;
 const POLL_TIMEOUT_MS = 3000;
@@ -14,10 +15,10 @@ const LAST_RETRY_MS = 16_000;
 // Phones that lost the backend together must not come back together.
 const jittered = ms => ms * (0.5 + Math.random() / 2);
 
-/** Undefined for bytes that are no packet, such as a Wi-Fi network's sign-in page. */
+/** Undefined for bytes that cannot be read, such as a Wi-Fi network's sign-in page. */
 const readPacket = bytes => {
   try {
-    return decodePacket(bytes);
+    return decodeFromBackend(decodePacket, bytes);
   } catch {
     return undefined;
   }

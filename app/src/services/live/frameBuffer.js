@@ -2,6 +2,7 @@ import {decodeFrames} from '../../../../core/frameCodec';
 import {SECOND_MS} from '../../constants/time';
 import {steadyNow} from '../../utils/steadyNow';
 import {requestBytes} from '../api';
+import {decodeFromBackend} from './decoding';
 
 /** Frames further apart than this are not joined up. */
 export const LONGEST_STEP_MS = 5000;
@@ -43,7 +44,8 @@ export const createFrameBuffer = (timelineId, onLoaded) => {
     holdOff(Infinity);
     try {
       const span = `from=${missing[0]}&to=${missing.at(-1)}`;
-      decodeFrames(await requestBytes(`/timelines/${timelineId}/frames?${span}`)).forEach(add);
+      const bytes = await requestBytes(`/timelines/${timelineId}/frames?${span}`);
+      decodeFromBackend(decodeFrames, bytes).forEach(add);
       missing.filter(t => !frames.has(t)).forEach(t => holes.add(t));
       holdOff(RETRY_HOLE_MS);
     } catch {

@@ -1,10 +1,12 @@
 import {SECOND_MS} from '../../constants/time';
 import {store} from '../../store';
+import {selectOutdated} from '../../store/backend';
 import {playbackChanged, playbackClosed} from '../../store/live';
 import {whileInForeground} from '../foreground';
 
 // Nobody reads a tower that changes more often than this, so fast playback passes frames over.
 const SHORTEST_STEP_MS = 250;
+const OUTDATED = {status: 'outdated', frame: null, motion: null};
 
 const untilNextFrame = motion => {
   const next = motion?.frames[1];
@@ -26,7 +28,7 @@ export const createRunner = (source, {step, connect}) => {
 
   const refresh = () => {
     if (!running) return;
-    const shown = step();
+    const shown = {...step(), ...(selectOutdated(store.getState()) && OUTDATED)};
     clearTimeout(timer);
     timer = setTimeout(refresh, untilNextFrame(shown.motion));
     store.dispatch(playbackChanged({source, ...shown}));

@@ -1,45 +1,62 @@
 import {Timeline, Track} from '../../../../core/schemas/live';
+import {withNews} from '../../../../core/timelineNews';
 import {steadyNow} from '../../utils/steadyNow';
 import {requestJson} from '../api';
 
 const RETRY_MS = 1000;
+// Every phone learns of a change from the same packet. They must not all ask for it at once.
+const SPREAD_MS = 3000;
+// Enough for what comes while the timeline is loading.
+const NEWS_KEPT = 20;
 const KnownTrack = Track.nullable();
 
 /** `{timeline, track}`. The track of an earlier answer is kept unless its revision has changed. */
 export const loadTimeline = async (id, earlier) => {
-  const timeline = await requestJson(`/timelines/${id}`, Timeline);
-  const isSameTrack = earlier?.timeline.trackRevision === timeline.trackRevision;
-  const track = isSameTrack
-    ? earlier.track
-    : await requestJson(`/timelines/${id}/track`, KnownTrack);
-  return {timeline, track};
+  const loadHeader = () => requestJson(`/timelines/${id}`, Timeline);
+  const loadTrack = () => requestJson(`/timelines/${id}/track`, KnownTrack);
+  if (!earlier) {
+    const [timeline, track] = await Promise.all([loadHeader(), loadTrack()]);
+    return {timeline, track};
+  }
+  const timeline = await loadHeader();
+  const isSameTrack = earlier.timeline.trackRevision === timeline.trackRevision;
+  return {timeline, track: isSameTrack ? earlier.track : await loadTrack()};
 };
 
-/** Keeps a running timeline's header and track as new as the packets say that they are. */
+/**
+ * Keeps a running timeline's header and track as new as the packets say that they are: from the
+ * news in the packets or, when some was missed, by loading them again.
+ */
 export const createTimelineKeeper = (id, onLoaded) => {
   let loaded = null;
-  let doubted = false;
-  let askAgainAt = -Infinity;
+  let news = [];
+  let askAt = -Infinity;
+
+  const keep = known => {
+    const timeline = withNews(known.timeline, news);
+    loaded = timeline === known.timeline ? known : {...known, timeline};
+  };
 
   const load = async () => {
-    askAgainAt = Infinity;
+    askAt = Infinity;
     const answer = await loadTimeline(id, loaded).catch(() => null);
-    askAgainAt = steadyNow() + RETRY_MS;
+    askAt = steadyNow() + RETRY_MS;
     if (!answer) return;
-    loaded = answer;
-    doubted = false;
+    keep(answer);
     onLoaded();
   };
 
   return {
+    hear: packetNews => {
+      news = [...news, ...packetNews].slice(-NEWS_KEPT);
+      if (loaded) keep(loaded);
+    },
+
     /** What has been loaded, or null. If that is older than `revision`, a newer one is sent for. */
     atRevision: revision => {
-      const isStale = !loaded || doubted || loaded.timeline.revision < revision;
-      if (isStale && steadyNow() >= askAgainAt) load();
+      if (loaded?.timeline.revision >= revision) askAt = null;
+      else if (steadyNow() >= (askAt ??= steadyNow() + Math.random() * SPREAD_MS)) load();
       return loaded;
-    },
-    doubt: () => {
-      doubted = true;
     },
   };
 };
