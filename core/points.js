@@ -10,6 +10,7 @@ const SHORTENED = [
   {below: 0.75, scale: [19, 14, 12, 10, 8, 6, 4, 3, 2, 1]},
 ];
 const FEWEST_LAPS = 2;
+const DOUBLE_POINTS_EVENT = '2014-abu-dhabi';
 
 const sprintScale = (year, share) => {
   if (year <= 2021) return share < 0.75 ? [] : SPRINT_2021;
@@ -28,11 +29,12 @@ const hasFastestLapPoint = (year, share) => year >= 2019 && year <= 2024 && shar
  * The points for a position (null when unclassified) in a session. Without both `leaderLaps` and
  * the scheduled `totalLaps`, the race counts as run to its full distance.
  */
-export const pointsFor = ({position, fastestLap}, {year, type, leaderLaps, totalLaps}) => {
+export const pointsFor = ({position, fastestLap}, {year, type, eventId, leaderLaps, totalLaps}) => {
   if (!position || (leaderLaps ?? FEWEST_LAPS) < FEWEST_LAPS) return 0;
   const share = leaderLaps && totalLaps ? leaderLaps / totalLaps : 1;
   if (type === 'Sprint') return sprintScale(year, share)[position - 1] ?? 0;
   if (type !== 'Race') return 0;
   const bonus = fastestLap && position <= 10 && hasFastestLapPoint(year, share) ? 1 : 0;
-  return (grandPrixScale(year, share)[position - 1] ?? 0) + bonus;
+  const factor = eventId === DOUBLE_POINTS_EVENT ? 2 : 1;
+  return factor * (grandPrixScale(year, share)[position - 1] ?? 0) + bonus;
 };

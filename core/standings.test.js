@@ -38,6 +38,15 @@ test('of two level on every finish, the one who got there first stays ahead', ()
   assert.equal(leader.refId, 'b');
 });
 
+test('from 2025, qualifying parts those who are level on every finish', () => {
+  const rounds = roundsOf(
+    [sessionOf('Q', [A, B]), sessionOf('Race', [B, A])],
+    [sessionOf('Q', [A, B]), sessionOf('Race', [A, B])],
+  );
+  assert.equal(computeStandings(2025, rounds)[0].refId, 'a');
+  assert.equal(computeStandings(2024, rounds)[0].refId, 'b');
+});
+
 test('a row has its position before the round, and its total after each', () => {
   const [leader] = driversAfter([sessionOf('Race', [A, B])], [sessionOf('Race', [B])]);
   assert.deepEqual([leader.refId, leader.previousPosition], ['b', 2]);

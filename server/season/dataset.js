@@ -11,7 +11,11 @@ import {SESSION_TYPES} from '../../core/sessions.js';
 
 export const eventIdFor = (year, grandPrixId) => `${year}-${grandPrixId}`;
 
-const ListedResult = Result.omit({sessionId: true, provisional: true});
+const ListedResult = Result.omit({
+  sessionId: true,
+  provisional: true,
+  positionWithoutPenalties: true,
+});
 const ListedPitStop = z.object({number: z.int(), lap: z.int(), durationMs: Ms});
 export const FanVote = z.object({driverId: Id, percentage: z.number()});
 
@@ -22,7 +26,7 @@ const ListedSession = z.object({
   pitStops: z.array(ListedPitStop).nullish().describe("Served in place of the feed's"),
 });
 
-const ListedEvent = Event.omit({id: true, season: true}).extend({
+const ListedEvent = Event.omit({id: true, season: true, earlierPitLaneMs: true}).extend({
   sessions: z.array(ListedSession),
   fanVotes: z.array(FanVote).default([]).describe('The official Driver of the Day figures'),
   deductions: z

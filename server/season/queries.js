@@ -1,10 +1,10 @@
-import {isRace, sessionKind} from '../../core/sessions.js';
-import {computeStandings} from '../../core/standings.js';
+import {sessionKind} from '../../core/sessions.js';
 import {notFound} from '../errors.js';
 import {nameCar, readDirectory, seasonEntryLists} from './entries.js';
-import {bestClassifications, withDrivers} from './results.js';
+import {localDaysOf} from './localDays.js';
+import {earlierPitLaneTimes} from './pitStops.js';
 import {seasonEventRows, seasonSessionRows} from './sessionRows.js';
-import {dateOf, describeSession, inWeekendOrder, isCancelled} from './sessionState.js';
+import {describeSession, inWeekendOrder} from './sessionState.js';
 
 export {readResults} from './results.js';
 export {readCircuit} from './tracks.js';
@@ -29,20 +29,10 @@ export const readCalendar = async (db, year) => {
     .filter(event => event.sessions.length > 0);
 };
 
-/** An event's days follow the sessions that the operator has moved. */
-const datesOf = ({startDate, raceDate, sessions}) => {
-  const race = sessions.find(session => session.type === 'Race');
-  return {
-    startDate: dateOf(sessions[0].operatorStart ?? startDate),
-    raceDate: dateOf(race?.operatorStart ?? raceDate),
-  };
-};
-
 const describeEvent = (row, now) => {
   const {fanVotes, deductions, listed, sessions, ...event} = row;
   return {
     ...event,
-    ...datesOf(row),
     sessions: sessions.map(session => describeSession(session, now)),
   };
 };
@@ -86,11 +76,16 @@ const readField = async (db, year) => {
 };
 
 /** All that is stored of a season. None of it depends on the clock, so it can be cached. */
-export const loadSeason = async (db, year) => ({
-  year,
-  calendar: await readCalendar(db, year),
-  ...(await readField(db, year)),
-});
+export const loadSeason = async (db, year) => {
+  const events = await readCalendar(db, year);
+  const pitLaneTimes = await earlierPitLaneTimes(db, year);
+  const calendar = events.map(event => ({
+    ...event,
+    ...localDaysOf(event),
+    earlierPitLaneMs: pitLaneTimes.get(event.id) ?? null,
+  }));
+  return {year, calendar, ...(await readField(db, year))};
+};
 
 /** A loaded season as the SeasonDetail of the moment `now`. */
 export const describeSeason = ({year, calendar, drivers, teams}, now = Date.now()) => ({
@@ -102,40 +97,6 @@ export const describeSeason = ({year, calendar, drivers, teams}, now = Date.now(
 });
 
 export const readSeason = async (db, year) => describeSeason(await loadSeason(db, year));
-
-const eventsUpTo = (calendar, eventId) => {
-  if (!eventId) return calendar;
-  const index = calendar.findIndex(event => event.id === eventId);
-  if (index < 0) throw notFound(`event ${eventId} in that season`);
-  return calendar.slice(0, index + 1);
-};
-
-const sessionsBefore = (calendar, sessionId) => {
-  const rows = calendar.flatMap(event => event.sessions);
-  const index = sessionId ? rows.findIndex(row => row.id === sessionId) : rows.length;
-  if (index < 0) throw notFound(`session ${sessionId} in that season`);
-  return rows.slice(0, index);
-};
-
-/** Standing[] after the event `after`, or so far, leaving out session `without` and all later. */
-export const readStandings = async (db, year, {after, without} = {}) => {
-  const calendar = await readCalendar(db, year);
-  const ids = sessionsBefore(calendar, without)
-    .filter(row => isRace(row.type) && !isCancelled(row))
-    .map(row => row.id);
-  const classifications = await bestClassifications(db, ids);
-  const results = new Map(classifications.map(best => [best.sessionId, withDrivers(best)]));
-  const rounds = eventsUpTo(calendar, after)
-    .map(({id, deductions, sessions}) => ({
-      eventId: id,
-      deductions,
-      sessions: sessions
-        .filter(row => results.has(row.id))
-        .map(row => ({type: row.type, results: results.get(row.id)})),
-    }))
-    .filter(round => round.sessions.length > 0);
-  return computeStandings(year, rounds);
-};
 
 /** The official Driver of the Day figures, oldest event first and its winner first. */
 export const officialFanVotes = async db => {

@@ -12,7 +12,7 @@ import {hasRecentFrame} from './sessionState.js';
 import {layoutTrack, saveLearnedTrack} from './tracks.js';
 
 export {sessionCars, sessionEntries} from './entries.js';
-export {officialPitStops} from './results.js';
+export {officialPitStops} from './pitStops.js';
 export {layoutTrack, sessionTypeOf};
 
 export const sessionExists = async (db, id) => (await findSessionRow(db, id)) !== null;

@@ -1,3 +1,4 @@
+import {withPenaltiesUndone} from '../../core/penalties.js';
 import {pointsFor} from '../../core/points.js';
 import {markChanged} from '../db/meta.js';
 import {requireSessionRow} from './sessionRows.js';
@@ -30,21 +31,11 @@ export const readResults = async (db, sessionId) => {
     return [];
   }
   const provisional = best.source === 'provisional';
-  return withDrivers(best).map(result => ({sessionId, ...result, provisional}));
-};
-
-/** PitStop[] as the dataset gave them, or null if it gave none. */
-export const officialPitStops = async (db, sessionId) => {
-  const [official] = await db.query(
-    `select pit_stops, cars from classifications join entries using (session_id, source)
-     where session_id = $1 and source = 'official'`,
-    [sessionId],
-  );
-  if (!official?.pitStops) return null;
-  const driverIds = new Map(official.cars.map(car => [car.number, car.driverId]));
-  return official.pitStops
-    .filter(stop => driverIds.has(stop.number))
-    .map(({number, ...stop}) => ({sessionId, driverId: driverIds.get(number), ...stop}));
+  return withPenaltiesUndone(withDrivers(best)).map(result => ({
+    sessionId,
+    ...result,
+    provisional,
+  }));
 };
 
 /**
@@ -73,9 +64,9 @@ export const saveClassification = async (tx, {sessionId, source, results}) => {
 };
 
 /** Results with points by the rules, for those that have none. */
-const withPoints = (results, {season, type}, totalLaps) => {
+const withPoints = (results, {season, type, eventId}, totalLaps) => {
   const leaderLaps = results[0].laps || undefined;
-  const race = {year: season, type, leaderLaps, totalLaps};
+  const race = {year: season, type, eventId, leaderLaps, totalLaps};
   return results.map(result => ({...result, points: result.points ?? pointsFor(result, race)}));
 };
 

@@ -1,14 +1,15 @@
 import {z} from 'zod';
 import {Id} from '../../core/schemas/common.js';
-import {Circuit, Result, Season, SeasonDetail, Standing} from '../../core/schemas/season.js';
 import {
-  describeSeason,
-  listSeasons,
-  loadSeason,
-  readCircuit,
-  readResults,
-  readStandings,
-} from './queries.js';
+  Circuit,
+  EntrantSeason,
+  Result,
+  Season,
+  SeasonDetail,
+  Standing,
+} from '../../core/schemas/season.js';
+import {describeSeason, listSeasons, loadSeason, readCircuit, readResults} from './queries.js';
+import {readEntrantSeason, readStandings} from './standings.js';
 
 const ById = z.object({id: Id});
 const ByYear = z.object({
@@ -16,6 +17,10 @@ const ByYear = z.object({
     .string()
     .regex(/^\d{4}$/)
     .transform(Number),
+});
+const AsOf = z.object({
+  after: Id.optional().describe('An event: the standings as they were after it'),
+  without: Id.optional().describe('A session: the standings as they were before it'),
 });
 
 export const seasonRoutes = [
@@ -39,12 +44,18 @@ export const seasonRoutes = [
     path: '/seasons/:year/standings',
     summary: "The drivers' standings, then the teams'",
     params: ByYear,
-    query: z.object({
-      after: Id.optional().describe('An event: the standings as they were after it'),
-      without: Id.optional().describe('A session: the standings as they were before it'),
-    }),
+    query: AsOf,
     response: z.array(Standing),
     handler: ({db, params, query}) => readStandings(db, params.year, query),
+  },
+  {
+    path: '/seasons/:year/standings/:kind/:refId',
+    summary: "A driver's or team's season, round by round and against team-mates",
+    params: ByYear.extend({kind: Standing.shape.kind, refId: Id}),
+    query: AsOf,
+    response: EntrantSeason,
+    handler: ({db, params: {year, ...entrant}, query}) =>
+      readEntrantSeason(db, year, entrant, query),
   },
   {
     path: '/circuits/:id',

@@ -4,6 +4,8 @@ import {parseDuration} from '../../../core/times.js';
 
 // Any other code (DNQ, DNPQ, DNP) is a car that did not take the start.
 const STATUSES = {DNF: 'DNF', NC: 'NC', DSQ: 'DSQ', EX: 'DSQ'};
+const PIT_LANE = 'PL';
+const BACK_OF_GRID = 'SFB';
 
 const placeOf = text => (/^\d+$/.test(text) ? Number(text) : null);
 
@@ -40,7 +42,18 @@ const raceGapOf = (row, winner) => {
   return listedGapOf(row) === null ? null : listedGapOf(row) - (listedGapOf(winner) ?? 0);
 };
 
-export const raceResults = (rows, {grid, fastestLaps}) =>
+/** The grid's own file adds penalties, and the slots of cars that then did not start. */
+const startOf = (row, slot, qualified) => {
+  const position = row.gridPosition ?? slot?.position;
+  return {
+    gridPosition: placeOf(position),
+    pitLaneStart: position === PIT_LANE,
+    qualifyingPosition: qualified?.position ?? null,
+    gridPenalty: slot?.gridPenalty === BACK_OF_GRID ? 'back' : placeOf(slot?.gridPenalty),
+  };
+};
+
+export const raceResults = (rows, {grid, qualifying, fastestLaps}) =>
   withoutRepeats(rows).map((row, index, [winner]) => {
     const result = resultOf(row);
     const isOwn = other => other.driverId === row.driverId;
@@ -50,7 +63,8 @@ export const raceResults = (rows, {grid, fastestLaps}) =>
       ...result,
       gapMs: index > 0 && result.position && lapsDown === 0 ? raceGapOf(row, winner) : null,
       lapsDown,
-      gridPosition: placeOf(row.gridPosition ?? grid.find(isOwn)?.position),
+      ...startOf(row, grid.find(isOwn), qualifying.find(isOwn)),
+      timePenaltyMs: row.timePenalty,
       bestLapMs: fastestLaps.find(isOwn)?.time ?? null,
       fastestLap: fastestLaps[0]?.driverId === row.driverId,
     };

@@ -14,11 +14,10 @@ const besideRace = (folder, type, name) =>
 
 const classify = (rows, folder, type) => {
   if (!isRace(type)) return isQualifying(type) ? qualifyingResults(rows) : practiceResults(rows);
-  // The grid's own file adds only the slots of cars that then did not start.
-  const needsGrid = rows.some(row => row.gridPosition === null);
-  const gridFile = besideRace(folder, type, 'starting-grid-positions');
+  const qualifying = resultsFile(folder, type === 'Race' ? 'Q' : 'SQ');
   return raceResults(rows, {
-    grid: needsGrid ? readList(gridFile, shapes.Grid) : [],
+    grid: readList(besideRace(folder, type, 'starting-grid-positions'), shapes.Grid),
+    qualifying: qualifyingResults(readList(qualifying, shapes.Results)),
     fastestLaps: readList(besideRace(folder, type, 'fastest-laps'), shapes.FastestLaps),
   });
 };
@@ -87,11 +86,15 @@ export const readRace = (folder, lookUp) => {
     countryCode: country.alpha2Code,
     startDate: race.freePractice1Date ?? addDays(race.date, -WEEKEND_DAYS),
     raceDate: race.date,
+    lengthM: Math.round(race.courseLength * 1000),
+    turns: race.turns,
+    laps: race.scheduledLaps ?? race.laps,
+    sprintLaps: race.sprintRaceScheduledLaps ?? race.sprintRaceLaps,
     sessions: SESSION_TYPES.map(type => readSession(folder, race, type)).filter(Boolean),
     fanVotes: votes.filter(vote => vote.percentage !== null),
   };
   const course = {
-    lengthM: Math.round(race.courseLength * 1000),
+    lengthM: event.lengthM,
     clockwise: race.direction !== 'ANTI_CLOCKWISE',
   };
   return {event, course};

@@ -19,6 +19,7 @@ export const Results = z.array(
     constructorId: Id,
     laps: optional(Whole),
     time: optional(Duration),
+    timePenalty: optional(Text.transform(text => text.replace('+', '')).pipe(Duration)),
     gap: optional(Text),
     reasonRetired: optional(Text),
     points: optional(Decimal),
@@ -29,7 +30,9 @@ export const Results = z.array(
   }),
 );
 
-export const Grid = z.array(z.object({position: optional(Text), driverId: Id}));
+export const Grid = z.array(
+  z.object({position: optional(Text), driverId: Id, gridPenalty: optional(Text)}),
+);
 export const FastestLaps = z.array(z.object({driverId: Id, time: optional(Duration)}));
 export const PitStops = z.array(z.object({driverId: Id, lap: Whole, time: optional(Duration)}));
 export const FanVotes = z.array(z.object({driverId: Id, percentage: optional(Decimal)}));
@@ -59,6 +62,11 @@ export const Race = z.object({
   circuitLayoutId: optional(Id),
   direction: optional(Text),
   courseLength: Decimal,
+  turns: optional(Whole),
+  laps: optional(Whole),
+  scheduledLaps: optional(Whole),
+  sprintRaceLaps: optional(Whole),
+  sprintRaceScheduledLaps: optional(Whole),
   sprintQualifyingFormat: optional(Text),
 });
 

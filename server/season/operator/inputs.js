@@ -26,6 +26,7 @@ const ResultRow = Result.pick({
   gapMs: true,
   points: true,
   gridPosition: true,
+  pitLaneStart: true,
   q1Ms: true,
   q2Ms: true,
   q3Ms: true,

@@ -65,9 +65,15 @@ const withTimesInOrder = (results, rows) => {
 };
 
 /** No distance is stored, but the stored winner's points show whether a race was cut short. */
-const raceRunOf = (rows, {season, type}) => {
+const raceRunOf = (rows, {season, type, eventId}) => {
   const winner = rows.map(row => row.stored).find(stored => stored.position === 1);
-  const runs = DISTANCES.map(leaderLaps => ({year: season, type, leaderLaps, totalLaps: 100}));
+  const runs = DISTANCES.map(leaderLaps => ({
+    year: season,
+    type,
+    eventId,
+    leaderLaps,
+    totalLaps: 100,
+  }));
   return runs.find(run => winner && pointsFor(winner, run) === winner.points) ?? runs[0];
 };
 
@@ -86,6 +92,18 @@ const pointsOf = (rows, {origin, position, points}, byRules) => {
   return points ?? byRules;
 };
 
+/** A file's `grid` replaces the stored slot. What qualifying and the stewards did before it stands. */
+const startOf = ({stored, gridPosition = stored.gridPosition ?? null, ...row}) => ({
+  gridPosition,
+  pitLaneStart: gridPosition === null && (row.pitLaneStart ?? stored.pitLaneStart ?? false),
+  qualifyingPosition: stored.qualifyingPosition ?? null,
+  gridPenalty: stored.gridPenalty ?? null,
+});
+
+/** A stored penalty is part of the stored time, and says nothing of a corrected one. */
+const penaltyOf = ({time, position}, {stored}) =>
+  (time === stored.time && (time || position === stored.position) && stored.timePenaltyMs) || null;
+
 const raceResults = (results, rows, session) => {
   const [winner] = results;
   const run = raceRunOf(rows, session);
@@ -95,8 +113,12 @@ const raceResults = (results, rows, session) => {
     const laps = row.lapsDown && !row.laps ? Math.max(0, winner.laps - row.lapsDown) : result.laps;
     const ranToEnd = result.position !== null || result.status === 'NC';
     const lapsDown = ranToEnd ? (row.lapsDown ?? Math.max(0, laps && winner.laps - laps)) : 0;
-    const {gridPosition = null, bestLapMs = null} = {...row.stored, ...row};
-    const extras = {gridPosition, bestLapMs, fastestLap: row === fastest};
+    const extras = {
+      ...startOf(row),
+      timePenaltyMs: penaltyOf(result, row),
+      bestLapMs: row.stored.bestLapMs ?? null,
+      fastestLap: row === fastest,
+    };
     return {
       ...result,
       ...extras,

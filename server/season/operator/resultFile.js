@@ -89,7 +89,10 @@ const CELLS = {
     return {status: statusOf(text)};
   },
   reason: reason => ({reason}),
-  grid: text => ({gridPosition: PIT_LANE.test(text) ? null : wholeOf(text) || null}),
+  grid: text => ({
+    gridPosition: PIT_LANE.test(text) ? null : wholeOf(text) || null,
+    pitLaneStart: PIT_LANE.test(text),
+  }),
   q1: segmentReader('q1Ms'),
   q2: segmentReader('q2Ms'),
   q3: segmentReader('q3Ms'),
