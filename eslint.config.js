@@ -5,6 +5,12 @@ import globals from 'globals';
 const PHONE_CODE = ['app/index.js', 'app/App.js', 'app/src/**/*.js', 'core/**/*.js'];
 const TESTS = ['**/*.test.js', 'app/test/**'];
 const notOnHermes = name => `Hermes has no ${name}; Node and Chromium would hide that.`;
+const NOT_ON_A_PHONE = {group: ['node:*', '**/server/**']};
+const PAST_THE_HORIZON = {
+  group: ['@tanstack/react-query', '**/services/api', '**/services/calendar'],
+  importNames: ['useQuery', 'useQueries', 'requestJson', 'requestBytes', 'cachedSessions'],
+  message: 'Screens get data from src/hooks, which hold back what the fan has not seen.',
+};
 
 // Each part of the server imports only from the rows above its own.
 const SERVER_LAYERS = [
@@ -114,7 +120,12 @@ export default [
           ['AbortSignal', 'any'],
         ].map(([object, property]) => ({object, property, message: notOnHermes(property)})),
       ],
-      'no-restricted-imports': ['error', {patterns: ['node:*', '**/server/**']}],
+      'no-restricted-imports': ['error', {patterns: [NOT_ON_A_PHONE]}],
     },
+  },
+  {
+    files: ['app/src/{components,screens}/**/*.js'],
+    ignores: TESTS,
+    rules: {'no-restricted-imports': ['error', {patterns: [NOT_ON_A_PHONE, PAST_THE_HORIZON]}]},
   },
 ];

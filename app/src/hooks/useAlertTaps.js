@@ -1,12 +1,12 @@
 import {useEffect, useState} from 'react';
+import {stateAt} from '../../../core/horizon';
 import {cachedSessions} from '../services/calendar';
 import {trueNow} from '../services/clock';
 import {PushService} from '../services/push/PushService';
-import {sessionAsSeen} from '../utils/calendar';
 
 const isOver = sessionId => {
   const session = cachedSessions().find(({id}) => id === sessionId);
-  return session && ['finished', 'cancelled'].includes(sessionAsSeen(session, trueNow(), 0).state);
+  return session && ['finished', 'cancelled'].includes(stateAt(session, trueNow()));
 };
 
 const open = (navigation, {channel, sessionId}) => {

@@ -1,6 +1,6 @@
 import {z} from 'zod';
+import {stintsWithin, stopsUntil} from '../../../core/horizonCuts';
 import {PitStop, Stint} from '../../../core/schemas/timing';
-import {stintsWithin, stopsUntil} from '../utils/delayedTiming';
 import {useLaps} from './useLaps';
 import {useSessionRecord} from './useSessionRecord';
 
@@ -8,9 +8,9 @@ const PitStops = z.array(PitStop);
 const Stints = z.array(Stint);
 const NO_LAPS = [];
 
-/** The queries for a session's `stops` and `stints`, and the `laps` that place them on a delayed TV. */
+/** The queries for a session's `stops` and `stints`, and the `laps` that place them in time. */
 export const usePits = session => {
-  const {data: laps = NO_LAPS} = useLaps(session, {enabled: session.state === 'live'});
+  const {data: laps = NO_LAPS} = useLaps(session, {enabled: session.heldBy !== null});
   const stops = useSessionRecord(session, {
     kind: 'pitStops',
     path: `/sessions/${session.id}/pit-stops`,

@@ -1,11 +1,10 @@
 import {useCallback, useMemo} from 'react';
-import {useSelector} from 'react-redux';
 import {useQuery} from '@tanstack/react-query';
+import {seasonAsSeen, turningPoints} from '../../../core/horizon';
 import {SeasonDetail} from '../../../core/schemas/season';
 import {MINUTE_MS} from '../constants/time';
 import {requestJson} from '../services/api';
-import {selectTvDelayMs} from '../store/settings';
-import {seasonAsSeen, turningPoints} from '../utils/calendar';
+import {useHorizon} from './useHorizon';
 import {useLatestPassed} from './useLatestPassed';
 
 export const seasonQuery = year => ({
@@ -15,15 +14,12 @@ export const seasonQuery = year => ({
   staleTime: MINUTE_MS,
 });
 
-/**
- * A season as the fan should see it now: sessions start by the clock, offline too, and one whose
- * result is newer than the TV delay is still live and has no result.
- */
+/** A season whose sessions are as the horizon lets the fan know them now. */
 export const useSeason = year => {
-  const delayMs = useSelector(selectTvDelayMs);
+  const horizon = useHorizon();
   const {data: season} = useQuery(seasonQuery(year));
-  const instants = useMemo(() => (season ? turningPoints(season, delayMs) : []), [season, delayMs]);
+  const instants = useMemo(() => (season ? turningPoints(season, horizon) : []), [season, horizon]);
   const now = useLatestPassed(instants);
-  const select = useCallback(raw => seasonAsSeen(raw, now, delayMs), [now, delayMs]);
+  const select = useCallback(raw => seasonAsSeen(raw, horizon, now), [horizon, now]);
   return useQuery({...seasonQuery(year), select});
 };

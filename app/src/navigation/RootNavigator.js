@@ -9,9 +9,11 @@ import {SessionDetailScreen} from '../screens/SessionDetailScreen';
 import {WatchScreen} from '../screens/WatchScreen';
 import {stackOptions} from './stackOptions';
 import {TabNavigator} from './TabNavigator';
+import {UnderPlayhead} from './UnderPlayhead';
 
 const Root = createNativeStackNavigator();
 const KEEP_PAGE_TITLE = {enabled: false};
+const underPlayhead = props => <UnderPlayhead {...props} />;
 
 /** The tabs, and the immersive screens that cover the tab bar. */
 export const RootNavigator = () => {
@@ -19,7 +21,7 @@ export const RootNavigator = () => {
   const onReady = useAlertTaps(navigation);
   return (
     <NavigationContainer ref={navigation} onReady={onReady} documentTitle={KEEP_PAGE_TITLE}>
-      <Root.Navigator screenOptions={stackOptions('dark')}>
+      <Root.Navigator screenOptions={stackOptions('dark')} screenLayout={underPlayhead}>
         <Root.Screen name="Tabs" component={TabNavigator} />
         <Root.Screen name="SessionDetail" component={SessionDetailScreen} />
         <Root.Screen name="Duel" component={DuelScreen} />

@@ -1,5 +1,6 @@
 import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
+import {isRunning} from '../../../core/horizon';
 import {isRace} from '../../../core/sessions';
 import {ChampionshipSection} from '../components/home/ChampionshipSection';
 import {NextSessionCard} from '../components/home/NextSessionCard';
@@ -50,7 +51,7 @@ export const HomeScreen = () => {
 const Headline = ({sessions, lastEvent}) => {
   const {session: next} = useNextSession();
   const {onAirSessionId, onAirKind} = useSelector(selectConnection);
-  const running = sessions.findLast(({id, state}) => state === 'live' && id !== next?.id);
+  const running = sessions.findLast(session => isRunning(session) && session.id !== next?.id);
   const replayed = onAirKind === 'replay' && sessions.find(({id}) => id === onAirSessionId);
 
   return (

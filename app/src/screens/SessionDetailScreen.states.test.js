@@ -65,7 +65,7 @@ test('a slow refresh leaves the saved copy on screen, with its age', async () =>
   expect(labels(/^P\d, /)).toHaveLength(4);
 });
 
-test('R5: a corrected classification replaces the one on screen', async () => {
+test('a corrected classification replaces the one on screen', async () => {
   const backend = await openRace();
   backend.routes[RESULTS] = makeResults(RACE, DRIVERS.toReversed());
   backend.status.revision++;
@@ -107,7 +107,7 @@ test('a running session gains laps by itself, and its unfinished laps are not sa
   expect(await AsyncStorage.getItem('cache/timing')).toBeNull();
 });
 
-test('L4: with a TV delay of 40 s, no tab shows a lap, a stop or the result before the TV', async () => {
+test('with a TV delay of 40 s, no tab shows a lap, a stop or the result before the TV', async () => {
   const timing = {
     laps: makeLaps(RACE, [
       [NORRIS, 1, SECTORS, {position: 2, endedAt: NOW - 130_000}],
@@ -135,7 +135,7 @@ test('L4: with a TV delay of 40 s, no tab shows a lap, a stop or the result befo
 
   await show('Results', 'tab');
   await wait(NOW + 39_000 - Date.now());
-  expect(screen.getByText('Session in progress')).toBeVisible();
+  expect(screen.getByText('Result held back')).toBeVisible();
   await wait(2000);
   expect(labels(/^P\d, /)).toHaveLength(4);
   expect(screen.getByText('Watch replay')).toBeVisible();

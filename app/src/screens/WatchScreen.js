@@ -42,7 +42,7 @@ const Recording = ({query}) => {
   if (frame) {
     return (
       <SessionView playback={playback} back>
-        <Scrubber timeline={timeline} />
+        <Scrubber />
         <PlaybackBar paused={paused} race={isRace(timeline.type)}>
           <SpeedButton speed={speed} />
         </PlaybackBar>

@@ -6,8 +6,16 @@ import {quizScoresSlice} from './quizScores';
 import {settingsSlice} from './settings';
 import {storageSlice} from './storage';
 import {votesSlice} from './votes';
+import {watchedSlice} from './watched';
 
-export const SAVED_SLICES = [settingsSlice, backendSlice, alertsSlice, quizScoresSlice, votesSlice];
+export const SAVED_SLICES = [
+  settingsSlice,
+  backendSlice,
+  alertsSlice,
+  quizScoresSlice,
+  votesSlice,
+  watchedSlice,
+];
 
 export const store = configureStore({
   reducer: combineSlices(

@@ -1,8 +1,10 @@
 import {createSlice} from '@reduxjs/toolkit';
+import {dataCleared} from './saved';
 
 /*
- * What each of the two players, `live` and `watch`, has at its playhead. `status` is loading,
- * playing, reconnecting, early (the TV has yet to reach the first frame) or idle (nothing is on).
+ * What each of the two players, `live` and `watch`, has at its playhead. The `timeline` is cut to
+ * the `frame`. `status` is loading, playing, reconnecting, early (the TV has yet to reach the first
+ * frame), idle (nothing is on) or hidden (the fan must first agree to see session `hiddenId`).
  */
 const NOTHING_SHOWN = {
   status: 'loading',
@@ -14,12 +16,22 @@ const NOTHING_SHOWN = {
   speed: 1,
   paused: false,
   behind: false,
+  atEnd: false,
   battleEnd: null,
+  hiddenId: null,
+  // The moment that is being played again.
+  replaying: null,
+  // On Live, `{fromT, toT}` of what went by while the fan was away.
+  missed: null,
+  // On Watch, `{fromT, toT, flags}` of what the scrubber may show.
+  span: null,
 };
+
+const NEITHER_PLAYS = {live: NOTHING_SHOWN, watch: NOTHING_SHOWN};
 
 export const liveSlice = createSlice({
   name: 'live',
-  initialState: {live: NOTHING_SHOWN, watch: NOTHING_SHOWN},
+  initialState: NEITHER_PLAYS,
   reducers: {
     playbackChanged: (state, {payload: {source, ...changes}}) => {
       Object.assign(state[source], changes);
@@ -28,6 +40,7 @@ export const liveSlice = createSlice({
       state[source] = NOTHING_SHOWN;
     },
   },
+  extraReducers: builder => builder.addCase(dataCleared, () => NEITHER_PLAYS),
 });
 
 export const {playbackChanged, playbackClosed} = liveSlice.actions;

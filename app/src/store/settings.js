@@ -18,6 +18,7 @@ export const settingsSlice = createSavedSlice({
     alertResults: z.boolean().catch(false),
     alertWinner: z.boolean().catch(false),
     tvDelayS: z.int().min(0).max(MAX_TV_DELAY_S).catch(0),
+    spoilerFree: z.boolean().catch(false),
     // Null only until start-up makes one.
     installId: z.uuid().nullable().catch(null),
   }),

@@ -1,45 +1,10 @@
-import {HOUR_MS} from '../constants/time';
+import {startOf} from '../../../core/horizon';
 
-// With no result by then, the backend calls a session finished.
-const LONGEST_SESSION_MS = 4 * HOUR_MS;
-
-/** Epoch ms, or NaN for a session whose start is not known. */
-export const startOf = session => Date.parse(session.startUtc);
+export {startOf};
 
 /** A season's sessions in calendar order, each with its `event`. */
 export const sessionsOf = season =>
   season.events.flatMap(event => event.sessions.map(session => ({...session, event})));
-
-const shownFrom = (session, delayMs) => Date.parse(session.resultsAt) + delayMs;
-
-export const sessionAsSeen = (session, now, delayMs) => {
-  if (delayMs > 0 && shownFrom(session, delayMs) > now) {
-    return {...session, state: 'live', resultSource: null, resultsAt: null};
-  }
-  if (session.state === 'scheduled' && startOf(session) <= now) {
-    return {...session, state: now < startOf(session) + LONGEST_SESSION_MS ? 'live' : 'finished'};
-  }
-  const overdue = session.state === 'live' && startOf(session) + LONGEST_SESSION_MS <= now;
-  return overdue && !session.recorded ? {...session, state: 'finished'} : session;
-};
-
-export const seasonAsSeen = (season, now, delayMs) => ({
-  ...season,
-  events: season.events.map(event => ({
-    ...event,
-    sessions: event.sessions.map(session => sessionAsSeen(session, now, delayMs)),
-  })),
-});
-
-/** The instants at which `seasonAsSeen` can change. */
-export const turningPoints = (season, delayMs) =>
-  season.events
-    .flatMap(event => event.sessions)
-    .flatMap(session => [
-      startOf(session),
-      startOf(session) + LONGEST_SESSION_MS,
-      shownFrom(session, delayMs),
-    ]);
 
 /** The two newest seasons' years, older first: a new calendar comes out before the old has run. */
 export const calendarYears = (seasons = []) =>

@@ -32,7 +32,9 @@ export const SessionRow = ({session}) => {
   );
 };
 
-const outcomeOf = ({state, resultSource, recorded}, t) => {
+const outcomeOf = ({state, heldBy, resultSource, recorded}, t) => {
+  if (state === 'held')
+    return [heldBy === 'spoiler' ? t('spoiler.hidden') : t('spoiler.held'), 'muted'];
   if (state === 'cancelled') return [t('agenda.cancelled'), 'bad'];
   if (!resultSource) return [t('agenda.awaited'), 'muted'];
   if (resultSource === 'provisional') return [t('home.provisional'), 'warning'];

@@ -9,6 +9,7 @@ export const NothingYet = props => {
   const states = {
     scheduled: {icon: 'calendar', title: t('detail.scheduled'), message: t('detail.scheduledHint')},
     live: {icon: 'live', title: t('detail.running'), message: t('detail.runningHint')},
+    held: {icon: 'tv', title: t('spoiler.held'), message: t('spoiler.heldHint')},
     cancelled: {icon: 'close', title: t('detail.cancelled'), message: t('detail.cancelledHint')},
     finished: props,
   };

@@ -1,12 +1,15 @@
 import {useMemo} from 'react';
+import {StyleSheet} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import {useEntrants} from '../../hooks/useEntrants';
 import {useSession} from '../../hooks/useSession';
 import {eventName, sessionName} from '../../i18n/names';
 import {dotted} from '../../utils/phrases';
 import {EmptyState} from '../EmptyState';
+import {HiddenSession} from '../horizon/HiddenSession';
 import {Page} from '../Page';
 import {PageHeader} from '../PageHeader';
+import {PageScroll} from '../PageScroll';
 import {QueryView} from '../QueryView';
 import {SessionScope} from './SessionScope';
 
@@ -26,7 +29,7 @@ export const SessionPage = ({sessionId, title, action, children}) => {
         title={title ?? name}
         subtitle={session && dotted(title && name, eventName(event), event.season)}
       >
-        {session && action?.(session)}
+        {session && session.heldBy !== 'spoiler' && action?.(session)}
       </PageHeader>
       <QueryView query={query} ageless>
         {() =>
@@ -53,5 +56,14 @@ const Scoped = ({season, event, session, children}) => {
     () => ({event, session, results, entrantOf}),
     [event, session, results, entrantOf],
   );
+  if (session.heldBy === 'spoiler') {
+    return (
+      <PageScroll tabIndex={0} contentContainerStyle={styles.hidden}>
+        <HiddenSession session={session} />
+      </PageScroll>
+    );
+  }
   return <SessionScope value={scope}>{children}</SessionScope>;
 };
+
+const styles = StyleSheet.create({hidden: {flexGrow: 1}});

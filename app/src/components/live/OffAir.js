@@ -12,6 +12,7 @@ import {dotted} from '../../utils/phrases';
 import {AppText} from '../AppText';
 import {Countdown} from '../Countdown';
 import {EmptyState} from '../EmptyState';
+import {HiddenOnAir} from '../horizon/HiddenOnAir';
 import {PageHeader} from '../PageHeader';
 import {PageScroll} from '../PageScroll';
 import {PillButton} from '../PillButton';
@@ -34,6 +35,7 @@ export const OffAir = ({status, onTvDelay}) => {
         <WatchLatest />
       </EmptyState>
     ),
+    hidden: <HiddenOnAir />,
     early: <EmptyState icon="tv" title={t('live.early')} message={t('live.earlyHint')} />,
   };
 
@@ -54,7 +56,7 @@ const WatchLatest = () => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const latest = useCalendar().sessions.findLast(
-    ({recorded, state}) => recorded && state === 'finished',
+    ({recorded, state}) => recorded && (state === 'finished' || state === 'held'),
   );
   if (!latest) return null;
   return (

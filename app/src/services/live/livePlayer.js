@@ -1,10 +1,15 @@
 import {clamp} from 'react-native-reanimated';
 import {store, watchStore} from '../../store';
+import {playbackChanged} from '../../store/live';
 import {selectTvDelayMs} from '../../store/settings';
+import {liveJoined} from '../../store/watched';
 import {steadyNow} from '../../utils/steadyNow';
+import {trueNow} from '../clock';
 import {createAiring} from './airing';
+import {attendance, isHidden} from './attendance';
 import {connectLive} from './connection';
 import {LONGEST_STEP_MS} from './frameBuffer';
+import {beginReplay} from './replay';
 import {createRunner} from './runner';
 import {delaysToMatchTv} from './tvMatch';
 
@@ -23,8 +28,19 @@ let connectedAt = 0;
 // `live` keeps to the target, and `joining` is about to jump there. `paused` and `behind` are the
 // fan's doing.
 let mode = 'joining';
+// A moment being played again, with the `mode` to go back to.
+let replay = null;
 
-const nothing = status => ({status, frame: null, motion: null, battleEnd: null});
+const nothing = status => ({status, frame: null, motion: null, battleEnd: null, missed: null});
+
+const placeAt = t => airing.playhead.runFrom(t, 0, airing.span());
+
+const leaveReplay = () => {
+  if (!replay) return;
+  mode = replay.mode === 'live' ? 'joining' : replay.mode;
+  if (mode !== 'joining') placeAt(replay.backT());
+  replay = null;
+};
 
 /** Where to run from, and how fast, to be at `targetT` or to get there gently. */
 const steer = targetT => {
@@ -64,16 +80,26 @@ const step = () => {
   if (airing !== onAir && onAir.clock.isSet() && !airing?.isAheadOfTv(delayMs)) {
     airing = onAir;
     mode = 'joining';
+    replay = null;
   }
   if (!airing?.clock.isSet()) return beforeFirstPacket();
+  if (replay && airing.playhead.position() >= Math.min(replay.toT, replay.backT())) leaveReplay();
   const {kind, speed, ended} = airing.newest;
   const isOver = (ended || offAir) && !airing.isAheadOfTv(delayMs);
   if (mode === 'joining' && isOver) return nothing('idle');
 
   const header = airing.header();
-  if (!header) return nothing(airing.silentMs() > airing.patienceMs ? 'reconnecting' : 'loading');
-  const span = airing.span();
   const targetT = airing.clock.targetT(delayMs);
+  if (!header) {
+    airing.playhead.prepare(targetT, airing.newest.frame.t);
+    return nothing(airing.silentMs() > airing.patienceMs ? 'reconnecting' : 'loading');
+  }
+  const {timeline} = header;
+  if (isHidden(timeline, kind)) {
+    mode = 'joining';
+    return {...nothing('hidden'), hiddenId: timeline.sessionId};
+  }
+  const span = airing.span();
   if (span.fromT - targetT > JUMP_OVER_MS) return nothing('early');
   if (span.fromT > targetT) return nothing('loading');
 
@@ -81,8 +107,18 @@ const step = () => {
   const shown = airing.playhead.runFrom(t, rate, span);
   const status = statusAt(shown.motion.t);
   if (status === 'idle') return nothing(status);
-  const [paused, behind] = [mode === 'paused', mode !== 'live'];
-  return {...header, ...shown, status, kind, speed, paused, behind};
+  return {
+    ...header,
+    ...shown,
+    status,
+    kind,
+    speed,
+    paused: mode === 'paused',
+    behind: mode !== 'live',
+    atEnd: shown.frame?.phase === 'final',
+    replaying: replay?.moment ?? null,
+    missed: attendance.note(airing, timeline, shown.frame),
+  };
 };
 
 const hear = packet => {
@@ -94,6 +130,9 @@ const hear = packet => {
 
 const switchTo = next => {
   mode = next;
+  replay = null;
+  // Other screens follow a playhead that is behind, also while the player is not running.
+  if (mode === 'joining') store.dispatch(playbackChanged({source: 'live', behind: false}));
   runner.refresh();
 };
 
@@ -114,6 +153,8 @@ const connect = () => {
   return () => {
     stopWatching();
     disconnect();
+    attendance.save();
+    if (replay) livePlayer.endReplay();
   };
 };
 
@@ -122,15 +163,49 @@ const runner = createRunner('live', {step, connect});
 /** Plays what is on air, in step with the fan's TV unless they pause or go back. */
 export const livePlayer = {
   source: 'live',
-  hold: runner.hold,
   buffer: () => airing.playhead.buffer,
   pause: () => switchTo('paused'),
   play: () => switchTo('behind'),
   backToLive: () => switchTo('joining'),
   delaysToMatchTv: () => delaysToMatchTv(airing),
 
+  /** Keeps the player running for a screen on which the fan watches. Returns the way to let go. */
+  hold: () => {
+    const stops = [attendance.begin(), runner.hold()];
+    return () => stops.forEach(stop => stop());
+  },
+
+  /** The same for a summary, which does not count as watching. */
+  glance: runner.hold,
+
+  /** The fan has agreed to see a session that is hidden. */
+  join: sessionId => {
+    store.dispatch(liveJoined({sessionId, at: trueNow()}));
+    switchTo('joining');
+  },
+
   rewind: ms => {
-    airing.playhead.runFrom(airing.playhead.position() - ms, 0, airing.span());
+    placeAt(airing.playhead.position() - ms);
     switchTo(mode === 'paused' ? mode : 'behind');
+  },
+
+  /** Plays a moment again, and then returns to where the fan would have been. */
+  replay: moment => {
+    const left = replay ?? {mode, backT: airing.playhead.position};
+    const rate = left.mode === 'paused' ? 0 : airing.newest.speed;
+    replay = {...beginReplay(moment, left.backT(), rate), mode: left.mode};
+    mode = 'behind';
+    placeAt(replay.fromT);
+    runner.refresh();
+  },
+
+  endReplay: () => {
+    leaveReplay();
+    switchTo(mode);
+  },
+
+  dismissMissed: () => {
+    attendance.forgetMissed();
+    runner.refresh();
   },
 };

@@ -1,28 +1,39 @@
 import {clamp} from 'react-native-reanimated';
 import {SECOND_MS} from '../../constants/time';
+import {MAX_TV_DELAY_S} from '../../store/settings';
 import {timeAfter} from '../../utils/playback/motion';
 import {steadyNow} from '../../utils/steadyNow';
 import {createFrameBuffer, LONGEST_STEP_MS} from './frameBuffer';
 
+// After a jump only so much is fetched, until the first picture has had time to be drawn.
+const FIRST_LOAD_MS = 6000;
+const SETTLE_MS = 500;
 // At 1x. Faster playback reaches further ahead, up to what the buffer keeps.
-const LOAD_WHEN_UNDER_MS = 6000;
-const LOAD_AHEAD_MS = 30_000;
-const MOST_LOAD_AHEAD_MS = 200_000;
+const LONGEST_DELAY_MS = MAX_TV_DELAY_S * SECOND_MS;
+const TOP_UP_MS = 30_000;
+const MOST_TOP_UP_MS = 100_000;
 // The UI thread gets enough frames to keep moving while JavaScript is busy.
 const LEAST_MOTION_MS = 2000;
 
-/** A position in one timeline, moving on the monotonic clock and never past the frames it has. */
-export const createPlayhead = (timelineId, onLoaded) => {
+/**
+ * A position in one timeline, moving on the monotonic clock and never past the frames it has. It
+ * keeps `reserveMs` of frames ahead, on which it plays through an outage.
+ */
+export const createPlayhead = (timelineId, onLoaded, reserveMs = LONGEST_DELAY_MS) => {
   const buffer = createFrameBuffer(timelineId, onLoaded);
   let motion = null;
   let frame = null;
   let starvedAt = null;
+  let jumpedAt = -Infinity;
 
   const loadAround = (t, rate, {fromT, toT}) => {
     const pace = Math.max(1, rate);
-    const until = aheadMs => Math.min(toT, t + Math.min(MOST_LOAD_AHEAD_MS, aheadMs * pace));
-    if (!buffer.lacks(t, until(LOAD_WHEN_UNDER_MS))) return;
-    buffer.load(Math.max(fromT, t - LONGEST_STEP_MS), until(LOAD_AHEAD_MS));
+    if (buffer.lacks(t, t)) jumpedAt = steadyNow();
+    const isSettled = steadyNow() - jumpedAt >= SETTLE_MS;
+    const neededT = t + Math.min(LONGEST_DELAY_MS, (isSettled ? reserveMs : FIRST_LOAD_MS) * pace);
+    if (!buffer.lacks(t, Math.min(toT, neededT))) return;
+    const topUpMs = isSettled ? Math.min(MOST_TOP_UP_MS, TOP_UP_MS * pace) : 0;
+    buffer.load(Math.max(fromT, t - LONGEST_STEP_MS), Math.min(toT, neededT + topUpMs));
   };
 
   /** Null until it has been placed. */
@@ -31,6 +42,9 @@ export const createPlayhead = (timelineId, onLoaded) => {
   return {
     buffer,
     position,
+
+    /** Sends for the frames at `t`, before enough is known to run from there. */
+    prepare: (t, toT) => loadAround(t, 1, {fromT: -Infinity, toT}),
 
     /** Where to play on from: the position or, if the feed was down there, where it came back. */
     onward: () => (starvedAt === null ? position() : buffer.pastHole(position())),

@@ -1,7 +1,9 @@
+import {replaceEqualDeep} from '@tanstack/react-query';
+import {timelineUntil} from '../../../../core/horizonCuts';
 import {SECOND_MS} from '../../constants/time';
 import {store} from '../../store';
 import {selectOutdated} from '../../store/backend';
-import {playbackChanged, playbackClosed} from '../../store/live';
+import {playbackChanged, playbackClosed, selectPlayback} from '../../store/live';
 import {whileInForeground} from '../foreground';
 
 // Nobody reads a tower that changes more often than this, so fast playback passes frames over.
@@ -13,6 +15,17 @@ const untilNextFrame = motion => {
   if (!next) return SHORTEST_STEP_MS;
   if (motion.rate * SHORTEST_STEP_MS > SECOND_MS) return SHORTEST_STEP_MS;
   return Math.min(SECOND_MS, Math.ceil((next.t - motion.t) / motion.rate));
+};
+
+/** Cuts the timeline to the frame. What has not changed keeps its identity, so it is not redrawn. */
+const withinHorizon = (shown, before) => {
+  if (!shown.timeline) return shown;
+  const timeline = timelineUntil(shown.timeline, shown.frame?.t ?? -Infinity);
+  return {
+    ...shown,
+    timeline: replaceEqualDeep(before.timeline, timeline),
+    span: replaceEqualDeep(before.span, shown.span ?? null),
+  };
 };
 
 /**
@@ -28,7 +41,8 @@ export const createRunner = (source, {step, connect}) => {
 
   const refresh = () => {
     if (!running) return;
-    const shown = {...step(), ...(selectOutdated(store.getState()) && OUTDATED)};
+    const stepped = {...step(), ...(selectOutdated(store.getState()) && OUTDATED)};
+    const shown = withinHorizon(stepped, selectPlayback(store.getState(), source));
     clearTimeout(timer);
     timer = setTimeout(refresh, untilNextFrame(shown.motion));
     store.dispatch(playbackChanged({source, ...shown}));

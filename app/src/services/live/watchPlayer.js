@@ -1,38 +1,74 @@
+import {placeReached} from '../../store/watched';
+import {trueNow} from '../clock';
+import {currentHorizon} from '../horizon';
 import {LONGEST_STEP_MS, secondOf} from './frameBuffer';
 import {createPlayhead} from './playhead';
+import {createProgress} from './progress';
+import {beginReplay} from './replay';
 import {createRunner} from './runner';
 
 // Enough to see the grid before the lights go out.
 const LEAD_IN_MS = 3000;
+const RESERVE_MS = 15_000;
 
+const progress = createProgress(placeReached);
 let header = null;
 let playhead = null;
 let speed = 1;
 let paused = false;
+let replay = null;
 
-/** The part of a stored timeline worth watching: the feed begins up to an hour before the start. */
-export const watchSpan = ({fromT, startT, toT}) => ({
-  fromT: Math.min(toT, Math.max(fromT, secondOf(startT ?? fromT) - LEAD_IN_MS)),
-  toT,
-});
+/** The part worth watching: the feed begins up to an hour early, and the TV may be short of its end. */
+const span = () => {
+  const {fromT, startT, toT} = header.timeline;
+  const {delayMs} = currentHorizon();
+  const endT = delayMs > 0 ? Math.min(toT, secondOf(trueNow() - delayMs)) : toT;
+  return {
+    fromT: Math.min(endT, Math.max(fromT, secondOf(startT ?? fromT) - LEAD_IN_MS)),
+    toT: endT,
+  };
+};
 
-const runFrom = (t, rate) => playhead.runFrom(t, rate, watchSpan(header.timeline));
+const runFrom = (t, rate) => playhead.runFrom(t, rate, span());
 const isAtEnd = () => playhead.position() >= header.timeline.toT;
+
+const leaveReplay = () => {
+  runFrom(replay.backT(), 0);
+  paused = replay.rate === 0;
+  replay = null;
+};
 
 const step = () => {
   if (!playhead) return {};
+  if (replay && playhead.position() >= Math.min(replay.toT, span().toT)) leaveReplay();
   paused ||= isAtEnd();
-  const shown = runFrom(playhead.onward(), paused ? 0 : speed);
-  const isStuck = !isAtEnd() && playhead.starvedMs() > LONGEST_STEP_MS;
-  return {...header, ...shown, status: isStuck ? 'reconnecting' : 'playing', speed, paused};
+  const shown = runFrom(playhead.onward(), paused ? 0 : replay ? 1 : speed);
+  const isStuck = playhead.position() < span().toT && playhead.starvedMs() > LONGEST_STEP_MS;
+  const isLastFrame = shown.frame?.t === header.timeline.toT;
+  if (shown.frame && !replay) progress.note(header.timeline, shown.frame, isLastFrame);
+  return {
+    ...header,
+    ...shown,
+    status: isStuck ? 'reconnecting' : 'playing',
+    speed,
+    paused,
+    atEnd: isLastFrame || shown.frame?.phase === 'final',
+    replaying: replay?.moment ?? null,
+    span: {...span(), flags: header.timeline.flags},
+  };
 };
 
 /** Out of sight, the playhead waits where it is. */
-const connect = () => () => playhead && runFrom(playhead.position(), 0);
+const connect = () => () => {
+  if (!playhead) return;
+  runFrom(playhead.position(), 0);
+  progress.save();
+};
 
 const runner = createRunner('watch', {step, connect});
 
 const seek = t => {
+  replay = null;
   runFrom(t, 0);
   runner.refresh();
 };
@@ -50,7 +86,7 @@ export const watchPlayer = {
     const isOpen = playhead && header.timeline.id === loaded.timeline.id;
     header = loaded;
     if (isOpen) return;
-    playhead = createPlayhead(header.timeline.id, runner.refresh);
+    playhead = createPlayhead(header.timeline.id, runner.refresh, RESERVE_MS);
     speed = 1;
     paused = false;
     seek(header.timeline.fromT);
@@ -63,7 +99,22 @@ export const watchPlayer = {
 
   play: () => {
     paused = false;
-    seek(isAtEnd() ? header.timeline.fromT : playhead.position());
+    if (isAtEnd()) seek(header.timeline.fromT);
+    else runner.refresh();
+  },
+
+  /** Plays a moment again, and then returns to where the fan would have been. */
+  replay: moment => {
+    const {backT = playhead.position, rate = paused ? 0 : speed} = replay ?? {};
+    replay = beginReplay(moment, backT(), rate);
+    paused = false;
+    runFrom(replay.fromT, 0);
+    runner.refresh();
+  },
+
+  endReplay: () => {
+    if (replay) leaveReplay();
+    runner.refresh();
   },
 
   setSpeed: value => {
@@ -72,6 +123,7 @@ export const watchPlayer = {
   },
 
   close: () => {
+    progress.save();
     playhead = null;
     runner.clear();
   },

@@ -56,6 +56,12 @@ const StandingsButton = memo(() => {
 });
 
 const styles = StyleSheet.create({
-  bar: {flexDirection: 'row', alignItems: 'center', gap: space.s, padding: space.s},
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.s,
+    paddingVertical: space.xs,
+  },
   middle: {flex: 1},
 });

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {formatClock} from '../../../../../core/times';
 import {SECOND_MS} from '../../../constants/time';
-import {watchPlayer, watchSpan} from '../../../services/live/watchPlayer';
+import {watchPlayer} from '../../../services/live/watchPlayer';
 import {selectPlayback} from '../../../store/live';
 import {colours, space} from '../../../theme';
 import {TowerText} from '../tower/TowerText';
@@ -13,14 +13,18 @@ import {useSliding, ValueSlider} from './ValueSlider';
 // A slider's thumb travels between points this far from its ends.
 const THUMB_INSET = 12;
 
+const NO_SPAN = {fromT: 0, toT: 0, flags: []};
+
+const selectSpan = state => selectPlayback(state, watchPlayer.source).span;
+
 /** The playhead's own second, which after a jump is there before its frame is. */
 const selectSecond = state =>
   Math.floor((selectPlayback(state, watchPlayer.source).motion?.t ?? 0) / SECOND_MS);
 
 /** The place in a stored session, over marks for its flags. */
-export const Scrubber = memo(({timeline}) => {
+export const Scrubber = memo(() => {
   const {t} = useTranslation();
-  const {fromT, toT} = watchSpan(timeline);
+  const {fromT, toT, flags} = useSelector(selectSpan) ?? NO_SPAN;
   const elapsedS = Math.max(0, useSelector(selectSecond) - fromT / SECOND_MS);
   const seek = seconds => watchPlayer.seek(fromT + Math.round(seconds) * SECOND_MS);
   const [shownS, sliding] = useSliding(elapsedS, seek);
@@ -28,7 +32,7 @@ export const Scrubber = memo(({timeline}) => {
 
   return (
     <View style={styles.scrubber}>
-      <FlagMarks flags={timeline.flags} fromT={fromT} toT={toT} />
+      <FlagMarks flags={flags} fromT={fromT} toT={toT} />
       <ValueSlider
         label={t('watch.position')}
         text={elapsed}

@@ -32,7 +32,8 @@ const LineTap = ({delayS, onChange}) => {
   const tap = useMutation({
     mutationFn: livePlayer.delaysToMatchTv,
     onMutate: hapticTick,
-    onSuccess: ([shortest]) => shortest && onChange(shortest.delayS),
+    // Of several that fit, the shortest could show what the TV has yet to, so the fan picks first.
+    onSuccess: found => found.length === 1 && onChange(found[0].delayS),
   });
   const matches = tap.data ?? [];
   const matched = matches.find(match => match.delayS === delayS);

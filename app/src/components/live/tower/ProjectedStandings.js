@@ -2,11 +2,9 @@ import {memo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
-import {useQuery} from '@tanstack/react-query';
-import {seasonOf} from '../../../../../core/sessions';
 import {usePlayback} from '../../../hooks/usePlayback';
 import {useSession} from '../../../hooks/useSession';
-import {standingsQuery} from '../../../hooks/useStandings';
+import {useStandingsBefore} from '../../../hooks/useStandings';
 import {selectSettings} from '../../../store/settings';
 import {space} from '../../../theme';
 import {entrantFinder} from '../../../utils/entrants';
@@ -22,7 +20,7 @@ export const ProjectedStandings = () => {
   const {timeline, frame} = usePlayback();
   const {favDriverId, favTeamId} = useSelector(selectSettings);
   const {drivers = [], teams = []} = useSession(timeline.sessionId).season ?? {};
-  const before = useQuery(standingsQuery(seasonOf(timeline.sessionId), timeline.sessionId));
+  const before = useStandingsBefore(timeline.sessionId);
   const [kind, setKind] = useState('driver');
 
   const entrantOf = {
