@@ -29,26 +29,36 @@ const numbersOf = cars => cars.map(car => car.number);
 const isFighting = (car, ahead) =>
   isRacing(car) && isRacing(ahead) && (car.gapToAheadMs ?? Infinity) <= BATTLE_WITHIN_MS;
 
+export const isRacingAllowed = ({phase, flag}) =>
+  (phase === 'running' || phase === 'finished') && RACING_FLAGS.includes(flag);
+
 /** The trains of cars that are fighting for position, each as car numbers in running order. */
 export const findBattles = frame => {
-  const isRaceOn = frame.phase === 'running' || frame.phase === 'finished';
-  if (!isRaceOn || !RACING_FLAGS.includes(frame.flag)) return [];
+  if (!isRacingAllowed(frame)) return [];
   const cars = frame.cars.filter(hasInterval);
   return groupsOf(cars, (car, ahead) => !isFighting(car, ahead)).map(numbersOf);
 };
 
+/** A long train as several fights, each of which shares its last car with the next. */
+const fightsIn = train =>
+  train.length <= MOST_CARS
+    ? [train]
+    : [train.slice(0, MOST_CARS), ...fightsIn(train.slice(MOST_CARS - 1))];
+
 /**
- * The battle of the first `preferred` car that is in one, or else the one furthest up; or null. Its
- * `numbers` are in running order, and if they split up it stays with the car that is its `focus`.
+ * Every battle, best first: the one furthest up, then those of the `preferred` cars, then the rest
+ * by position. A battle's `numbers` are in running order, and if they split up it stays with the
+ * car that is its `focus`.
  */
-export const chooseBattle = (frame, preferred = []) => {
-  const trains = findBattles(frame);
-  if (trains.length === 0) return null;
-  const focus = preferred.find(number => trains.flat().includes(number)) ?? trains[0][0];
-  const train = trains.find(numbers => numbers.includes(focus));
-  const centred = train.indexOf(focus) - MOST_CARS / 2;
-  const first = Math.max(0, Math.min(centred, train.length - MOST_CARS));
-  return {numbers: train.slice(first, first + MOST_CARS), focus, adrift: {}, end: null};
+export const listBattles = (frame, preferred = []) => {
+  const battles = findBattles(frame)
+    .flatMap(fightsIn)
+    .map(numbers => {
+      const focus = preferred.find(number => numbers.includes(number)) ?? numbers[0];
+      return {numbers, focus, adrift: {}, end: null};
+    });
+  const ours = preferred.flatMap(number => battles.filter(({focus}) => focus === number));
+  return [...new Set([...battles.slice(0, 1), ...ours, ...battles])];
 };
 
 /** The gap from a car to one further down the order; null if an interval between is unknown. */

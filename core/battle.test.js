@@ -4,9 +4,9 @@ import fc from 'fast-check';
 import {
   advanceBattle,
   changeOverLap,
-  chooseBattle,
   findBattles,
   gapBetween,
+  listBattles,
   miniSectorDeltas,
 } from './battle.js';
 
@@ -27,7 +27,7 @@ const frameOf = (intervals, {place = 5, cars = {}, ...head} = {}) => ({
 });
 
 const after = ([first, ...rest], preferred) =>
-  rest.reduce(advanceBattle, chooseBattle(first, preferred));
+  rest.reduce(advanceBattle, listBattles(first, preferred)[0]);
 
 test('a battle is two or more cars within 1.0 s, and an unknown gap is none', () => {
   assert.deepEqual(findBattles(frameOf([1000, 1001, 600, 300, null])), [
@@ -45,20 +45,32 @@ test('there is none in the pits, on the grid or behind a safety car', () => {
     {flag: 'vsc'},
     {flag: 'red'},
   ];
-  for (const changes of cases) assert.equal(chooseBattle(frameOf([600], changes)), null);
+  for (const changes of cases) assert.deepEqual(listBattles(frameOf([600], changes)), []);
 });
 
-test('the battle offered holds the preferred car and at most four neighbours', () => {
+test('each pair of neighbours within 1.0 s is in one battle, of at most four cars', () => {
   const intervals = fc.array(fc.integer({min: 0, max: 1400}), {minLength: 1, maxLength: 21});
   const holds = (gaps, preferred) => {
-    const battle = chooseBattle(frameOf(gaps), [preferred]);
-    const isFighting = gaps[preferred - 2] <= 1000 || gaps[preferred - 1] <= 1000;
-    if (!battle) return assert.ok(gaps.every(ms => ms > 1000));
-    assert.equal(battle.numbers.includes(preferred), isFighting);
-    assert.ok(battle.numbers.length >= 2 && battle.numbers.length <= 4);
-    assert.ok(battle.numbers.slice(1).every(number => gaps[number - 2] <= 1000));
+    const battles = listBattles(frameOf(gaps), [preferred]);
+    assert.ok(battles.every(({numbers}) => numbers.length >= 2 && numbers.length <= 4));
+    assert.deepEqual(
+      battles.flatMap(({numbers}) => numbers.slice(1)).sort((a, b) => a - b),
+      gaps.flatMap((ms, index) => (ms <= 1000 ? index + 2 : [])),
+    );
   };
   fc.assert(fc.property(intervals, fc.integer({min: 1, max: 22}), holds), {seed: 1});
+});
+
+test("the fight at the front comes first, then the favourite's, then the rest in order", () => {
+  const battles = listBattles(frameOf([500, 500, 3000, 500, 3000, 500]), [7]);
+  assert.deepEqual(
+    battles.map(({numbers, focus}) => [numbers, focus]),
+    [
+      [[1, 2, 3], 1],
+      [[6, 7], 7],
+      [[4, 5], 4],
+    ],
+  );
 });
 
 test('it ends after two whole laps over 1.5 s, and the count starts again if the gap closes', () => {

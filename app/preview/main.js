@@ -2,6 +2,7 @@ import './noEval';
 import {AppRegistry} from 'react-native';
 import {enableScreens} from 'react-native-screens';
 import '../index';
+import './shapes';
 import {name} from '../app.json';
 import {i18n} from '../src/i18n';
 

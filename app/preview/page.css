@@ -43,12 +43,36 @@ body {
   scrollbar-width: none;
 }
 
-@media (min-width: 600px) {
+#shapes {
+  display: none;
+}
+
+/*
+ * A computer's window holds a device, in the shape that is picked beside it. Any other window is the
+ * device itself.
+ */
+@media (min-width: 1200px) and (min-height: 500px) and (hover: hover) {
   body {
-    width: 390px;
-    height: min(844px, 100% - 40px);
+    width: min(var(--width, 390px), 100% - 260px);
+    height: min(var(--height, 844px), 100% - 40px);
     border-radius: 32px;
     box-shadow: 0 0 0 10px #26282e;
+  }
+
+  #shapes {
+    position: fixed;
+    top: 20px;
+    left: 12px;
+    display: block;
+    width: 100px;
+    padding: 6px;
+    border: 0;
+    border-radius: 8px;
+    background: #26282e;
+    color: #fff;
+    font:
+      12px Inter-Medium,
+      sans-serif;
   }
 }
 

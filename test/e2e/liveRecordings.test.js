@@ -73,7 +73,7 @@ describe('Live, Battle and Watch, on real recordings', needs('data', 'chromium')
     await page.getByLabel(/^P1, George Russell, Mercedes, 3[123] points/).waitFor();
   });
 
-  test('Acceptance 3 and L7: of 20 cars in the 2025 Miami sprint, all but Leclerc move', async () => {
+  test('Acceptance 3: of 20 cars in the 2025 Miami sprint, all but Leclerc move', async () => {
     await air('2025-miami-sprint', {from: '01:15:00'});
     await untilDotsMove(page, 19);
     const rows = await untilOrderMatchesGaps(18);
@@ -86,7 +86,7 @@ describe('Live, Battle and Watch, on real recordings', needs('data', 'chromium')
     await air('2026-china-sprint', {from: '00:53:45', speed: 16});
     await button(page, 'Pause').click();
     await page.getByTestId('row-ALB').click();
-    const offer = button(page, 'Battle for P16');
+    const offer = button(page, /^Battle for P16,/);
     await eventually(async () => (await offer.isVisible()) || button(page, 'Back 15 s').click());
     await offer.click();
     await page.getByRole('group', {name: /^P1[67], Nico Hülkenberg/}).waitFor();

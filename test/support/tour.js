@@ -64,7 +64,7 @@ async function* live({page, text, tap, close, back}) {
   await back();
   await page.getByTestId('row-NOR').click();
   yield 'Followed car';
-  await tap(text.tower.widen);
+  await tap(text.tower.timing);
   yield 'Full timing';
 }
 

@@ -3,24 +3,32 @@ import {useTranslation} from 'react-i18next';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useSelector} from 'react-redux';
 import {useIsFocused} from '@react-navigation/native';
+import {useShape} from '../hooks/useShape';
 import {selectDemo} from '../store/backend';
 import {selectSaveFailed} from '../store/storage';
 import {colours, palettes, radii, space, Tone} from '../theme';
 import {AppText} from './AppText';
 import {Notice} from './Notice';
 
-/** The root of every screen: its tone, the room for the status bar, and the Demo badge. */
-export const Page = ({tone = 'light', testID, children}) => {
+const COLUMN_WIDTH = 680;
+
+/**
+ * The root of every screen: its tone, the room for the status bar, and the Demo badge. On its side
+ * or on a tablet it is a column in the middle, unless it is `wide` and has a layout for those.
+ */
+export const Page = ({tone = 'light', wide = false, testID, children}) => {
   const {t} = useTranslation();
   const {top, left, right} = useSafeAreaInsets();
+  const {width} = useShape();
+  const margin = wide ? 0 : Math.max(0, (width - COLUMN_WIDTH) / 2);
   const focused = useIsFocused();
   const demo = useSelector(selectDemo);
   const saveFailed = useSelector(selectSaveFailed);
   const frame = {
     backgroundColor: palettes[tone].page,
     paddingTop: top,
-    paddingLeft: left,
-    paddingRight: right,
+    paddingLeft: left + margin,
+    paddingRight: right + margin,
   };
 
   return (

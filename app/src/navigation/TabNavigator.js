@@ -4,6 +4,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {Icon} from '../components/Icon';
+import {useShape} from '../hooks/useShape';
 import {DriverOfTheDayScreen} from '../screens/DriverOfTheDayScreen';
 import {HomeScreen} from '../screens/HomeScreen';
 import {LiveScreen} from '../screens/LiveScreen';
@@ -12,7 +13,7 @@ import {QuizScreen} from '../screens/QuizScreen';
 import {SessionsScreen} from '../screens/SessionsScreen';
 import {SettingsScreen} from '../screens/SettingsScreen';
 import {StandingsScreen} from '../screens/StandingsScreen';
-import {colours, fonts} from '../theme';
+import {colours, fonts, TOUCH_SIZE} from '../theme';
 import {stackOptions} from './stackOptions';
 import {TabBarBackground} from './TabBarBackground';
 
@@ -51,6 +52,7 @@ const tabBarBackground = () => <TabBarBackground />;
 export const TabNavigator = () => {
   const {t} = useTranslation();
   const {bottom} = useSafeAreaInsets();
+  const {onSide} = useShape();
   return (
     <Tabs.Navigator
       screenOptions={{
@@ -58,10 +60,10 @@ export const TabNavigator = () => {
         tabBarBackground,
         tabBarActiveTintColor: colours.white,
         tabBarInactiveTintColor: colours.tabIdle,
-        tabBarLabelPosition: 'below-icon',
+        tabBarLabelPosition: onSide ? 'beside-icon' : 'below-icon',
         tabBarAllowFontScaling: false,
         tabBarLabelStyle: styles.label,
-        tabBarStyle: [styles.bar, {height: BAR_HEIGHT + bottom}],
+        tabBarStyle: [styles.bar, {height: (onSide ? TOUCH_SIZE : BAR_HEIGHT) + bottom}],
       }}
     >
       {TABS.map(({name, TabStack, tabBarIcon}) => (

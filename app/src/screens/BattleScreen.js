@@ -12,7 +12,7 @@ export const BattleScreen = ({route: {params}}) => {
   const player = params.source === watchPlayer.source ? watchPlayer : livePlayer;
   useFocusEffect(player.hold);
   return (
-    <Page tone="dark">
+    <Page tone="dark" wide>
       <Player value={player}>
         <Fight opening={params.battle} />
       </Player>

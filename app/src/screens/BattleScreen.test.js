@@ -8,7 +8,7 @@ const isInBattle = () => screen.queryByText('Mini-sectors') !== null;
 const openBattle = async (changesAt, session) => {
   const frameAt = second => makeFrame(second, {intervals: [600, 3000, 4000], ...changesAt(second)});
   const live = await openLive({from: 200, frameAt, ...session});
-  await press('Battle for P1');
+  await press(/^Battle for P1,/);
   await wait(100);
   return live;
 };

@@ -19,7 +19,7 @@ export const LiveScreen = () => {
   useFocusEffect(livePlayer.hold);
 
   return (
-    <Page tone="dark">
+    <Page tone="dark" wide>
       <Player value={livePlayer}>
         <OnAir onTvDelay={openTvDelay} />
         <TvDelaySheet visible={settingDelay} onClose={() => setSettingDelay(false)} />

@@ -25,7 +25,7 @@ export const WatchScreen = ({route}) => {
   }, [query.data]);
 
   return (
-    <Page tone="dark">
+    <Page tone="dark" wide>
       <Player value={watchPlayer}>
         <Recording query={query} />
       </Player>

@@ -81,6 +81,7 @@ export const type = {
   body: {...fonts.regular, fontSize: 14, lineHeight: 20},
   value: {...fonts.medium, fontSize: 13},
   meta: {...fonts.medium, fontSize: 12},
+  small: {...fonts.medium, fontSize: 10},
   caps: {...fonts.bold, fontSize: 11, letterSpacing: 0.6, textTransform: 'uppercase'},
 };
 

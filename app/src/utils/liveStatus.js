@@ -1,7 +1,10 @@
 import {colours} from '../theme';
 
 /** What the status pill says: `{name, colour}`, the flag while cars run and otherwise the phase. */
-export const statusOf = ({phase, flag}) => {
+export const statusOf = ({phase, flag, remainingMs, lap}) => {
+  // Outside races, laps that were begun in time are finished under the chequered flag.
+  const isTimeUp = phase === 'running' && flag === 'green' && lap === null && remainingMs === 0;
+  if (isTimeUp) return {name: 'finished', colour: colours.white};
   if (phase === 'running' || (phase === 'suspended' && flag === 'red')) {
     return {name: flag, colour: colours.flags[flag]};
   }

@@ -45,7 +45,7 @@ const styles = StyleSheet.create({
     backgroundColor: palettes.dark.surface,
   },
   picture: {paddingHorizontal: 32, paddingTop: space.section},
-  outline: {aspectRatio: 1.8},
+  outline: {height: 172},
   panel: {gap: space.gutter, padding: space.l, paddingVertical: space.section},
   titles: {gap: space.xs},
 });

@@ -47,7 +47,7 @@ const Title = memo(({timeline, replay}) => {
           {t('live.replay')}
         </AppText>
       )}
-      <AppText role="heading" variant="value" colour="muted" numberOfLines={2} style={styles.texts}>
+      <AppText role="heading" variant="meta" colour="muted" numberOfLines={2} style={styles.texts}>
         {dotted(sessionName(timeline.type), event ? eventName(event) : timeline.eventName)}
       </AppText>
     </View>
@@ -75,15 +75,15 @@ const Clock = ({part, remainingMs}) => {
 const Figure = ({label, before, value, after}) => (
   <View testID="progress" accessible role="group" aria-label={label} style={styles.figure}>
     {before && (
-      <AppText variant="word" colour="muted">
+      <AppText variant="button" colour="muted">
         {before}
       </AppText>
     )}
-    <AppText variant="figure" tabular>
+    <AppText variant="title" tabular style={styles.value}>
       {value}
     </AppText>
     {after && (
-      <AppText variant="word" colour="muted" tabular>
+      <AppText variant="button" colour="muted" tabular>
         {after}
       </AppText>
     )}
@@ -91,7 +91,7 @@ const Figure = ({label, before, value, after}) => (
 );
 
 const styles = StyleSheet.create({
-  header: {paddingBottom: 0},
+  header: {paddingTop: 2, paddingBottom: 0, paddingHorizontal: space.s, gap: space.s},
   texts: {flex: 1},
   title: {flexDirection: 'row', alignItems: 'center', gap: space.s},
   progress: {
@@ -101,5 +101,6 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     columnGap: space.s,
   },
+  value: {lineHeight: 34},
   figure: {flexDirection: 'row', alignItems: 'baseline', gap: 5},
 });

@@ -3,6 +3,9 @@ import {findBattles} from '../../../../core/battle';
 import {isRace} from '../../../../core/sessions';
 import {palettes} from '../../theme';
 
+// The last few cars that would go through are at risk too, as the others improve.
+const NEAR_CUT = 4;
+
 /** A car's roster entry. The feed can time a car before it has named it. */
 export const entryOf = (timeline, number) =>
   timeline.roster.find(entry => entry.number === number) ?? {
@@ -12,8 +15,11 @@ export const entryOf = (timeline, number) =>
     colour: palettes.dark.muted,
   };
 
-/** A car's state or, for one that is running, `pit` or null. */
+const isOut = ({state}) => state !== 'running' && state !== 'finished';
+
+/** A car's state, `garage` if it has stopped there or, for one that is running, `pit` or null. */
 const statusOf = ({state, path}) => {
+  if (state === 'stopped' && path === 'garage') return 'garage';
   if (state !== 'running') return state;
   return path === 'track' ? null : 'pit';
 };
@@ -24,41 +30,88 @@ const lapsBetween = (ahead, car) =>
     ? Math.min(car.lapsDown - ahead.lapsDown, Math.floor(car.gapToAheadMs / ahead.bestLapMs))
     : 0;
 
+/** A race gap as it is shown, so that a change in its hundredths draws nothing. */
+const inTenths = ms => ms && Math.round(ms / 100) * 100;
+
+const raceFacts = (car, ahead) => ({
+  gapToAheadMs: inTenths(car.gapToAheadMs),
+  gapToLeaderMs: inTenths(car.gapToLeaderMs),
+  lapsDown: car.lapsDown,
+  lapsToAhead: lapsBetween(ahead, car),
+  stops: car.stops,
+});
+
+const lapFacts = (
+  {gapToLeaderMs, onFastLap, segments, sectorsMs = [], heading},
+  isAtRisk,
+  cutoff,
+) => {
+  // A car that is safe is after the best lap, and one that is not is after the cut.
+  const aim = isAtRisk && heading?.toCutMs != null ? 'cut' : 'best';
+  return {
+    gapToLeaderMs,
+    fastLap: onFastLap ? segments.join() : null,
+    s1Ms: sectorsMs[0],
+    s2Ms: sectorsMs[1],
+    s3Ms: sectorsMs[2],
+    headingFor: heading?.position,
+    headingOut: heading?.position > cutoff,
+    aim,
+    soFarMs: aim === 'cut' ? heading.toCutMs : heading?.toBestMs,
+  };
+};
+
 export const towerRows = (frame, timeline) => {
   const race = isRace(timeline.type);
   const fighting = race ? findBattles(frame).flatMap(train => train.slice(1)) : [];
-  const fastestMs = Math.min(...frame.cars.map(car => car.bestLapMs ?? Infinity));
+  const contenders = frame.cars.filter(car => car.state !== 'knockedOut');
+  const fastestMs = Math.min(...contenders.map(car => car.bestLapMs ?? Infinity));
+  const racing = frame.cars.filter(car => !isOut(car));
+  const cutoff = frame.cutoff ?? Infinity;
 
   return frame.cars.map((car, index) => {
-    const {code, name, colour, gridPosition} = entryOf(timeline, car.number);
+    const {driverId, code, name, colour, gridPosition} = entryOf(timeline, car.number);
     const position = index + 1;
-    const out = car.state !== 'running' && car.state !== 'finished';
+    const out = isOut(car);
     const hasRaced = race && frame.phase !== 'notStarted' && !out;
-    return {
+    const isAtRisk = position > cutoff - NEAR_CUT || car.bestLapMs === null;
+    const row = {
       race,
       number: car.number,
       position,
+      driverId,
       code,
       name,
       colour,
+      gridPosition,
       status: statusOf(car),
       out,
       leads: hasRaced && index === 0,
-      gapToAheadMs: car.gapToAheadMs,
-      gapToLeaderMs: car.gapToLeaderMs,
-      lapsDown: car.lapsDown,
-      lapsToAhead: lapsBetween(frame.cars[index - 1], car),
       laps: car.lap,
       lastLapMs: car.lastLapMs,
       bestLapMs: car.bestLapMs,
       fastest: car.bestLapMs === fastestMs,
       compound: car.compound,
       tyreAge: car.tyreAge,
-      stops: car.stops,
-      gained: hasRaced && gridPosition ? gridPosition - position : 0,
+      gained: hasRaced && gridPosition ? gridPosition - position : null,
       attacking: fighting.includes(car.number),
-      belowCut: frame.cutoff !== null && position > frame.cutoff && car.state !== 'knockedOut',
-      fastLap: car.onFastLap ? car.segments.join() : null,
+      belowCut: position > cutoff && car.state !== 'knockedOut',
+      firstOut: position === cutoff + 1,
     };
+    return Object.assign(
+      row,
+      race ? raceFacts(car, racing[racing.indexOf(car) - 1]) : lapFacts(car, isAtRisk, cutoff),
+    );
   });
+};
+
+/**
+ * The numbers of up to `most` cars that stay in view while the tower scrolls, in running order:
+ * those `wanted`, then the two either side of the cut, then the others below it.
+ */
+export const pinnedCars = (rows, wanted, most) => {
+  const atRisk = rows.filter((row, index) => row.belowCut || rows[index + 1]?.firstOut);
+  const inField = wanted.filter(number => rows.some(row => row.number === number));
+  const pinned = [...new Set([...inField, ...atRisk.map(row => row.number)])].slice(0, most);
+  return rows.map(row => row.number).filter(number => pinned.includes(number));
 };

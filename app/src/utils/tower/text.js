@@ -3,21 +3,24 @@ import {formatDelta} from '../../../../core/times';
 import {spoken} from '../phrases';
 import {deltaText, NO_VALUE, timeText} from '../timeText';
 
-/** The two figures that the tower can show beside a car, the usual one first. */
-export const figuresFor = race => (race ? ['interval', 'toLeader'] : ['best', 'toLeader']);
-
 /** Race gaps come from mini-sector crossings, which are good to a tenth. */
 export const raceGapText = ms => (ms == null ? NO_VALUE : formatDelta(ms, 1));
 
-export const figureText = (row, figure, t) => {
-  if (figure === 'best') return timeText(row.bestLapMs);
-  if (!row.race) return row.position === 1 ? timeText(row.bestLapMs) : deltaText(row.gapToLeaderMs);
+const lapsOrGap = (row, laps, ms, t) => {
   if (row.leads) return t('tower.leader');
   if (row.out) return NO_VALUE;
-  const [laps, ms] =
-    figure === 'interval' ? [row.lapsToAhead, row.gapToAheadMs] : [row.lapsDown, row.gapToLeaderMs];
   return laps > 0 ? t('tower.lapsDown', {count: laps}) : raceGapText(ms);
 };
+
+export const intervalText = (row, t) => lapsOrGap(row, row.lapsToAhead, row.gapToAheadMs, t);
+
+export const toLeaderText = (row, t) => {
+  if (row.race) return lapsOrGap(row, row.lapsDown, row.gapToLeaderMs, t);
+  return row.position === 1 ? timeText(row.bestLapMs) : deltaText(row.gapToLeaderMs);
+};
+
+export const gainedText = ({gained}, t) =>
+  gained ? t(gained > 0 ? 'result.gained' : 'result.lost', {count: Math.abs(gained)}) : null;
 
 /** Stops in a race, and laps otherwise. */
 export const tallyText = (row, t) =>
@@ -28,23 +31,26 @@ export const tyreText = ({compound, tyreAge}, t) => {
   return name && tyreAge !== null ? t('tower.tyre', {compound: name, count: tyreAge}) : name;
 };
 
-/** All that a row shows, for a screen reader. */
-export const rowLabel = (row, {figure, wide}, t) => {
-  const shown = figureText(row, figure, t);
-  const lapTime = (name, ms) => wide && ms && `${name} ${timeText(ms)}`;
+export const headingText = ({headingFor}, t) =>
+  headingFor ? t('fastLaps.heading', {position: headingFor}) : t('tower.onFastLap');
+
+/** All that a row shows, for a screen reader. `figure` and `columns` are from columns.js. */
+export const rowLabel = (row, {figure, columns}, t) => {
+  const valueOf = ({text, saidAnyway}) => {
+    const value = !saidAnyway && text(row, t);
+    return value !== NO_VALUE && value;
+  };
   return spoken(
     t('home.position', {position: row.position}),
     row.name,
-    shown !== NO_VALUE && shown,
+    valueOf(figure),
     row.status && t(`tower.${row.status}`),
     row.belowCut && t('tower.belowCut'),
-    row.fastLap !== null && t('tower.onFastLap'),
+    row.fastLap != null && headingText(row, t),
     tyreText(row, t),
     tallyText(row, t),
-    row.gained > 0 && t('result.gained', {count: row.gained}),
-    row.gained < 0 && t('result.lost', {count: -row.gained}),
+    gainedText(row, t),
     row.fastest && t('tower.fastestLap'),
-    lapTime(t('tower.last'), row.lastLapMs),
-    lapTime(t('tower.best'), row.race && row.bestLapMs),
+    ...columns.map(column => valueOf(column) && `${column.head(t)} ${valueOf(column)}`),
   );
 };

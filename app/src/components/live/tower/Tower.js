@@ -1,116 +1,101 @@
-import {useEffect, useReducer, useRef} from 'react';
-import {ScrollView, StyleSheet, View} from 'react-native';
-import {useTranslation} from 'react-i18next';
+import {useMemo, useReducer} from 'react';
+import {StyleSheet, View} from 'react-native';
+import Animated, {useAnimatedScrollHandler, useSharedValue} from 'react-native-reanimated';
 import {useFirstRows} from '../../../hooks/useFirstRows';
 import {useSize} from '../../../hooks/useSize';
-import {radii, TOUCH_SIZE, usePalette} from '../../../theme';
-import {figuresFor} from '../../../utils/tower/text';
+import {useWords} from '../../../hooks/useWords';
+import {radii, usePalette} from '../../../theme';
+import {columnsFor, figuresFor} from '../../../utils/tower/columns';
+import {pinnedCars} from '../../../utils/tower/rows';
 import {TowerHeader} from './TowerHeader';
 import {TowerRow} from './TowerRow';
-import {TowerText, useTowerScale} from './TowerText';
+import {useTowerScale} from './TowerText';
 
-const WIDTH = 146;
-const CUT_HEIGHT = 12;
+/** The tower's width with a figure and a tyre for each car, and with the tyre's age as well. */
+export const NARROWEST = 164;
+export const NARROW = 180;
+const NAME_WIDTH = 96;
+const ROW_HEIGHT = 24;
+// A point less is better than scrolling for the last car.
+const LEAST_ROW_HEIGHT = 23;
+const MOST_ROW_HEIGHT = 54;
+const ROWS_LEFT_TO_SCROLL = 3;
 
-/** The leaderboard: beside the map or, if `wide`, in its place. `chosen` is a car's number. */
-export const Tower = ({
-  rows,
-  race,
-  cutoff,
-  warning,
-  wide,
-  chosen,
-  favourite,
-  onChoose,
-  onWiden,
-}) => {
-  const {t} = useTranslation();
+const planFor = (race, figure, width) => {
+  const ages = width >= NARROW && (width < 2 * NARROWEST ? race : true);
+  const {columns, left} = columnsFor(race, figure, width - (ages ? NARROW : NARROWEST));
+  return {figure, columns, ages, names: left >= NAME_WIDTH};
+};
+
+/**
+ * The leaderboard, with as many columns as its `width` holds. Rows share its height, and where
+ * they must scroll, the `chosen` car, the favourite and the cut stay in view.
+ */
+export const Tower = ({rows, race, width, warning, chosen, favourites, onChoose, onMap}) => {
+  const t = useWords();
   const palette = usePalette();
   const scale = useTowerScale();
-  const height = Math.ceil(TOUCH_SIZE * scale);
-  const [swapped, swap] = useReducer(value => !value, false);
-  const [figure, other] = swapped ? figuresFor(race).reverse() : figuresFor(race);
-  const scrolling = useKeepInView(
-    rows.findIndex(row => row.number === chosen),
-    height,
+  const [size, onLayout] = useSize();
+  const offset = useSharedValue(0);
+  const onScroll = useAnimatedScrollHandler(({contentOffset}) => offset.set(contentOffset.y));
+  const [turns, turn] = useReducer(count => count + 1, 0);
+  const figures = figuresFor(race);
+  const [figure, next] = [turns, turns + 1].map(index => figures[index % figures.length]);
+  const plan = useMemo(
+    () => ({...planFor(race, figure, width / scale), scale}),
+    [race, figure, width, scale],
   );
+
+  const share = size ? size.height / rows.length : ROW_HEIGHT;
+  const fits = share >= LEAST_ROW_HEIGHT;
+  const height = fits ? Math.min(share, MOST_ROW_HEIGHT) : ROW_HEIGHT * scale;
+  const pinned = fits
+    ? []
+    : pinnedCars(
+        rows,
+        [chosen, ...(favourites.driver ? [favourites.driver] : favourites.team)],
+        Math.max(1, Math.floor(size.height / height) - ROWS_LEFT_TO_SCROLL),
+      );
 
   return (
     <View
       role="group"
       aria-label={t('tower.title')}
-      style={[
-        {backgroundColor: palette.surface},
-        wide ? styles.wide : [styles.side, {width: WIDTH * scale}],
-      ]}
+      style={[styles.tower, {width, backgroundColor: palette.surface}]}
     >
-      <TowerHeader {...{figure, other, wide, warning, onWiden}} onSwap={swap} />
-      <ScrollView {...scrolling} contentContainerStyle={{height: rows.length * height}}>
-        {useFirstRows(rows).map(row => (
-          <TowerRow
-            key={row.number}
-            {...row}
-            {...{figure, wide, height, onChoose}}
-            chosen={row.number === chosen}
-            favourite={row.number === favourite}
-          />
-        ))}
-        {cutoff !== null && cutoff < rows.length && <CutLine top={cutoff * height} />}
-      </ScrollView>
-    </View>
-  );
-};
-
-/** Props for a list that scrolls to the row at `index` when that row moves out of view. */
-const useKeepInView = (index, rowHeight) => {
-  const ref = useRef(null);
-  const offset = useRef(0);
-  const [size, onLayout] = useSize();
-
-  useEffect(() => {
-    if (index < 0 || !size) return;
-    const top = index * rowHeight;
-    if (top >= offset.current && top + rowHeight <= offset.current + size.height) return;
-    ref.current.scrollTo({y: Math.max(0, top - (size.height - rowHeight) / 2)});
-  }, [index, rowHeight, size]);
-
-  const onScroll = ({nativeEvent}) => (offset.current = nativeEvent.contentOffset.y);
-  return {ref, onLayout, onScroll, scrollEventThrottle: 100};
-};
-
-const CutLine = ({top}) => {
-  const {t} = useTranslation();
-  const ink = {backgroundColor: usePalette().bad};
-  return (
-    <View testID="cut-line" aria-hidden style={[styles.cut, {top: top - CUT_HEIGHT / 2}]}>
-      <TowerText
-        variant="caps"
-        colour="page"
-        allowFontScaling={false}
-        style={[styles.cutWord, ink]}
+      <TowerHeader {...{plan, next, warning, onMap}} onTurn={turn} />
+      <Animated.ScrollView
+        onScroll={onScroll}
+        onLayout={onLayout}
+        scrollEnabled={!fits}
+        style={styles.rows}
+        contentContainerStyle={{height: rows.length * height}}
       >
-        {t('tower.cut')}
-      </TowerText>
-      <View style={[styles.cutRule, ink]} />
+        {useFirstRows(rows).map(row => {
+          const pin = pinned.indexOf(row.number);
+          return (
+            <TowerRow
+              key={row.number}
+              {...{row, plan, height, offset, onChoose, t}}
+              highest={pin < 0 ? null : pin * height}
+              lowest={pin < 0 ? null : size.height - (pinned.length - pin) * height}
+              chosen={row.number === chosen}
+              ourDriver={row.number === favourites.driver}
+              ourTeam={favourites.team.includes(row.number)}
+            />
+          );
+        })}
+      </Animated.ScrollView>
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  wide: {flex: 1},
-  side: {
+  tower: {
+    flex: 1,
     overflow: 'hidden',
-    borderTopRightRadius: radii.card,
-    borderBottomRightRadius: radii.card,
+    borderTopRightRadius: radii.tile,
+    borderBottomRightRadius: radii.row,
   },
-  cut: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    flexDirection: 'row',
-    alignItems: 'center',
-    pointerEvents: 'none',
-  },
-  cutWord: {fontSize: 9, lineHeight: CUT_HEIGHT, paddingHorizontal: 3},
-  cutRule: {flex: 1, height: 2},
+  rows: {flex: 1},
 });

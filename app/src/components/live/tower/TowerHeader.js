@@ -1,70 +1,72 @@
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
-import {space, tint, usePalette} from '../../../theme';
+import {space, tint, TOUCH_SIZE, usePalette} from '../../../theme';
+import {AppText} from '../../AppText';
 import {Icon} from '../../Icon';
 import {Touchable} from '../../Touchable';
-import {extraFigure, TIMES_WIDTH} from './TowerRow';
+import {Tool} from '../Tools';
+import {TYRE_WIDTH} from './TowerCells';
 import {TowerText} from './TowerText';
 
-/** Widens the tower, and swaps its `figure` for the `other`. A flag's `warning` colour tints it. */
-export const TowerHeader = memo(({figure, other, wide, warning, onSwap, onWiden}) => {
+/**
+ * Names the columns of a `plan`, and turns its figure to the `next`. With `onMap` it has the way
+ * back to the map. A flag's `warning` colour tints it.
+ */
+export const TowerHeader = memo(({plan, next, warning, onTurn, onMap}) => {
   const {t} = useTranslation();
   const palette = usePalette();
+  const {figure, columns, ages, scale} = plan;
   const look = warning
     ? {borderColor: warning, backgroundColor: tint(warning, 0.12)}
     : {borderColor: palette.border};
-  const [current, next] = [t(`tower.${figure}`), t(`tower.${other}`)];
 
   return (
     <View testID="tower-header" style={[styles.header, look]}>
+      {onMap && <Tool icon="circuit" label={t('tower.map')} onPress={onMap} style={styles.map} />}
       <Touchable
-        aria-label={wide ? t('tower.narrow') : t('tower.widen')}
-        onPress={() => onWiden(!wide)}
-        style={styles.widen}
-      >
-        <Icon name={wide ? 'circuit' : 'expand'} size={18} colour="muted" />
-      </Touchable>
-      <Touchable
-        aria-label={t('tower.switchFigure', {current, next})}
-        onPress={onSwap}
-        style={styles.swap}
+        aria-label={t('tower.switchFigure', {current: figure.head(t), next: next.head(t)})}
+        onPress={onTurn}
+        style={styles.turn}
       >
         <Icon name="swap" size={12} colour="link" />
-        <TowerText colour="link" numberOfLines={2} style={styles.figure}>
-          {current}
+        <TowerText colour="link" style={styles.figure}>
+          {figure.head(t)}
         </TowerText>
       </Touchable>
-      {wide && (
-        <View style={styles.times}>
-          {['last', extraFigure(figure)].map(name => (
-            <TowerText key={name} colour="muted" numberOfLines={2} style={styles.time}>
-              {t(`tower.${name}`)}
-            </TowerText>
-          ))}
-        </View>
+      {columns.map(({key, head, width}) => (
+        <Head key={key} text={head(t)} width={width * scale} />
+      ))}
+      {columns.length > 0 && (
+        <Head text={ages && t('tower.tyreHead')} width={TYRE_WIDTH[ages ? 'withAge' : 'alone']} />
       )}
     </View>
   );
 });
 
+const Head = ({text, width}) => (
+  <AppText variant="small" colour="muted" allowFontScaling={false} style={[styles.head, {width}]}>
+    {text}
+  </AppText>
+);
+
 const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingLeft: space.xs,
-    paddingRight: space.s,
+    minHeight: TOUCH_SIZE,
+    paddingRight: space.xs,
     borderBottomWidth: 2,
   },
-  widen: {justifyContent: 'center', paddingLeft: space.s},
-  swap: {
+  map: {marginLeft: space.xs, marginBottom: -2},
+  turn: {
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'flex-end',
     gap: space.xs,
+    marginBottom: -2,
   },
   figure: {flexShrink: 1, textAlign: 'right'},
-  times: {width: TIMES_WIDTH, flexDirection: 'row', alignItems: 'center'},
-  time: {flex: 1, textAlign: 'right'},
+  head: {textAlign: 'right'},
 });

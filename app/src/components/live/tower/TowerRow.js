@@ -1,174 +1,133 @@
 import {memo} from 'react';
-import {StyleSheet, View} from 'react-native';
-import {useTranslation} from 'react-i18next';
-import Animated, {useAnimatedStyle, withTiming} from 'react-native-reanimated';
-import {colours, space, tint, usePalette} from '../../../theme';
-import {timeText} from '../../../utils/timeText';
-import {figureText, rowLabel, tallyText} from '../../../utils/tower/text';
-import {ColourBar} from '../../ColourBar';
-import {Icon} from '../../Icon';
-import {Touchable} from '../../Touchable';
-import {FastLapCell, GainedCell, TyreCell} from './TowerCells';
-import {TowerText} from './TowerText';
+import {Pressable, StyleSheet, View} from 'react-native';
+import Animated, {
+  clamp,
+  useAnimatedStyle,
+  useDerivedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import {shallowEqual} from 'react-redux';
+import {colours, palettes, radii, space, tint} from '../../../theme';
+import {spoken} from '../../../utils/phrases';
+import {markOf} from '../../../utils/tower/marks';
+import {rowLabel} from '../../../utils/tower/text';
+import {Cell, CutLine, FastLapCell, Mark, Rank, TYRE_WIDTH, TyreCell} from './TowerCells';
 
 const SLIDE = {duration: 450};
+const palette = palettes.dark;
 
-const figureColour = row => {
-  if (row.out) return 'muted';
-  if (row.fastest && !row.race) return colours.sectors.purple;
-  return row.attacking ? 'link' : 'text';
-};
+const isSame = ({row: oldRow, ...before}, {row, ...now}) =>
+  shallowEqual(oldRow, row) && shallowEqual(before, now);
 
-/** One of `towerRows`, which slides to its position. A `wide` one also has lap times. */
-export const TowerRow = memo(({figure, wide, height, chosen, favourite, onChoose, ...row}) => {
-  const {t} = useTranslation();
-  const palette = usePalette();
-  const top = (row.position - 1) * height;
-  const sliding = useAnimatedStyle(() => ({transform: [{translateY: withTiming(top, SLIDE)}]}));
-  const danger = row.belowCut && {backgroundColor: tint(palette.bad, 0.08)};
+/**
+ * One of `towerRows`, which slides to its position. A pinned row goes no further up the scrolling
+ * tower's window than `highest`, and no further down than `lowest`.
+ */
+export const TowerRow = memo(props => {
+  const {row, plan, height, offset, highest, lowest, chosen, ourDriver, ourTeam, onChoose, t} =
+    props;
+  const index = row.position - 1;
+  const slot = useDerivedValue(() => withTiming(index, SLIDE));
+  const place = useAnimatedStyle(() => {
+    const top = slot.get() * height;
+    const translateY =
+      highest === null ? top : clamp(top, offset.get() + highest, offset.get() + lowest);
+    return {transform: [{translateY}]};
+  });
 
-  // The button is the row's ground, and lets the lighter slot show through while it is pressed.
   return (
-    <Animated.View style={[styles.slot, {backgroundColor: palette.ghost}, sliding]}>
-      <Touchable
-        testID={`row-${row.code}`}
-        aria-label={rowLabel(row, {figure, wide}, t)}
-        aria-expanded={chosen}
-        onPress={() => onChoose(chosen ? null : row.number)}
-        style={[
-          StyleSheet.absoluteFill,
-          {backgroundColor: chosen ? palette.highlight : palette.surface},
-        ]}
-      />
+    <Animated.View style={[styles.slot, {height}, highest !== null && styles.pinned, place]}>
       <View
         aria-hidden
         testID={`cells-${row.code}`}
-        style={[styles.row, {height, borderColor: palette.border}, danger]}
+        style={[
+          styles.cells,
+          row.belowCut && styles.atRisk,
+          ourTeam && styles.ourTeam,
+          ourDriver && styles.ourDriver,
+          chosen && styles.chosen,
+        ]}
       >
-        <Rank position={row.position} colour={row.colour} out={row.out} width={height * 0.45} />
-        <View style={styles.main}>
-          <View style={styles.line}>
-            <Code code={row.code} out={row.out} favourite={favourite} />
-            <TowerText
-              variant="value"
-              colour={figureColour(row)}
-              numberOfLines={1}
-              style={styles.figure}
-            >
-              {figureText(row, figure, t)}
-            </TowerText>
-          </View>
-          <Condition
-            status={row.status}
-            out={row.out}
-            compound={row.compound}
-            tyreAge={row.tyreAge}
-            fastLap={row.fastLap}
-            fastest={row.race && row.fastest}
-            gained={row.gained}
-            tally={row.race || wide ? null : tallyText(row, t)}
-          />
-        </View>
-        {wide && <LapTimes row={row} figure={figure} />}
+        <Rank
+          position={row.position}
+          name={plan.names ? row.name : row.code}
+          colour={row.colour}
+          out={row.out}
+          ours={ourDriver || ourTeam}
+          scale={plan.scale}
+          wide={plan.names}
+        />
+        <Figures row={row} plan={plan} t={t} />
+        {row.fastLap != null && <FastLapCell fastLap={row.fastLap} style={styles.fastLap} />}
+        {row.firstOut && <CutLine word={t('tower.cut')} />}
       </View>
+      <Pressable
+        role="button"
+        testID={`row-${row.code}`}
+        aria-label={spoken(rowLabel(row, plan, t), (ourDriver || ourTeam) && t('common.favourite'))}
+        aria-expanded={chosen}
+        onPress={() => onChoose(chosen ? null : row.number)}
+        style={chosen ? chosenButton : button}
+      />
     </Animated.View>
   );
-});
+}, isSame);
 
-const Rank = memo(({position, colour, out, width}) => (
-  <>
-    <TowerText
-      variant="row"
-      colour={out ? 'muted' : 'text'}
-      style={[styles.position, {minWidth: width}]}
-    >
-      {position}
-    </TowerText>
-    <ColourBar colour={out ? null : colour} style={styles.bar} />
-  </>
-));
-
-const Code = memo(({code, out, favourite}) => (
-  <View style={styles.code}>
-    <TowerText variant="row" colour={out ? 'muted' : 'text'}>
-      {code}
-    </TowerText>
-    {favourite && <Icon name="star" size={9} colour="link" filled />}
-  </View>
-));
-
-const Condition = memo(({status, out, compound, tyreAge, fastLap, fastest, gained, tally}) => {
-  const {t} = useTranslation();
-  const word = status && status !== 'finished' && t(`tower.${status}`);
-  return (
-    <View style={[styles.line, styles.condition]}>
-      {!out && <TyreCell compound={compound} age={fastLap ? null : tyreAge} />}
-      {fastLap ? <FastLapCell fastLap={fastLap} /> : !out && <View style={styles.main} />}
-      {fastest && <Icon name="stopwatch" size={13} colour={colours.sectors.purple} />}
-      {status === 'finished' && <Icon name="flag" size={12} filled />}
-      {word ? (
-        <TowerText
-          variant={out ? 'meta' : 'caps'}
-          colour={out ? 'muted' : 'warning'}
-          numberOfLines={1}
-          style={styles.word}
-        >
-          {word}
-        </TowerText>
-      ) : (
-        <GainedCell gained={gained} />
-      )}
-      {!word && !fastLap && tally && (
-        <TowerText colour="muted" numberOfLines={1} style={styles.word}>
-          {tally}
-        </TowerText>
-      )}
-    </View>
+const Figures = ({row, plan: {figure, columns, ages, scale}, t}) => {
+  const mark = markOf(row, t);
+  const cellOf = (column, width) => (
+    <Cell
+      key={column.key}
+      text={column.text(row, t)}
+      colour={row.out ? 'muted' : column.colour(row)}
+      width={width}
+    />
   );
-});
+  // In a race a car's gap means nothing while it is in the pits or out, so the word takes its place.
+  const saysStatus = row.race && row.status !== null && row.status !== 'finished';
+  const hasTyre = !(row.race && row.out && columns.length === 0);
 
-/** The figure for the last column of a wide row: the best lap, unless that is already shown. */
-export const extraFigure = figure => (figure === 'best' ? 'toLeader' : 'best');
-
-const LapTimes = ({row, figure}) => {
-  const {t} = useTranslation();
-  const bestColour = row.fastest ? colours.sectors.purple : 'text';
   return (
-    <View style={styles.times}>
-      <View style={styles.time}>
-        <TowerText variant="value">{timeText(row.lastLapMs)}</TowerText>
-        <TowerText colour="muted">{tallyText(row, t)}</TowerText>
-      </View>
-      <View style={styles.time}>
-        <TowerText variant="value" colour={bestColour}>
-          {figureText(row, extraFigure(figure), t)}
-        </TowerText>
-      </View>
-    </View>
+    <>
+      {mark && <Mark {...mark} />}
+      {saysStatus ? (
+        <Cell text={t(`tower.${row.status}`)} colour={row.out ? 'muted' : 'warning'} />
+      ) : (
+        cellOf(figure)
+      )}
+      {columns.map(column => cellOf(column, column.width * scale))}
+      {hasTyre && (
+        <TyreCell
+          compound={row.out ? null : row.compound}
+          age={ages ? row.tyreAge : null}
+          parked={!row.race && row.status === 'pit'}
+          finished={row.status === 'finished'}
+          width={TYRE_WIDTH[ages ? 'withAge' : 'alone']}
+        />
+      )}
+    </>
   );
 };
 
-/** The share of a wide row that its two columns of lap times take. */
-export const TIMES_WIDTH = '48%';
+const button = ({pressed}) => [StyleSheet.absoluteFill, pressed && styles.pressed];
+const chosenButton = state => [button(state), styles.outline];
 
 const styles = StyleSheet.create({
-  slot: {position: 'absolute', top: 0, left: 0, right: 0},
-  row: {
+  slot: {position: 'absolute', top: 0, left: 0, right: 0, backgroundColor: palette.surface},
+  pinned: {zIndex: 1},
+  cells: {
+    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    paddingLeft: space.xs,
-    paddingRight: space.s,
+    paddingRight: space.xs,
     borderBottomWidth: StyleSheet.hairlineWidth,
-    pointerEvents: 'none',
+    borderColor: palette.control,
   },
-  position: {textAlign: 'center'},
-  bar: {width: 3, height: 30, marginLeft: 3, marginRight: 6},
-  main: {flex: 1, gap: 1},
-  line: {flexDirection: 'row', alignItems: 'center', gap: 2},
-  condition: {minHeight: 16},
-  code: {flexDirection: 'row'},
-  figure: {flex: 1, textAlign: 'right'},
-  word: {flexShrink: 1},
-  times: {width: TIMES_WIDTH, flexDirection: 'row'},
-  time: {flex: 1, alignItems: 'flex-end', gap: 2},
+  atRisk: {backgroundColor: tint(palette.bad, 0.12)},
+  ourTeam: {backgroundColor: tint(colours.accent, 0.2)},
+  ourDriver: {backgroundColor: tint(colours.accent, 0.45)},
+  chosen: {backgroundColor: palette.control},
+  outline: {borderWidth: 1.5, borderColor: palette.text, borderRadius: radii.row / 2},
+  pressed: {backgroundColor: tint(palette.text, 0.12)},
+  fastLap: {position: 'absolute', left: 28, right: space.xs, bottom: 0},
 });

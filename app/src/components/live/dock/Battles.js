@@ -1,0 +1,81 @@
+import {memo} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useNavigation} from '@react-navigation/native';
+import {isRacingAllowed, listBattles} from '../../../../../core/battle';
+import {usePlayer} from '../../../hooks/usePlayback';
+import {useWords} from '../../../hooks/useWords';
+import {fonts, space} from '../../../theme';
+import {spoken} from '../../../utils/phrases';
+import {raceGapText} from '../../../utils/tower/text';
+import {TowerText} from '../tower/TowerText';
+import {Dock, Tile} from './Dock';
+
+/** Every fight on the track, best first. A tap opens it in Battle. */
+export const Battles = ({frame, rows, favourites, strip}) => {
+  const t = useWords();
+  const battles = listBattles(frame, favourites.all);
+  return (
+    <Dock
+      title={t('battle.title')}
+      note={battles.length || ''}
+      empty={t(isRacingAllowed(frame) ? 'battle.none' : 'battle.neutral')}
+      strip={strip}
+    >
+      {battles.map(battle => (
+        <Fight
+          key={battle.numbers[0]}
+          cars={rows.filter(row => battle.numbers.includes(row.number))}
+          ours={favourites.all.includes(battle.focus)}
+          {...{battle, strip, t}}
+        />
+      ))}
+    </Dock>
+  );
+};
+
+const closestOf = cars => Math.min(...cars.slice(1).map(car => car.gapToAheadMs));
+const looksOf = ({battle, cars, ours, strip}) =>
+  [
+    battle.numbers,
+    battle.focus,
+    cars[0].position,
+    cars[0].code,
+    closestOf(cars),
+    ours,
+    strip,
+  ].join();
+
+const Fight = memo(
+  ({battle, cars, ours, strip, t}) => {
+    const {source} = usePlayer();
+    const navigation = useNavigation();
+    const title = t('battle.forPosition', {position: cars[0].position});
+    const gap = raceGapText(closestOf(cars));
+    return (
+      <Tile
+        label={spoken(title, ...cars.map(car => car.name), gap)}
+        onPress={() => navigation.navigate('Battle', {source, battle})}
+        {...{ours, strip}}
+      >
+        <View style={styles.line}>
+          <TowerText colour="muted">{title}</TowerText>
+          <TowerText colour="link">{gap}</TowerText>
+        </View>
+        <View style={styles.cars}>
+          {cars.map(({number, code, colour}) => (
+            <TowerText key={number} style={[styles.code, {borderColor: colour}]}>
+              {code}
+            </TowerText>
+          ))}
+        </View>
+      </Tile>
+    );
+  },
+  (before, now) => before.t === now.t && looksOf(before) === looksOf(now),
+);
+
+const styles = StyleSheet.create({
+  line: {flexDirection: 'row', justifyContent: 'space-between', gap: space.s},
+  cars: {flexDirection: 'row', gap: 6},
+  code: {...fonts.heavy, paddingLeft: 3, borderLeftWidth: 3},
+});

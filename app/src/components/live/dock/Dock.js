@@ -1,0 +1,68 @@
+import {Children} from 'react';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {radii, space, TOUCH_SIZE, usePalette} from '../../../theme';
+import {Touchable} from '../../Touchable';
+import {TowerText} from '../tower/TowerText';
+
+const STRIP_TILE_WIDTH = 128;
+
+/**
+ * What is going on now, under the map: a list with a `title` or, where height is scarce, a `strip`
+ * that scrolls sideways. Its size never follows its children, so the map keeps still.
+ */
+export const Dock = ({title, note, empty, strip, children}) => {
+  const isEmpty = Children.count(children) === 0;
+  return (
+    <View role="group" aria-label={title} style={styles.dock}>
+      {!strip && (
+        <View style={styles.head}>
+          <TowerText variant="caps" colour="muted">
+            {title}
+          </TowerText>
+          <TowerText variant="caps" colour="muted">
+            {note}
+          </TowerText>
+        </View>
+      )}
+      {isEmpty ? (
+        <TowerText variant={strip ? 'small' : 'meta'} colour="muted" style={styles.empty}>
+          {empty}
+        </TowerText>
+      ) : (
+        <ScrollView horizontal={strip} contentContainerStyle={styles.tiles}>
+          {children}
+        </ScrollView>
+      )}
+    </View>
+  );
+};
+
+/** One entry of a dock. That of a favourite is `ours`. */
+export const Tile = ({label, ours, strip, onPress, children}) => {
+  const palette = usePalette();
+  const look = {backgroundColor: ours ? palette.highlight : palette.surface};
+  return (
+    <Touchable
+      aria-label={label}
+      onPress={onPress}
+      style={[styles.tile, look, strip && styles.inStrip]}
+    >
+      {children}
+    </Touchable>
+  );
+};
+
+const styles = StyleSheet.create({
+  dock: {flex: 1, paddingHorizontal: 6},
+  head: {flexDirection: 'row', justifyContent: 'space-between', padding: space.xs},
+  empty: {padding: space.xs},
+  tiles: {gap: 3},
+  tile: {
+    justifyContent: 'center',
+    gap: 2,
+    minHeight: TOUCH_SIZE,
+    paddingHorizontal: space.s,
+    borderRadius: radii.row,
+  },
+  inStrip: {minWidth: STRIP_TILE_WIDTH},
+});

@@ -1,0 +1,127 @@
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {useSession} from '../../../hooks/useSession';
+import {useWords} from '../../../hooks/useWords';
+import {fonts, radii, space, usePalette} from '../../../theme';
+import {dotted} from '../../../utils/phrases';
+import {deltaText, timeText} from '../../../utils/timeText';
+import {soFarColour} from '../../../utils/tower/columns';
+import {headingColour} from '../../../utils/tower/marks';
+import {
+  gainedText,
+  headingText,
+  intervalText,
+  tallyText,
+  tyreText,
+} from '../../../utils/tower/text';
+import {Icon} from '../../Icon';
+import {Touchable} from '../../Touchable';
+import {aimText} from '../dock/FastLaps';
+import {TyreCell} from '../tower/TowerCells';
+import {TowerText} from '../tower/TowerText';
+import {Fact, Facts} from './Facts';
+import {RecentLaps} from './RecentLaps';
+import {Strategy} from './Strategy';
+
+/** The running cars just ahead of a row and just behind it, where there are any. */
+const neighboursOf = (row, rows) => {
+  const racing = row.race && !row.out ? rows.filter(other => !other.out) : [];
+  return [-1, 1].map(step => racing[racing.indexOf(row) + step]);
+};
+
+/** How the session has gone for the chosen car's `row`, out of the tower's `rows`. */
+export const DriverCard = ({row, rows, timeline, part, onChoose}) => {
+  const t = useWords();
+  const {session} = useSession(timeline.sessionId);
+  const [ahead, behind] = neighboursOf(row, rows);
+  const story = row.race
+    ? [row.gridPosition && t('followed.grid', {position: row.gridPosition}), gainedText(row, t)]
+    : [tallyText(row, t)];
+
+  return (
+    <View testID="followed" style={[styles.card, {backgroundColor: usePalette().surface}]}>
+      <View style={styles.top}>
+        <TowerText variant="section">{t('home.position', {position: row.position})}</TowerText>
+        <TowerText variant="value" style={[styles.name, {borderColor: row.colour}]}>
+          {row.name}
+        </TowerText>
+        <Touchable
+          aria-label={t('followed.stop')}
+          onPress={() => onChoose(null)}
+          style={styles.close}
+        >
+          <Icon name="close" size={18} colour="muted" />
+        </Touchable>
+      </View>
+      <ScrollView tabIndex={0} style={styles.scroll} contentContainerStyle={styles.body}>
+        <View style={styles.line}>
+          {row.compound && (
+            <View accessible role="img" aria-label={tyreText(row, t)}>
+              <TyreCell compound={row.compound} age={row.tyreAge} />
+            </View>
+          )}
+          <TowerText colour="muted" style={styles.story}>
+            {dotted(row.status && t(`tower.${row.status}`), ...story)}
+          </TowerText>
+        </View>
+        {row.race ? <Gaps {...{row, ahead, behind, t}} /> : <ThisLap {...{row, part, t}} />}
+        <Facts>
+          <Fact name={t('tower.last')} value={timeText(row.lastLapMs)} />
+          <Fact name={t('tower.best')} value={timeText(row.bestLapMs)} />
+        </Facts>
+        {session && row.driverId && (
+          <>
+            <Strategy session={session} driverId={row.driverId} race={row.race} />
+            <RecentLaps session={session} race={row.race} cars={[ahead, row, behind]} />
+          </>
+        )}
+      </ScrollView>
+    </View>
+  );
+};
+
+const Gaps = ({row, ahead, behind, t}) =>
+  (ahead || behind) && (
+    <Facts>
+      {ahead && <Fact name={t('followed.ahead')} value={`${ahead.code} ${intervalText(row, t)}`} />}
+      {behind && (
+        <Fact name={t('followed.behind')} value={`${behind.code} ${intervalText(behind, t)}`} />
+      )}
+    </Facts>
+  );
+
+const ThisLap = ({row, part, t}) => (
+  <>
+    {row.fastLap !== null && (
+      <View accessible>
+        <TowerText variant="row" colour={row.headingFor ? headingColour(row) : 'text'}>
+          {headingText(row, t)}
+        </TowerText>
+        {row.soFarMs != null && (
+          <TowerText colour={soFarColour(row)}>
+            {`${deltaText(row.soFarMs)} ${aimText(row, part, t)}`}
+          </TowerText>
+        )}
+      </View>
+    )}
+    <Facts>
+      {[1, 2, 3].map(number => (
+        <Fact
+          key={number}
+          name={t('tower.sector', {number})}
+          value={timeText(row[`s${number}Ms`])}
+        />
+      ))}
+    </Facts>
+  </>
+);
+
+const styles = StyleSheet.create({
+  card: {flexShrink: 1, marginHorizontal: space.xs, borderRadius: radii.tile},
+  top: {flexDirection: 'row', alignItems: 'center', gap: 6, paddingLeft: space.s},
+  name: {...fonts.bold, flex: 1, marginRight: -space.gutter, paddingLeft: 6, borderLeftWidth: 3},
+  close: {alignItems: 'center', justifyContent: 'center'},
+  scroll: {flexGrow: 0},
+  body: {gap: space.s, paddingHorizontal: space.s, paddingBottom: space.s},
+  line: {flexDirection: 'row', alignItems: 'center', gap: space.s},
+  story: {flex: 1, fontSize: 11},
+});
