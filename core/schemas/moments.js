@@ -2,14 +2,14 @@ import {z} from 'zod';
 import {EpochMs, Ms} from './common.js';
 
 export const MOMENT_KINDS = [
-  ...['start', 'firstLap', 'pass', 'leadChange', 'pitStop', 'stopped', 'retired', 'fastestLap'],
-  ...['flag', 'rain', 'partStart', 'partEnd', 'finish'],
+  ...['start', 'firstLap', 'pass', 'leadChange', 'pitStop', 'stopped', 'retired', 'notStarted'],
+  ...['fastestLap', 'flag', 'rain', 'partStart', 'partEnd', 'finish'],
   ...['investigation', 'cleared', 'penalty', 'served', 'lapDeleted', 'lapReinstated', 'message'],
 ];
 export const PENALTIES = ['time', 'driveThrough', 'stopGo', 'other'];
 export const INVESTIGATION_STAGES = ['noted', 'investigating', 'afterSession'];
 export const LEAD_CAUSES = ['pass', 'pit', 'other'];
-export const FLAG_CAUSES = ['stopped', 'collision', 'debris', 'weather'];
+export const FLAG_CAUSES = ['stopped', 'debris', 'weather'];
 export const REASONS = [
   ...['collision', 'forcingOff', 'leavingTrack', 'trackLimits', 'unsafeRejoin', 'dangerousDriving'],
   ...['impeding', 'drivingSlowly', 'flags', 'safetyCar', 'start', 'pitSpeeding', 'unsafeRelease'],
@@ -31,7 +31,8 @@ export const Moment = z.object({
     .array(z.int())
     .describe(
       'Cars, the one that acts first. firstLap: the leader, then the car that gained most. ' +
-        'flag: those that caused it. partEnd: those knocked out. finish: the first three',
+        'flag: those that caused it. partEnd: those knocked out. finish: the first car home, ' +
+        'or outside races the first three',
     ),
   ...whereKnown({
     fromT: EpochMs.describe('When it began, if that was earlier'),
@@ -39,8 +40,10 @@ export const Moment = z.object({
     gained: z.int().describe('firstLap: the places that the second car gained'),
     cause: z
       .string()
-      .describe(`leadChange: ${LEAD_CAUSES.join(', ')}. flag: ${FLAG_CAUSES.join(', ')}`),
-    flag: z.string().describe("As a frame's"),
+      .describe(
+        `leadChange: ${LEAD_CAUSES.join(', ')}. flag: ${FLAG_CAUSES.join(', ')}. stopped: garage, or null on track`,
+      ),
+    flag: z.string().describe("As a frame's, or scEnding"),
     compound: z.string().describe('pitStop: the tyres fitted, or null if unknown or unchanged'),
     oldCompound: z.string(),
     pitLaneMs: Ms,

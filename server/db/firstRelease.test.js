@@ -59,4 +59,21 @@ describe('a store that the first release wrote', needs('data', 'history'), () =>
       );
     });
   }
+
+  test('has the moments that can be worked out from what it held', async () => {
+    const moments = await backend.get('/sessions/2025-miami-sprint/moments');
+    const ofKind = name => moments.filter(({kind}) => kind === name);
+    assert.deepEqual(
+      ofKind('penalty').map(({numbers, penalty, penaltyMs}) => [numbers, penalty, penaltyMs]),
+      [[[1], 'time', 10_000]],
+    );
+    assert.deepEqual(
+      ofKind('retired').flatMap(({numbers}) => numbers),
+      [55, 14],
+    );
+    const stops = await backend.get('/sessions/2025-miami-sprint/pit-stops');
+    assert.equal(ofKind('pitStop').length, stops.length);
+    assert.deepEqual(ofKind('flag').find(({flag}) => flag === 'sc').numbers, [14]);
+    assert.deepEqual((await backend.get('/timelines/2025-miami-sprint')).moments, moments);
+  });
 });

@@ -3,6 +3,7 @@ import {z} from 'zod';
 import {decodeFrame} from '../../core/frameCodec.js';
 import {EpochMs, Id} from '../../core/schemas/common.js';
 import {Airing, Frame, FrameCar, Status, Timeline, Track} from '../../core/schemas/live.js';
+import {Moment} from '../../core/schemas/moments.js';
 import {pointAt} from '../../core/track.js';
 import {notFound, Refusal} from '../errors.js';
 import {LIMITS} from '../limits.js';
@@ -12,12 +13,12 @@ import {readFrames, readStart, readTimeline} from './timelines.js';
 const BYTES = 'application/octet-stream';
 const NAMES_KEPT_MS = 3_600_000;
 const ById = z.object({id: Id});
-const Moment = z
+const When = z
   .string()
   .transform(text => (/^\d+$/.test(text) ? Number(text) : Date.parse(text)))
   .pipe(EpochMs)
   .describe('Epoch milliseconds, or an ISO 8601 instant');
-const Span = z.object({from: Moment.optional(), to: Moment.optional()});
+const Span = z.object({from: When.optional(), to: When.optional()});
 
 const NamedFrame = Frame.extend({
   sessionId: Id,
@@ -34,6 +35,10 @@ const NamedFrame = Frame.extend({
 const required = (row, id) => {
   if (!row) throw notFound(`frames are stored for ${id}`);
   return row;
+};
+
+const requireSession = async (db, id) => {
+  if (!(await sessionExists(db, id))) throw notFound(`session ${id}`);
 };
 
 /** The header, with drivers as the season names them now: F1DB may have come after the feed. */
@@ -127,7 +132,7 @@ export const liveRoutes = [
   },
   {
     path: '/timelines/:id',
-    summary: 'The drivers, messages and flag periods that go with a run of frames',
+    summary: 'The drivers, messages, flag periods and moments that go with a run of frames',
     params: ById,
     response: Timeline,
     cacheMs: 1000,
@@ -151,6 +156,18 @@ export const liveRoutes = [
       Buffer.concat((await framesIn(db, params.id, query)).map(frame => frame.bytes)),
   },
   {
+    path: '/sessions/:id/moments',
+    summary: 'What happened, in time order; empty if the session was not recorded',
+    params: ById,
+    response: z.array(Moment),
+    cacheMs: 1000,
+    handler: async ({db, params}) => {
+      const timeline = await readTimeline(db, params.id);
+      if (!timeline) await requireSession(db, params.id);
+      return timeline?.moments ?? [];
+    },
+  },
+  {
     path: '/sessions/:id/frames',
     summary: 'Stored frames as JSON; a minute of them by default',
     params: ById,
@@ -160,8 +177,8 @@ export const liveRoutes = [
     handler: async ({db, params, query, remember}) => {
       const start = await readStart(db, params.id);
       if (!start) {
-        if (await sessionExists(db, params.id)) return [];
-        throw notFound(`session ${params.id}`);
+        await requireSession(db, params.id);
+        return [];
       }
       const name = await remember(`namer ${params.id}`, () => frameNamer(db, params.id));
       return (await framesIn(db, params.id, query, start)).map(frame => name(frame.bytes));

@@ -105,7 +105,7 @@ export const readRaceRecord = async ({db, demo}, subject) => {
     event: events.find(event => event.id === eventId),
     track: await layoutTrack(db, layoutId),
     frames: Buffer.concat(frames.map(frame => frame.bytes)),
-    messages: timeline.messages,
+    moments: timeline.moments,
     results,
     drivers,
     teams,

@@ -1,7 +1,7 @@
-/* What an episode shows, scene by scene. Every name, lap and place is read from the stored race. */
+/* What an episode shows, scene by scene. Every name, lap and place is from the stored race. */
 import {decodeFrames} from '../../../core/frameCodec.js';
 import {Refusal} from '../../errors.js';
-import {findPasses, HELD_FRAMES, mainPasses, REPORT_DELAY_FRAMES} from './passes.js';
+import {mainPasses} from './passes.js';
 
 const SECONDS = {title: 4, grid: 5, firstLap: 4, finish: 5, podium: 6.5};
 const MIDDLE_SECONDS = 5.5;
@@ -9,9 +9,6 @@ const MIDDLE_SCENES = 5;
 const CARS_IN_SHOT = 3;
 const GRAVEST_FIRST = ['red', 'sc', 'vsc'];
 const CHARGE_FROM_GRID = 5;
-const START_CALLED = /^(STANDING|ROLLING) START/;
-// A start that is called any later is a restart.
-const MOST_FORMATION_LAPS = 8;
 
 const castOf = ({results, drivers, teams}) =>
   new Map(
@@ -25,38 +22,34 @@ const castOf = ({results, drivers, teams}) =>
 const frontOf = cars => cars.slice(0, CARS_IN_SHOT).map(car => car.number);
 const sceneAt = (kind, {t, lap, cars}) => ({kind, t, lap, numbers: frontOf(cars)});
 
-/** The first frame that has the order at the end of a lap: the front cars have all finished it. */
-const afterLap = (frames, lap) =>
-  frames.find(({cars}) => cars.slice(0, CARS_IN_SHOT).every(car => car.lap > lap));
+const frameAt = (frames, t) => frames.findLast(frame => frame.t <= t) ?? frames[0];
 
-/** Laps behind the safety car count, so a wet race's start may come on a later lap than the first. */
-const startLapOf = ({t, cars}, messages) => {
-  if (cars[0].path === 'track') return 1;
-  const called = messages.find(message => message.t > t && START_CALLED.test(message.text));
-  return called?.lap <= MOST_FORMATION_LAPS ? called.lap + 1 : 1;
-};
+/** `place` is where on the lap it happened, or null if the recording has no positions to say. */
+const passesIn = (moments, frames) =>
+  moments
+    .filter(({kind, cause}) => kind === 'pass' || (kind === 'leadChange' && cause === 'pass'))
+    .map(({t, fromT, lap, numbers, position = 1}) => {
+      const {estimated, cars} = frameAt(frames, (fromT + t) / 2);
+      const place = estimated ? null : cars.find(car => car.number === numbers[0]).place;
+      return {t, lap, position, numbers, place};
+    });
 
-const gravestInterruption = racing =>
-  GRAVEST_FIRST.flatMap(flag => racing.find(frame => frame.flag === flag) ?? [])
+const gravestInterruption = ({moments, racing}) =>
+  GRAVEST_FIRST.flatMap(flag => moments.find(moment => moment.flag === flag) ?? [])
     .slice(0, 1)
-    .map(frame => sceneAt(frame.flag, frame));
+    .map(({flag, t}) => sceneAt(flag, frameAt(racing, t)));
 
 /** The last change of leader, if no pass tells of it: many races are won in the pits. */
-const leadWithoutPass = ({racing, firstLap, atFlag, passes}) => {
-  const otherLeads = ({cars}) => cars[0].number !== atFlag.cars[0].number;
-  const heldUntil = last =>
-    racing.slice(Math.max(0, last + 1 - HELD_FRAMES), last + 1).every(otherLeads);
-  const index = racing.findLastIndex((_, last) => heldUntil(last)) + 1;
-  const frame = racing[index] ?? atFlag;
-  const told =
-    frame.t <= firstLap.t || passes.some(pass => pass.position === 1 && pass.t === frame.t);
-  return told ? [] : [{...sceneAt('lead', frame), lap: racing[index - REPORT_DELAY_FRAMES].lap}];
+const leadWithoutPass = ({moments, racing}) => {
+  const last = moments.findLast(({kind}) => kind === 'leadChange');
+  if (!last || last.cause === 'pass') return [];
+  return [{...sceneAt('lead', frameAt(racing, last.t)), lap: last.lap}];
 };
 
 /** The turning points and main passes. A quiet race is filled out with its order at even steps. */
 const middleOf = race => {
   const {racing, passes} = race;
-  const turns = [...gravestInterruption(racing), ...leadWithoutPass(race)];
+  const turns = [...gravestInterruption(race), ...leadWithoutPass(race)];
   const shown = mainPasses(passes, MIDDLE_SCENES - turns.length);
   const length = MIDDLE_SCENES - turns.length - shown.length;
   const orders = Array.from({length}, (_, index) =>
@@ -87,16 +80,15 @@ const onClock = scenes => {
  * the cars in their order as it ends.
  */
 export const tellRace = record => {
-  const {id, type, event, track, simulated, results, messages} = record;
+  const {id, type, event, track, simulated, results} = record;
   const cast = castOf(record);
   const frames = decodeFrames(record.frames)
     .map(frame => ({...frame, cars: frame.cars.filter(car => cast.has(car.number))}))
     .filter(frame => frame.cars.length >= CARS_IN_SHOT);
   const racing = frames.filter(({phase}) => phase === 'running' || phase === 'suspended');
   const ended = frames.filter(({phase}) => phase === 'finished' || phase === 'final');
-  const startLap = racing.length > 0 && startLapOf(racing[0], messages);
-  const firstLap = afterLap(racing, startLap);
-  if (!firstLap || racing[0].cars[0].lap > 1 || ended.length === 0) {
+  const opening = record.moments.find(({kind}) => kind === 'firstLap');
+  if (!opening || ended.length === 0) {
     throw new Refusal(`The recording of ${id} does not run from the start to the flag`);
   }
 
@@ -105,12 +97,16 @@ export const tellRace = record => {
   const grid = racing[0].cars.toSorted((a, b) => slotOf(a) - slotOf(b));
   // The order on the road, before any penalty changes it.
   const atFlag = ended.find(({cars}) => cars[CARS_IN_SHOT - 1].state === 'finished') ?? ended[0];
-  const passes = findPasses(racing).filter(pass => pass.lap > startLap);
+  const firstLap = frameAt(racing, opening.t);
+  const moments = record.moments.filter(
+    ({t, numbers}) => t > opening.t && t <= atFlag.t && numbers.every(number => cast.has(number)),
+  );
+  const passes = passesIn(moments, frames);
   const scenes = [
     {kind: 'title', numbers: frontOf(grid)},
     {kind: 'grid', numbers: frontOf(grid), standing: grid[0].path === 'track'},
-    {...sceneAt('firstLap', firstLap), lap: startLap},
-    ...middleOf({racing, firstLap, atFlag, passes}),
+    {...sceneAt('firstLap', firstLap), lap: opening.lap},
+    ...middleOf({racing, moments, passes}),
     {...sceneAt('finish', atFlag), lap: totalLaps},
     {kind: 'podium', numbers: frontOf(results)},
   ].map(({numbers, ...scene}) => ({...scene, cars: numbers.map(number => cast.get(number))}));

@@ -4,30 +4,18 @@ import fc from 'fast-check';
 import {encodeFrame} from '../../../core/frameCodec.js';
 import {LOCALES} from '../../../core/locales.js';
 import {cuesOf} from '../../../test/support/episodes.js';
+import {
+  frameOf,
+  LAP_S,
+  LETTERS as GRID,
+  momentsOf,
+  numberOf,
+} from '../../../test/support/madeUpRace.js';
 import {picturesOf} from './art/picture.js';
 import {scriptOf} from './script.js';
 import {tellRace} from './story.js';
 
 const NAMES = {A: 'Alpha', B: 'Bravo', C: 'Charlie', D: 'Delta', E: 'Echo'};
-const GRID = 'ABCDE';
-const LAP_S = 40;
-const numberOf = letter => GRID.indexOf(letter) + 1;
-
-const frameOf = ({order, flag = 'green', pitting}, second, phase = 'running') => {
-  const lap = Math.floor(second / LAP_S) + 1;
-  const cars = [...order].map((letter, rank) => ({
-    number: numberOf(letter),
-    place: second / LAP_S - rank / 100,
-    path: letter === pitting ? 'pit' : 'track',
-    state: phase,
-    lap,
-    gapToAheadMs: 500,
-    ...{miniSector: null, gapToLeaderMs: null, lastLapMs: null, bestLapMs: null, compound: null},
-    ...{tyreAge: null, lapsDown: 0, stops: 0, onFastLap: false, segments: [], crossings: []},
-  }));
-  const unknown = {totalLaps: null, part: null, cutoff: null, remainingMs: null};
-  return {t: 1e12 + second * 1000, phase, flag, lap, estimated: false, cars, ...unknown};
-};
 
 /** A race of laps, each an order such as "BACDE" or `{order, flag, pitting}`, from its middle on. */
 const recordOf = (plans, {result, flagged = true} = {}) => {
@@ -35,13 +23,13 @@ const recordOf = (plans, {result, flagged = true} = {}) => {
   const frames = Array.from({length: plans.length * LAP_S}, (_, second) =>
     frameOf(laps[Math.round(second / LAP_S)], second),
   );
-  if (flagged) frames.push(frameOf(laps.at(-1), frames.length, 'finished'));
+  if (flagged) frames.push(frameOf({...laps.at(-1), phase: 'finished'}, frames.length));
   return {
     id: '2026-china-race',
     type: 'Race',
     event: {id: '2026-china', grandPrixId: 'china', name: 'Chinese Grand Prix', season: 2026},
     frames: Buffer.concat(frames.map(frame => encodeFrame(frame))),
-    messages: [],
+    moments: momentsOf(frames),
     results: [...(result ?? laps.at(-1).order)].map(letter => ({
       number: numberOf(letter),
       gridPosition: numberOf(letter),

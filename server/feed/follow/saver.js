@@ -27,7 +27,7 @@ export const createSaver = ({run, journal, progress, identity, id, operate}) => 
   const changedRecords = () => {
     const cars = carsOf(run.records);
     if (knowsLess(cars)) return {cars: []};
-    const head = run.head(identity());
+    const head = run.head(identity(), cars);
     const outcome = run.outcome();
     return {
       head: changed('head', head) ? head : undefined,
@@ -44,7 +44,7 @@ export const createSaver = ({run, journal, progress, identity, id, operate}) => 
     } catch (error) {
       // F1DB, imported meanwhile, may have renamed the session. Its head finds it again.
       if (error.code !== 'not_found' || part.head) throw error;
-      return append({...part, head: run.head(identity())});
+      return append({...part, head: run.head(identity(), carsOf(run.records))});
     }
   };
 

@@ -1,4 +1,5 @@
 import {encodeFrame} from '../../../core/frameCodec.js';
+import {createMomentFinder} from '../../../core/momentFinder/index.js';
 import {createEngine} from '../../timing/engine.js';
 
 // Race control still deletes laps after the end; a recorder left on sends heartbeats for days.
@@ -13,6 +14,7 @@ const FREE_CAR_DATA_MS = 10 * 60_000;
 export const startRun = ({type, track}) => {
   const engine = createEngine({type, track});
   const {records} = engine;
+  const finder = createMomentFinder(type);
   const frames = [];
   const telemetry = [];
   let before = null;
@@ -26,6 +28,7 @@ export const startRun = ({type, track}) => {
 
   const addFrame = frame => {
     [before, newest] = [newest, frame];
+    finder.addFrame(frame);
     frames.push({t: frame.t, bytes: encodeFrame(frame), lagMs: engine.lagMs()});
     for (const {crossings} of frame.cars) {
       for (const {miniSector} of crossings) {
@@ -64,13 +67,16 @@ export const startRun = ({type, track}) => {
       collectTelemetry();
       return telemetry.splice(0);
     },
-    /** All that describes the timeline. `identity` is `{info, sessionId}`. */
-    head: identity => ({
-      ...identity,
-      header: records.header(),
-      track: engine.learnedTrack(),
-      miniSectorCount,
-    }),
+    /** All that describes the timeline. `identity` is `{info, sessionId}`, and `cars` the records'. */
+    head: (identity, cars) => {
+      const header = records.header();
+      return {
+        ...identity,
+        header: {...header, moments: finder.moments(header, cars)},
+        track: engine.learnedTrack(),
+        miniSectorCount,
+      };
+    },
     outcome: () => ({
       // Frames run behind the messages, and the result must not come before phones see the end.
       classification: isFinal() ? records.classification() : null,

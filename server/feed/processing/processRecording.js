@@ -54,14 +54,15 @@ export const processRecording = recording => {
   }
   run.finish();
 
-  const head = run.head({info, sessionId: located.sessionId});
+  const cars = carsOf(run.records);
+  const head = run.head({info, sessionId: located.sessionId}, cars);
   if (track !== located.track) head.track ??= track;
   return {
     id: located.sessionId,
     head,
     frames: run.takeFrames(),
     telemetry: run.takeTelemetry(),
-    cars: carsOf(run.records),
+    cars,
     outcome: run.outcome(),
     journal: run.isFinal() ? null : journalOf(messages),
   };
