@@ -23,6 +23,23 @@ export const bestClassifications = (db, sessionIds) =>
     [sessionIds],
   );
 
+/** F1DB has no fastest laps for sprints, so a race without one takes a recording's best laps. */
+const withTimedBestLaps = async (db, sessionId, results) => {
+  if (!results.every(result => result.fastestLap === false)) return results;
+  const [timed] = await db.query(
+    `select results, cars from classifications join entries using (session_id, source)
+     where session_id = $1 and source = 'provisional'`,
+    [sessionId],
+  );
+  if (!timed) return results;
+  const bests = new Map(withDrivers(timed).map(row => [row.driverId, row.bestLapMs]));
+  const rows = results.map(row => ({...row, bestLapMs: bests.get(row.driverId) ?? row.bestLapMs}));
+  const [fastest] = rows
+    .filter(row => row.bestLapMs && row.status !== 'DSQ')
+    .sort((a, b) => a.bestLapMs - b.bestLapMs);
+  return rows.map(row => ({...row, fastestLap: row === fastest}));
+};
+
 /** Result[] in classification order; empty while the session has none. */
 export const readResults = async (db, sessionId) => {
   const [best] = await bestClassifications(db, [sessionId]);
@@ -31,7 +48,8 @@ export const readResults = async (db, sessionId) => {
     return [];
   }
   const provisional = best.source === 'provisional';
-  return withPenaltiesUndone(withDrivers(best)).map(result => ({
+  const results = await withTimedBestLaps(db, sessionId, withDrivers(best));
+  return withPenaltiesUndone(results).map(result => ({
     sessionId,
     ...result,
     provisional,
