@@ -14,12 +14,14 @@ const widthOf = letter => {
   return letter === letter.toLowerCase() ? 0.58 : 0.72;
 };
 
+/** About how wide a text is in Inter's heavy weight, in ems. */
+export const emsOf = text => [...text].reduce((sum, letter) => sum + widthOf(letter), 0);
+
 /** A heading that shrinks to stay on one line, and wraps only when it would get too small. */
 export const FittedText = ({text, variant, style, ...rest}) => {
   const [size, onLayout] = useSize();
   const {fontSize: largest, textTransform} = type[variant];
-  const letters = [...(textTransform === 'uppercase' ? text.toUpperCase() : text)];
-  const ems = letters.reduce((sum, letter) => sum + widthOf(letter), 0);
+  const ems = emsOf(textTransform === 'uppercase' ? text.toUpperCase() : text);
   const growth = Math.min(useTextScale(), LARGE_TEXT_GROWTH);
   const fitting = size ? Math.floor(size.width / ems / growth) : largest;
   const fontSize = Math.max(SMALLEST_SIZE, Math.min(largest, fitting));
