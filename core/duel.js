@@ -64,3 +64,7 @@ export const duelOf = (laps, {driverA, driverB, segment = null}) => {
     pairs: Q_SEGMENTS.flatMap(each => pairsIn(each, lapsA, lapsB)),
   };
 };
+
+/** Whether two drivers have set a time. */
+export const canDuel = laps =>
+  new Set(laps.filter(lap => lap.timeMs !== null).map(lap => lap.driverId)).size >= 2;

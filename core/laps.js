@@ -11,7 +11,7 @@ const least = values => {
 const byLap = (a, b) => a.lap - b.lap;
 const byTime = (a, b) => a.timeMs - b.timeMs || a.endedAt - b.endedAt || byLap(a, b);
 
-const isCounting = lap => lap.timeMs !== null && !lap.deleted;
+const isCounting = lap => lap.timeMs !== null && !lap.deleted && !lap.timeEstimated;
 
 /** The laps of 'Q1', 'Q2' or 'Q3'; all of them for null. */
 export const inSegment = (laps, segment) =>
@@ -20,7 +20,8 @@ export const inSegment = (laps, segment) =>
 /** One driver's laps, in order. */
 export const lapsOf = (laps, driverId) => laps.filter(lap => lap.driverId === driverId).sort(byLap);
 
-const perDriver = (laps, summarise) => {
+/** `[{driverId, ...summarise(laps, driverId)}]`, given each driver's laps in order. */
+export const perDriver = (laps, summarise) => {
   const groups = new Map();
   for (const lap of laps) {
     if (!groups.has(lap.driverId)) groups.set(lap.driverId, []);
@@ -35,7 +36,10 @@ const perDriver = (laps, summarise) => {
 /** The quickest counting lap, or null. Of equal times, the one set first ranks ahead. */
 export const bestLap = laps => laps.filter(isCounting).sort(byTime)[0] ?? null;
 
-/** The best lap, the best [S1, S2, S3] and their sum, the ideal lap, of any laps. */
+/**
+ * The best lap, the best [S1, S2, S3] and their sum, the ideal lap, of any laps. A sum over the best
+ * lap's time shows that quicker sectors went unrecorded, and is no ideal lap.
+ */
 export const bestsOf = laps => {
   const standing = laps.filter(lap => !lap.deleted);
   // A pit lane can be a short cut to the line, and an out-lap may be timed from its exit.
@@ -48,8 +52,8 @@ export const bestsOf = laps => {
   const sectorsMs = SECTOR_FIELDS.map((field, index) =>
     least([best ? best[field] : null, ...onTrack[index].map(lap => lap[field])]),
   );
-  const idealMs = sectorsMs.includes(null) ? null : sectorsMs[0] + sectorsMs[1] + sectorsMs[2];
-  return {best, sectorsMs, idealMs};
+  const sumMs = sectorsMs.includes(null) ? null : sectorsMs[0] + sectorsMs[1] + sectorsMs[2];
+  return {best, sectorsMs, idealMs: sumMs > best?.timeMs ? null : sumMs};
 };
 
 /** `bestsOf` for each driver, with `driverId`, quickest first and those without a time last. */

@@ -25,6 +25,15 @@ test('a sector through the pit lane is no best sector', () => {
   assert.deepEqual(bestsOf(laps).sectorsMs, [29_000, 30_000, 30_000]);
 });
 
+test('there is no ideal lap when the best lap is quicker than the sectors on record', () => {
+  const laps = [lapOf('a', 49, [null, null, null], {timeMs: 89_000}), lapOf('a', 53, EVEN)];
+  assert.deepEqual(bestsOf(laps), {best: laps[0], sectorsMs: EVEN, idealMs: null});
+});
+
+test('a time that was worked out is no best lap', () => {
+  assert.equal(bestLap([lapOf('a', 1, UNTIMED, {timeMs: 95_000, timeEstimated: true})]), null);
+});
+
 test('without a timed lap there is no best and no ideal', () => {
   assert.deepEqual(bestsOf([lapOf('a', 1, UNTIMED)]), {
     best: null,

@@ -19,6 +19,13 @@ export const splitAtSilences = samples => {
   return pieces;
 };
 
+/** Whether the car's signal held all the way from one distance to another. */
+export const isHeardBetween = (samples, fromM, toM) =>
+  splitAtSilences(samples).some(
+    // A standing start, or a reading that has just missed the line, begins a little way in.
+    piece => piece[0].distanceM <= fromM + SILENCE.distanceM && piece.at(-1).distanceM >= toM,
+  );
+
 /** The index of the first item whose rising `field` is at least `value`, or the list's length. */
 export const firstIndexAtLeast = (items, field, value) => {
   let [low, high] = [0, items.length];
@@ -30,7 +37,7 @@ export const firstIndexAtLeast = (items, field, value) => {
   return low;
 };
 
-const mix = (from, to, share) => from + (to - from) * share;
+export const mix = (from, to, share) => from + (to - from) * share;
 
 /** The items on either side of a value of `field`, and how far between them it lies. */
 const locate = (items, field, value) => {
@@ -115,7 +122,7 @@ export const thinSamples = (samples, count = 200) => {
 };
 
 /** A lap's official times at the ends of its first two sectors; null where one is unknown. */
-const splitsOf = ({s1Ms, s2Ms}) => [s1Ms, s1Ms && s2Ms ? s1Ms + s2Ms : null];
+export const splitsOf = ({s1Ms, s2Ms}) => [s1Ms, s1Ms && s2Ms ? s1Ms + s2Ms : null];
 
 /** Where on the lap its first two sectors end, in metres; null where that is unknown. */
 export const sectorDistances = ({lap, samples}) =>
@@ -130,44 +137,3 @@ export const sectorLines = runs =>
     });
     return known.length > 0 ? known.reduce((sum, each) => sum + each) / known.length : null;
   });
-
-/** The places at which the gap between two laps is known officially. */
-const officialGaps = (a, b, lengthM) => {
-  const [splitsA, splitsB] = [splitsOf(a.lap), splitsOf(b.lap)];
-  const ends = sectorLines([a, b]);
-  const atSectors = [0, 1]
-    .filter(index => splitsA[index] && splitsB[index] && ends[index] !== null)
-    .map(index => ({distanceM: ends[index], deltaMs: splitsA[index] - splitsB[index]}));
-  const atLine = {distanceM: lengthM, deltaMs: a.lap.timeMs - b.lap.timeMs};
-  return [{distanceM: 0, deltaMs: 0}, ...atSectors, atLine];
-};
-
-/**
- * Lap A's time minus lap B's along the lap, as [{distanceM, deltaMs}]; each is {lap, samples}.
- * Distance from speed drifts, so the curve is bent to pass through the official gap at each sector
- * line. Where either car's signal was lost, it has only those. It is empty unless both laps have a
- * time.
- */
-export const deltaCurve = (a, b, count = 200) => {
-  if ([a, b].some(({lap, samples}) => !lap.timeMs || samples.length < 2)) return [];
-  const lengthOf = ({samples}) => samples[samples.length - 1].distanceM;
-  const lengthM = lengthOf(a);
-  const along = (run, distanceM) => (distanceM / lengthM) * lengthOf(run);
-  const timeAt = (run, distanceM) =>
-    interpolate(run.samples, 'distanceM', along(run, distanceM), 'timeMs');
-  const measuredAt = distanceM => timeAt(a, distanceM) - timeAt(b, distanceM);
-  const isMeasured = distanceM =>
-    ![a, b].some(run => isSilentAt(run.samples, along(run, distanceM)));
-
-  const pins = officialGaps(a, b, lengthM);
-  const drifts = pins
-    .filter(({distanceM}) => isMeasured(distanceM))
-    .map(({distanceM, deltaMs}) => ({distanceM, driftMs: measuredAt(distanceM) - deltaMs}));
-  const between = Array.from({length: count}, (_, index) => (index / (count - 1)) * lengthM)
-    .filter(distanceM => isMeasured(distanceM) && pins.every(pin => pin.distanceM !== distanceM))
-    .map(distanceM => {
-      const driftMs = interpolate(drifts, 'distanceM', distanceM, 'driftMs');
-      return {distanceM, deltaMs: Math.round(measuredAt(distanceM) - driftMs) || 0};
-    });
-  return [...pins, ...between].sort((x, y) => x.distanceM - y.distanceM);
-};

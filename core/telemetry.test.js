@@ -2,14 +2,8 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import fc from 'fast-check';
 import {lapOf} from '../test/support/laps.js';
-import {
-  deltaCurve,
-  sampleAt,
-  sectorDistances,
-  sectorLines,
-  splitAtSilences,
-  thinSamples,
-} from './telemetry.js';
+import {deltaCurve, fasterStretches} from './delta.js';
+import {sampleAt, sectorDistances, sectorLines, splitAtSilences, thinSamples} from './telemetry.js';
 
 /** Samples 10 m and 200 ms apart, braking wherever the speed is about to fall. */
 const samplesOf = speeds =>
@@ -148,7 +142,79 @@ test('nothing is made up where the signal was lost', () => {
   const curve = deltaCurve(whole, broken);
   assert.ok(curve.every(({deltaMs}) => deltaMs === 0));
   assert.deepEqual(
-    curve.filter(({distanceM}) => distanceM > 800 && distanceM < 1500),
-    [{distanceM: 1100, deltaMs: 0}],
+    curve.filter(({distanceM}) => distanceM <= 2000),
+    [
+      {distanceM: 0, deltaMs: 0},
+      {distanceM: 1100, deltaMs: 0, afterGap: true},
+      {distanceM: 2000, deltaMs: 0, afterGap: true},
+    ],
+  );
+  assert.ok(curve.filter(({distanceM}) => distanceM > 2000).length > 60);
+});
+
+test('a distance that went wrong in a lost signal gives no spike, in its sector or another', () => {
+  // The car crawls through a hairpin at 2,600 m, which the second lap puts 30 m further on.
+  const samples = samplesOf(Array(301).fill(180)).map((sample, index) => ({
+    ...sample,
+    timeMs: sample.timeMs + 500 * Math.min(10, Math.max(0, index - 260)),
+  }));
+  const whole = {lap: lapOf('a', 1, [20_000, 20_000, 25_000]), samples};
+  const shifted = samples
+    .filter((_, index) => index <= 210 || index >= 240)
+    .map(({distanceM, ...rest}) => ({
+      ...rest,
+      distanceM: ((distanceM + (distanceM >= 2400 ? 30 : 0)) * 3000) / 3030,
+    }));
+  const curve = deltaCurve(whole, {...whole, samples: shifted});
+  assert.deepEqual(new Set(curve.map(({deltaMs}) => deltaMs)), new Set([0]));
+  assert.deepEqual(
+    curve.filter(({distanceM}) => distanceM > 2000),
+    [{distanceM: 3000, deltaMs: 0, afterGap: true}],
+  );
+});
+
+test('a corner that one lap places a few metres late is no loss of time', () => {
+  const runWithCornerAt = first => {
+    const speeds = Array.from({length: 301}, (_, at) =>
+      at >= first && at < first + 10 ? 60 : 180,
+    );
+    let timeMs = 0;
+    const samples = samplesOf(speeds).map((sample, index) => ({
+      ...sample,
+      timeMs: (timeMs += index && 36_000 / speeds[index]),
+    }));
+    return {lap: lapOf('a', 1, [20_000, 24_000, 20_000]), samples};
+  };
+  const curve = deltaCurve(runWithCornerAt(150), runWithCornerAt(152));
+  assert.deepEqual(new Set(curve.map(({deltaMs}) => deltaMs)), new Set([0]));
+});
+
+test('the faster stretches of any two laps cover the lap, and follow the sector times', () => {
+  const sector = fc.integer({min: 25, max: 35}).map(seconds => seconds * 1000);
+  const sectors = fc.tuple(sector, sector, sector);
+  const runOf = times => {
+    const at = (distanceM, timeMs) => ({distanceM, speedKph: 120, timeMs});
+    const samples = Array.from({length: 301}, (_, step) =>
+      at(
+        step * 10,
+        times.reduce(
+          (sum, ms, index) => sum + ms * Math.min(1, Math.max(0, step / 100 - index)),
+          0,
+        ),
+      ),
+    );
+    return {lap: lapOf('a', 1, times), samples};
+  };
+  fc.assert(
+    fc.property(sectors, sectors, (a, b) => {
+      const stretches = fasterStretches(deltaCurve(runOf(a), runOf(b)));
+      const ends = stretches.map(({toM}) => toM);
+      assert.deepEqual([...stretches.map(({fromM}) => fromM), 3000], [0, ...ends]);
+      assert.deepEqual(
+        [500, 1500, 2500].map(middle => stretches.find(({toM}) => toM > middle).faster),
+        a.map((ms, index) => (ms === b[index] ? null : ms < b[index] ? 'a' : 'b')),
+      );
+    }),
+    {seed: 2026, numRuns: 30},
   );
 });

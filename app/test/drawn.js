@@ -45,14 +45,18 @@ const isInLibrary = node => Boolean(node) && (node.type === LineChart || isInLib
 /**
  * The stroked lines of the chart with that label, each `{path, dashed, pieces, points, at}`
  * in the units of its axes. `at(x)` is the line's height there, or null where nothing is drawn.
- * Charts that share an x axis name the one that shows it, as `xFrom`.
+ * Charts that share an x axis name the one that shows it, as `xFrom`. With the `testID` 'dots', it
+ * gives the sets of dots instead.
  */
-export const drawnOn = (label, {xFrom = label, xValue = numberIn, yValue = numberIn} = {}) => {
+export const drawnOn = (
+  label,
+  {testID, xFrom = label, xValue = numberIn, yValue = numberIn} = {},
+) => {
   const chart = screen.getByLabelText(label);
   const xAt = scaleOf(screen.getByLabelText(xFrom), 'x', xValue);
   const yAt = scaleOf(chart, 'y', yValue);
   return hosts(chart, 'RNSVGPath')
-    .filter(({props}) => props.stroke && props.testID !== 'rules')
+    .filter(({props}) => props.stroke && props.testID === testID)
     .map(path => {
       const drop = isInLibrary(path) ? -LIBRARY_HEADROOM : 0;
       const pieces = piecesOf(path.props.d).map(piece =>

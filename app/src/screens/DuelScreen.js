@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {Column} from '../components/Column';
 import {LapsView} from '../components/detail/LapsView';
 import {SessionPage} from '../components/detail/SessionPage';
 import {Duel} from '../components/duel/Duel';
@@ -7,7 +8,9 @@ export const DuelScreen = ({route}) => {
   const {t} = useTranslation();
   return (
     <SessionPage sessionId={route.params.sessionId} title={t('duel.title')}>
-      <LapsView>{laps => <Duel laps={laps} />}</LapsView>
+      <Column>
+        <LapsView>{laps => <Duel laps={laps} />}</LapsView>
+      </Column>
     </SessionPage>
   );
 };

@@ -21,7 +21,7 @@ const openDuel = async ({
 test('the total gap is A minus B between the best laps that count, in the chosen segment', async () => {
   await openDuel();
   expect(screen.getByTestId('total-gap')).toHaveTextContent('−0.500');
-  expect(screen.getByText('Lando Norris is faster')).toBeVisible();
+  expect(screen.getByText('Lando Norris is faster in Q3')).toBeVisible();
   const best = within(screen.getByTestId('best-laps'));
   expect(best.getByText('29.800')).toHaveStyle(GREEN);
   expect(best.getByText('29.900')).not.toHaveStyle(GREEN);
@@ -54,7 +54,16 @@ test('sprint qualifying opens on the favourite and team-mate, and says who set n
   expect(screen.getAllByTestId('lap-pair')).toHaveLength(2);
 });
 
-test('a session without laps says so', async () => {
-  await openDuel({laps: []});
-  expect(screen.getByText('No lap data')).toBeVisible();
+test('best laps from different segments are named as that', async () => {
+  await openDuel({settings: {favDriverId: PIASTRI}});
+  expect(screen.getByText('Lando Norris in Q3 is faster than Oscar Piastri in Q1')).toBeVisible();
+});
+
+test.each([
+  ['no laps', []],
+  ['one driver’s laps', QUALIFYING_LAPS.filter(lap => lap.driverId === PIASTRI)],
+])('a session with %s offers no duel', async (_, laps) => {
+  await openSession('2026-china-q', {routes: timingRoutes('2026-china-q', {laps})});
+  await show('Laps', 'tab');
+  expect(screen.queryByText('Duel')).toBeNull();
 });

@@ -1,19 +1,13 @@
-import {useTranslation} from 'react-i18next';
 import {isQualifying} from '../../../core/sessions';
 import {DetailTabs} from '../components/detail/DetailTabs';
 import {SessionPage} from '../components/detail/SessionPage';
-import {PillButton} from '../components/PillButton';
+import {DuelButton} from '../components/duel/DuelButton';
 
-export const SessionDetailScreen = ({navigation, route}) => {
-  const {t} = useTranslation();
-  const {sessionId} = route.params;
-  const openDuel = () => navigation.navigate('Duel', {sessionId});
-  const action = ({type}) =>
-    isQualifying(type) && <PillButton compact label={t('duel.open')} onPress={openDuel} />;
+const action = session => isQualifying(session.type) && <DuelButton session={session} />;
 
-  return (
-    <SessionPage sessionId={sessionId} action={action}>
-      <DetailTabs />
-    </SessionPage>
-  );
-};
+/** Its params are `{sessionId, tab?, driverId?}`: see DetailTabs for the last two. */
+export const SessionDetailScreen = ({route: {params}}) => (
+  <SessionPage sessionId={params.sessionId} action={action}>
+    <DetailTabs opening={params} />
+  </SessionPage>
+);

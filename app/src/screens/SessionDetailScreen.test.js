@@ -1,8 +1,9 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import {labels, openSession, show} from '../../test/openSession';
 import {wait} from '../../test/renderApp';
 import {makeResults} from '../../test/season';
-import {LECLERC, NORRIS, QUALIFYING_LAPS, timingRoutes} from '../../test/timing';
+import {LECLERC, makeLaps, NORRIS, QUALIFYING_LAPS, timingRoutes} from '../../test/timing';
+import {SessionDetailScreen} from './SessionDetailScreen';
 
 const RACE = '2026-china-race';
 const QUALIFYING = '2026-china-q';
@@ -108,6 +109,42 @@ test('Telemetry opens on the best lap, and a second lap adds a delta that ends a
   await show(/^Compare with/);
   await show('Nobody', 'radio');
   expect(screen.queryByLabelText(/minus/)).toBeNull();
+});
+
+test('Telemetry never compares a lap with itself', async () => {
+  await openQualifying();
+  await show('Telemetry', 'tab');
+  await show(/^Compare with/);
+  await show(/Lando Norris/, 'radio');
+  await show(/^Lap to compare/);
+  expect(screen.getByRole('radio', {disabled: true})).toHaveTextContent(/Lap 3.*Already shown/);
+  await show(/^Lap 1/, 'radio');
+
+  await show('Laps', 'tab');
+  await show(/^Lap 1, /);
+  expect(labels(/^Lap(| to compare), Lap/)).toEqual(['Lap, Lap 1', 'Lap to compare, Lap 3']);
+});
+
+test('a first lap that was worked out is marked as that', async () => {
+  const first = {position: 1, timeMs: 95_432, timeEstimated: true};
+  const laps = makeLaps(RACE, [[NORRIS, 1, [null, 30_000, 30_000], first]]);
+  await openSession(RACE, {routes: timingRoutes(RACE, {laps})});
+  await show('Laps', 'tab');
+  expect(labels(/^Lap 1/)).toEqual(['Lap 1, ≈1:35.4, P1, S2 30.000, S3 30.000']);
+  expect(screen.getByText(/worked out from the start signal/)).toBeVisible();
+});
+
+test('the route can name the tab to open, and a driver to lead Laps with', async () => {
+  await openQualifying();
+  const {navigation} = screen.UNSAFE_getByType(SessionDetailScreen).props;
+  const open = async params => {
+    act(() => navigation.navigate('SessionDetail', {sessionId: QUALIFYING, ...params}));
+    await wait(100);
+    return screen.getByRole('tab', {selected: true});
+  };
+  expect(await open({tab: 'pits'})).toHaveTextContent('Pits');
+  expect(await open({tab: 'laps', driverId: LECLERC})).toHaveTextContent('Laps');
+  expect(await screen.findByLabelText('Driver, Charles Leclerc')).toBeVisible();
 });
 
 test("a row of Sectors opens that driver's best lap on Telemetry", async () => {

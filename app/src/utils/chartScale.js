@@ -16,6 +16,37 @@ export const roundTicks = (low, high, count) => {
   return Array.from({length}, (_, index) => (first + index) * step);
 };
 
-/** SVG path data through `{x, y}` points on a plot. */
-export const pathThrough = (points, {xOf, yOf}) =>
-  `M${points.map(({x, y}) => `${xOf(x).toFixed(1)} ${yOf(y).toFixed(1)}`).join('L')}`;
+/** Points in unbroken pieces. Nothing is known on the way to a point that is marked `afterGap`. */
+export const piecesOf = points => {
+  const pieces = [];
+  for (const point of points) {
+    if (point.afterGap || pieces.length === 0) pieces.push([]);
+    pieces.at(-1).push(point);
+  }
+  return pieces;
+};
+
+const tenths = length => Math.round(length * 10) / 10;
+const placeText = ({x, y}, {xOf, yOf}) => `${tenths(xOf(x))} ${tenths(yOf(y))}`;
+
+/** SVG path data through `{x, y}` points on a plot, broken at their gaps. */
+export const pathThrough = (points, plot) =>
+  points
+    .map((point, index) => (index === 0 || point.afterGap ? 'M' : 'L') + placeText(point, plot))
+    .join('');
+
+/** SVG path data that a round cap shows as a dot at each point. */
+export const dotsAt = (points, plot) =>
+  points.map(point => `M${placeText(point, plot)}h0.1`).join('');
+
+/** The points that a line through them would not show, as they have a gap on both sides. */
+export const lonePoints = points =>
+  piecesOf(points)
+    .filter(piece => piece.length === 1)
+    .flat();
+
+/** A line's points, one a lap, with a gap wherever laps are missing. */
+export const brokenAtMissingLaps = points =>
+  points.map((point, index) =>
+    point.x - points[index - 1]?.x > 1 ? {...point, afterGap: true} : point,
+  );

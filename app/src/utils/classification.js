@@ -22,15 +22,19 @@ const quickest = (results, field, count) =>
  * A qualifying result as `[{segment, results}]`, cut where each segment knocked cars out; `segment`
  * is null for the unclassified. A driver can go through and then set no time, and a disqualified
  * one moves others up without their having gone through, so the times decide and not the positions.
+ * But no line lies lower than the number who go through, wherever a demoted driver is placed.
  */
 export const qualifyingGroups = results => {
   const carsInQ2 = CARS_IN_Q3 + Math.ceil((results.length - CARS_IN_Q3) / 2);
   const fromQ1 = quickest(results, 'q1Ms', carsInQ2);
   const fromQ2 = quickest(results, 'q2Ms', CARS_IN_Q3);
   const classified = results.filter(result => result.position);
-  const endOfQ3 = classified.findLastIndex(row => row.q3Ms || fromQ2.includes(row)) + 1;
-  const lastInQ2 = classified.findLastIndex(row => row.q2Ms || fromQ1.includes(row));
-  const endOfQ2 = Math.max(endOfQ3, lastInQ2 + 1);
+  const endOf = (cars, tookPart) => classified.slice(0, cars).findLastIndex(tookPart) + 1;
+  const endOfQ3 = endOf(CARS_IN_Q3, row => row.q3Ms || fromQ2.includes(row));
+  const endOfQ2 = Math.max(
+    endOfQ3,
+    endOf(carsInQ2, row => row.q2Ms || fromQ1.includes(row)),
+  );
   const [first, second, third] = Q_SEGMENTS;
   return [
     {segment: third, results: classified.slice(0, endOfQ3)},

@@ -23,7 +23,13 @@ test('a driver who went through and set no time is above the cut', () => {
   expect(sizesOf(results)).toEqual([10, 5, 5]);
 });
 
-test('R3: a disqualification moves nobody into Q3, and holds no fastest time', () => {
+test('a driver demoted to the first segment after running in the second moves no line', () => {
+  const results = field(22, 15);
+  results[18].q2Ms = 91_011;
+  expect(sizesOf(results)).toEqual([10, 6, 6]);
+});
+
+test('a disqualification moves nobody into Q3, and holds no fastest time', () => {
   const [disqualified, ...rest] = field(22, 16);
   const results = [
     ...rest.map(row => ({...row, position: row.position - 1})),

@@ -1,6 +1,7 @@
 /* Laps and flag periods as the points and bands of the two charts on the Laps tab. */
 import {inSegment, lapTimeSeries, positionSeries, Q_SEGMENTS} from '../../../core/laps';
 import {MINUTE_MS} from '../constants/time';
+import {brokenAtMissingLaps} from './chartScale';
 
 const BANDED_FLAGS = ['sc', 'vsc', 'red'];
 // Anything slower in qualifying is a warm-up or cool-down lap.
@@ -12,7 +13,7 @@ export const positionLines = (laps, grid) =>
     .filter(({points}) => points.length > 0)
     .map(({driverId, points}) => ({
       driverId,
-      points: points.map(({lap, position}) => ({x: lap, y: position})),
+      points: brokenAtMissingLaps(points.map(({lap, position}) => ({x: lap, y: position}))),
     }))
     .sort((a, b) => {
       const [endA, endB] = [a.points.at(-1), b.points.at(-1)];
@@ -54,6 +55,6 @@ export const styledLines = (lines, drivers) => {
   const anyPicked = drivers.some(driver => driver.picked);
   return lines.map(({driverId, points}) => {
     const driver = drivers.find(({id}) => id === driverId);
-    return {...driver, points, faint: anyPicked && !driver.picked};
+    return {...driver, points, faint: anyPicked && !driver.picked, plain: !anyPicked};
   });
 };

@@ -9,12 +9,13 @@ const FEWEST_IN_A_PIECE = 4;
 
 /**
  * The lap that a choice `{driverId, lap?}` means: without a number the driver's best, and without a
- * choice anyone's. The lap that is `taken` by the other trace is never the default.
+ * choice anyone's. It is never the lap `taken` by the other trace, and null if no other is left.
  */
 export const chosenLap = (laps, choice, taken) => {
   const own = lapsOf(laps, choice?.driverId);
   const free = (own.length > 0 ? own : laps).filter(lap => lap !== taken);
-  return own.find(({lap}) => lap === choice.lap) ?? bestLap(free) ?? free[0] ?? taken;
+  const named = own.length > 0 && free.find(({lap}) => lap === choice.lap);
+  return named || (bestLap(free) ?? free[0] ?? null);
 };
 
 const isPale = (colour = colours.white) => /^#([89a-f].){3}$/i.test(colour);
@@ -56,5 +57,5 @@ const steps = (samples, field) =>
 /** A piece's line: through its `thin` samples, or in steps at each change in all its `samples`. */
 export const traceLine = ({samples, thin, ...look}, field) =>
   STEPPED_FIELDS.includes(field)
-    ? {...look, stepped: true, points: steps(samples, field)}
+    ? {...look, plain: true, points: steps(samples, field)}
     : {...look, points: thin.map(sample => ({x: sample.distanceM, y: sample[field]}))};

@@ -4,6 +4,7 @@ import {GestureDetector} from 'react-native-gesture-handler';
 import {useSize} from '../../hooks/useSize';
 import {space} from '../../theme';
 import {linear} from '../../utils/chartScale';
+import {COLUMN_WIDTH} from '../Column';
 import {useScrubGesture} from './useScrubGesture';
 
 const Frame = createContext(null);
@@ -28,7 +29,7 @@ export const ChartArea = ({
   const [size, onLayout] = useSize();
   const screen = useWindowDimensions();
   // Waiting to be measured would leave the charts out of the page's first frame.
-  const width = Math.round(size?.width ?? screen.width - 2 * margin);
+  const width = Math.round(size?.width ?? Math.min(screen.width, COLUMN_WIDTH) - 2 * margin);
   const frame = useMemo(() => {
     const edges = {from: left, to: width - right};
     return {

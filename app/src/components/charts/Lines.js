@@ -1,12 +1,14 @@
-import {memo} from 'react';
+import {Fragment, memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {LineChart} from 'react-native-gifted-charts';
 import {Path} from 'react-native-svg';
 import {tint, usePalette} from '../../theme';
-import {pathThrough} from '../../utils/chartScale';
+import {lonePoints, pathThrough} from '../../utils/chartScale';
+import {Dots} from './Dots';
 import {Layer} from './Grid';
 
 export const DASHES = [5, 3];
+const DOT_GROWTH = 4;
 
 // The library draws the lines alone. Axes and the cursor are ours, and shared with the delta charts.
 const BARE = {
@@ -44,22 +46,26 @@ const libraryData = (sets, {width}) => {
 };
 
 const withoutLevelRuns = points =>
-  points.filter(({y}, index) => y !== points[index - 1]?.y || y !== points[index + 1]?.y);
+  points.filter(({y, afterGap}, index) => {
+    const [before, after] = [points[index - 1], points[index + 1]];
+    return y !== before?.y || y !== after?.y || afterGap || after.afterGap;
+  });
 
 /**
- * Straight lines on a Chart, each `{points: [{x, y}], colour, width?, dashed?, faint?,
- * stepped?}`. The library gives every line an SVG view of its own and renders twice, so the many
- * faint lines and the simple stepped ones share one plain SVG instead.
+ * Straight lines on a Chart, each `{points: [{x, y, afterGap?}], colour, width?, dashed?, faint?,
+ * plain?}`. The library gives every line an SVG view of its own, renders twice and joins every
+ * point, so the faint, the broken and any `plain` lines share one SVG instead. That one also cuts
+ * them off at the plot's foot.
  */
 export const Lines = memo(({plot, lines}) => {
   const {muted} = usePalette();
   const drawn = lines
     .filter(({points}) => points.length > 0)
-    .map(({points, colour = muted, dashed, faint, stepped, width = faint ? 1.25 : 2.5}) => ({
+    .map(({points, colour = muted, dashed, faint, plain, width = faint ? 1.25 : 2.5}) => ({
       points: withoutLevelRuns(points),
       dashes: dashed ? DASHES : undefined,
       colour: faint ? tint(colour, 0.42) : colour,
-      plain: faint || stepped,
+      plain: faint || plain || points.length === 1 || points.some(point => point.afterGap),
       width,
     }));
   const plain = drawn.filter(line => line.plain);
@@ -76,16 +82,23 @@ export const Lines = memo(({plot, lines}) => {
   return (
     <>
       {plain.length > 0 && (
-        <Layer plot={plot}>
+        <Layer plot={{...plot, height: plot.bottom + DOT_GROWTH}}>
           {plain.map(({points, colour, dashes, width}, index) => (
-            <Path
-              key={index}
-              d={pathThrough(points, plot)}
-              fill="none"
-              stroke={colour}
-              strokeWidth={width}
-              strokeDasharray={dashes}
-            />
+            <Fragment key={index}>
+              <Path
+                d={pathThrough(points, plot)}
+                fill="none"
+                stroke={colour}
+                strokeWidth={width}
+                strokeDasharray={dashes}
+              />
+              <Dots
+                plot={plot}
+                points={lonePoints(points)}
+                colour={colour}
+                size={width + DOT_GROWTH}
+              />
+            </Fragment>
           ))}
         </Layer>
       )}

@@ -69,6 +69,22 @@ describe('the lap chart', () => {
     expect(everyLine.sort()).toEqual(Object.values(PLACES).sort());
   });
 
+  test('draws nothing through laps that were not recorded, and says which it has', async () => {
+    const results = makeResults(RACE).map((row, index) => ({
+      ...row,
+      laps: 4,
+      gridPosition: index + 1,
+    }));
+    const laps = lapsTo(4).filter(({lap}) => lap >= 3);
+    const routes = {...timingRoutes(RACE, {laps}), [`/sessions/${RACE}/results`]: results};
+    await openSession(RACE, {routes});
+    await show('Laps', 'tab');
+    expect(linesIn(FERRARI, CHART).map(line => heights(line, [0, 1, 2, 3, 4]))).toEqual([
+      [2, null, null, 3, 2],
+    ]);
+    expect(screen.getByText('Recorded in part: only laps 3–4')).toBeVisible();
+  });
+
   test('grows during a live race', async () => {
     const season = makeSeason();
     const startUtc = new Date(NOW - HOUR_MS).toISOString();

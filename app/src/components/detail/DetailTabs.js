@@ -1,5 +1,6 @@
 import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {Column} from '../Column';
 import {Pager} from '../Pager';
 import {WordTabs} from '../WordTabs';
 import {LapsTab} from './laps/LapsTab';
@@ -8,16 +9,25 @@ import {ResultsTab} from './results/ResultsTab';
 import {SectorsTab} from './sectors/SectorsTab';
 import {TelemetryTab} from './telemetry/TelemetryTab';
 
-const TELEMETRY_INDEX = 4;
+const TABS = ['results', 'laps', 'sectors', 'pits', 'telemetry'];
+const indexOf = tab => Math.max(0, TABS.indexOf(tab));
 
-/** The five tabs of a session. A lap tapped on Laps or Sectors opens on Telemetry. */
-export const DetailTabs = () => {
+/**
+ * The five tabs of a session. A lap tapped on Laps or Sectors opens on Telemetry. `opening` is the
+ * route's params: its `tab` is shown, and its `driverId` is picked out on Laps.
+ */
+export const DetailTabs = ({opening}) => {
   const {t} = useTranslation();
-  const [index, setIndex] = useState(0);
+  const [index, setIndex] = useState(indexOf(opening.tab));
+  const [opened, setOpened] = useState(opening);
+  if (opened !== opening) {
+    setOpened(opening);
+    setIndex(indexOf(opening.tab));
+  }
   const [traced, setTraced] = useState(null);
   const openLap = useCallback(lap => {
     setTraced(lap);
-    setIndex(TELEMETRY_INDEX);
+    setIndex(indexOf('telemetry'));
   }, []);
   const options = [
     t('home.results'),
@@ -28,15 +38,15 @@ export const DetailTabs = () => {
   ].map((label, value) => ({label, value}));
 
   return (
-    <>
+    <Column>
       <WordTabs options={options} value={index} onChange={setIndex} />
       <Pager index={index} onChange={setIndex}>
         <ResultsTab />
-        <LapsTab onOpenLap={openLap} />
+        <LapsTab key={opening.driverId} firstId={opening.driverId} onOpenLap={openLap} />
         <SectorsTab onOpenLap={openLap} />
         <PitsTab />
         <TelemetryTab choice={traced} onChoose={setTraced} />
       </Pager>
-    </>
+    </Column>
   );
 };

@@ -4,10 +4,12 @@ import {SECTOR_FIELDS} from '../../../../core/laps';
 import {spoken} from '../../utils/phrases';
 import {deltaText, timeText} from '../../utils/timeText';
 import {AppText} from '../AppText';
-import {sectorNames} from './lapText';
+import {lapTimeText, sectorNames} from './lapText';
 import {TimeCell, timeColumn} from './TimeCell';
 
 const SIDES = ['a', 'b'];
+
+const textOf = (lap, field) => (field === 'timeMs' ? lapTimeText(lap) : timeText(lap?.[field]));
 
 /**
  * A `pair` from `compareLaps` side by side, with the faster of each sector in green. `codes` name
@@ -30,7 +32,7 @@ export const LapComparison = ({pair, codes, captions, style, testID}) => {
     spoken(
       name,
       ...sides.flatMap(({code, side, lap}) => [
-        `${code} ${timeText(lap?.[field])}`,
+        `${code} ${textOf(lap, field)}`,
         lap?.deleted && t('laps.deleted'),
         faster === side && t('result.fastest'),
       ]),
@@ -52,7 +54,7 @@ export const LapComparison = ({pair, codes, captions, style, testID}) => {
           {sides.map(({side, lap}) => (
             <TimeCell
               key={side}
-              ms={lap?.[row.field]}
+              text={textOf(lap, row.field)}
               mark={row.faster === side ? 'green' : null}
               struck={lap?.deleted}
             />

@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {useLaps} from '../../hooks/useLaps';
 import {QueryView} from '../QueryView';
+import {CoverageNotice} from './CoverageNotice';
 import {NothingYet} from './NothingYet';
 import {useSessionScope} from './SessionScope';
 import {SessionScroll} from './SessionScroll';
@@ -17,7 +18,18 @@ export const LapsView = ({empty, children}) => {
   return (
     <SessionScroll>
       {session.recorded ? (
-        <QueryView query={query}>{laps => (laps.length > 0 ? children(laps) : nothing)}</QueryView>
+        <QueryView query={query}>
+          {laps =>
+            laps.length > 0 ? (
+              <>
+                <CoverageNotice laps={laps} />
+                {children(laps)}
+              </>
+            ) : (
+              nothing
+            )
+          }
+        </QueryView>
       ) : (
         nothing
       )}

@@ -6,6 +6,7 @@ import {useFirstRows} from '../../../hooks/useFirstRows';
 import {space} from '../../../theme';
 import {driverOption} from '../../../utils/entrants';
 import {PickerButton} from '../../PickerButton';
+import {Footnote} from '../Footnote';
 import {LapHeads, LapRow} from './LapRow';
 
 const IN_VIEW = 4;
@@ -28,6 +29,7 @@ export const LapList = ({laps, drivers, driverId, onChangeDriver, onOpenLap}) =>
       {useFirstRows(own, IN_VIEW).map(lap => (
         <LapRow key={lap.lap} lap={lap} bests={bests} onOpen={onOpenLap} />
       ))}
+      {own[0]?.timeEstimated && <Footnote text={t('laps.workedOut')} />}
     </>
   );
 };

@@ -8,7 +8,7 @@ import {timeText} from '../../../utils/timeText';
 import {AppText} from '../../AppText';
 import {ColumnHeads} from '../../ColumnHeads';
 import {SpokenRow} from '../../SpokenRow';
-import {lapName, lapRemarks, sectorNames} from '../lapText';
+import {lapName, lapRemarks, lapTimeText, sectorNames} from '../lapText';
 import {useSessionScope} from '../SessionScope';
 import {TimeCell, timeColumn} from '../TimeCell';
 
@@ -21,7 +21,7 @@ export const LapRow = memo(({lap, bests, onOpen}) => {
   const sectors = SECTOR_FIELDS.map(field => lap[field]);
   const label = spoken(
     lapName(lap),
-    lap.timeMs && timeText(lap.timeMs),
+    lap.timeMs && lapTimeText(lap),
     lapMark && t('result.bestLap'),
     ...remarks,
     ...sectorNames().map((name, index) => sectors[index] && `${name} ${timeText(sectors[index])}`),
@@ -46,7 +46,7 @@ export const LapRow = memo(({lap, bests, onOpen}) => {
           struck={lap.deleted}
         />
       ))}
-      <TimeCell ms={lap.timeMs} mark={lapMark} struck={lap.deleted} style={styles.time} />
+      <TimeCell text={lapTimeText(lap)} mark={lapMark} struck={lap.deleted} style={styles.time} />
     </SpokenRow>
   );
 });

@@ -1,6 +1,5 @@
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Path} from 'react-native-svg';
 import {formatDuration} from '../../../../../core/times';
 import {SECOND_MS} from '../../../constants/time';
 import {useSessionHeader} from '../../../hooks/useSessionHeader';
@@ -9,6 +8,7 @@ import {bandsByMinute, lapsAtPace, lapTimeLines, styledLines} from '../../../uti
 import {timeText} from '../../../utils/timeText';
 import {Chart} from '../../charts/Chart';
 import {ChartArea} from '../../charts/ChartArea';
+import {Dots} from '../../charts/Dots';
 import {Layer} from '../../charts/Grid';
 import {LinePicker, targetsOf} from '../../charts/LinePicker';
 import {Lines} from '../../charts/Lines';
@@ -48,14 +48,12 @@ export const LapTimeChart = ({laps, drivers, onPick}) => {
     <>
       <Layer plot={plot}>
         {lines.map(line => (
-          <Path
+          <Dots
             key={line.id}
-            d={targetsOf([line], plot)
-              .map(({x, y}) => `M${x.toFixed(1)} ${y.toFixed(1)}h0.1`)
-              .join('')}
-            stroke={line.colour}
-            strokeWidth={line.picked ? 8 : 5}
-            strokeLinecap="round"
+            plot={plot}
+            points={line.points}
+            colour={line.colour}
+            size={line.picked ? 8 : 5}
             opacity={line.faint ? 0.45 : 1}
           />
         ))}

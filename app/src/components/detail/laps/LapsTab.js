@@ -12,23 +12,26 @@ import {PositionChart} from './PositionChart';
 
 const PICKED_AT_FIRST = 3;
 
-export const LapsTab = memo(({onOpenLap}) => (
-  <LapsView>{laps => <Laps laps={laps} onOpenLap={onOpenLap} />}</LapsView>
+/** `firstId` is a driver to lead with, before the favourites. */
+export const LapsTab = memo(props => (
+  <LapsView>{laps => <Laps laps={laps} {...props} />}</LapsView>
 ));
 
-const Laps = memo(({laps, onOpenLap}) => {
+const Laps = memo(({laps, firstId, onOpenLap}) => {
   const {session, results, entrantOf} = useSessionScope();
   const [picks, setPicks] = useState(null);
   const [listedId, setListedId] = useState(null);
   const drivers = useMemo(
     () =>
       withDashes(
-        favouritesFirst(driversIn(laps, rankingOf(session.type, results, laps)).map(entrantOf)),
+        favouritesFirst(
+          driversIn(laps, rankingOf(session.type, results, laps)).map(entrantOf),
+        ).sort((a, b) => (b.id === firstId) - (a.id === firstId)),
       ).map((driver, index) => ({
         ...driver,
         picked: picks?.includes(driver.id) ?? index < PICKED_AT_FIRST,
       })),
-    [laps, session.type, results, entrantOf, picks],
+    [laps, session.type, results, entrantOf, firstId, picks],
   );
 
   const toggle = driverId => {
@@ -47,7 +50,7 @@ const Laps = memo(({laps, onOpenLap}) => {
       <LapList
         laps={laps}
         drivers={drivers}
-        driverId={listedId ?? drivers[0].id}
+        driverId={(drivers.find(({id}) => id === listedId) ?? drivers[0]).id}
         onChangeDriver={setListedId}
         onOpenLap={onOpenLap}
       />

@@ -3,14 +3,13 @@ import {useTranslation} from 'react-i18next';
 import {bestLap, lapsOf} from '../../../../../core/laps';
 import {driverOption} from '../../../utils/entrants';
 import {dotted} from '../../../utils/phrases';
-import {timeText} from '../../../utils/timeText';
 import {LineSwatch} from '../../charts/LineSwatch';
 import {PickerButton} from '../../PickerButton';
-import {lapName, lapRemarks} from '../lapText';
+import {lapName, lapRemarks, lapTimeText} from '../lapText';
 import {useSessionScope} from '../SessionScope';
 
-/** Picks the driver and lap of a `run`. The `second` run is optional. */
-export const LapChooser = ({laps, drivers, run, second = false, onChoose}) => {
+/** Picks the driver and lap of a `run`. The `second` run is optional. The other run's lap is `taken`. */
+export const LapChooser = ({laps, drivers, run, taken, second = false, onChoose}) => {
   const {t} = useTranslation();
   const {type} = useSessionScope().session;
   const driverId = run?.lap.driverId ?? null;
@@ -21,18 +20,25 @@ export const LapChooser = ({laps, drivers, run, second = false, onChoose}) => {
     value: lap.lap,
     label: lapName(lap),
     detail: dotted(
-      lap.timeMs && timeText(lap.timeMs),
+      lap.timeMs && lapTimeText(lap),
       lap === best && t('result.bestLap'),
       ...lapRemarks(lap, type),
+      lap === taken && t('telemetry.taken'),
     ),
+    disabled: lap === taken,
   });
+  const hasOnlyTaken = ({id}) => id === taken?.driverId && lapsOf(laps, id).length === 1;
+  const driverOptions = drivers.map(driver => ({
+    ...driverOption(driver),
+    ...(hasOnlyTaken(driver) && {disabled: true, detail: t('telemetry.taken')}),
+  }));
 
   return (
     <View style={styles.row}>
       <PickerButton
         title={second ? t('telemetry.compare') : t('detail.driver')}
         text={run ? undefined : t('telemetry.compare')}
-        options={[...nobody, ...drivers.map(driverOption)]}
+        options={[...nobody, ...driverOptions]}
         value={driverId}
         onChange={id => onChoose(id && {driverId: id})}
         style={styles.driver}

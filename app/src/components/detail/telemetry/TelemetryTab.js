@@ -55,12 +55,13 @@ const Telemetry = memo(({laps, choice, onChoose}) => {
   return (
     <ScrubProvider>
       <View style={styles.top}>
-        <LapChooser laps={traced} drivers={drivers} run={runs[0]} onChoose={onChoose} />
+        <LapChooser laps={traced} drivers={drivers} run={runs[0]} taken={b} onChoose={onChoose} />
         <LapChooser
           second
           laps={traced}
           drivers={drivers}
           run={runs[1]}
+          taken={a}
           onChoose={setSecondChoice}
         />
         <View style={styles.summary}>

@@ -1,16 +1,15 @@
 import {memo, useMemo} from 'react';
-import {StyleSheet} from 'react-native';
 import {useTranslation} from 'react-i18next';
-import {deltaCurve, sampleAt, sectorLines} from '../../../../../core/telemetry';
-import {space} from '../../../theme';
+import {deltaCurve} from '../../../../../core/delta';
+import {sampleAt, sectorLines} from '../../../../../core/telemetry';
 import {roundTicks} from '../../../utils/chartScale';
 import {NO_VALUE} from '../../../utils/timeText';
 import {traceLine, tracePieces} from '../../../utils/traces';
-import {AppText} from '../../AppText';
 import {Chart} from '../../charts/Chart';
 import {ChartArea} from '../../charts/ChartArea';
 import {DeltaChart} from '../../charts/DeltaChart';
 import {Lines} from '../../charts/Lines';
+import {Footnote} from '../Footnote';
 
 const SCRUB_STEP_M = 5;
 const TOP_GEAR = 8;
@@ -21,7 +20,11 @@ export const Traces = memo(({runs}) => {
   const pieces = useMemo(() => runs.flatMap(tracePieces), [runs]);
   const [a, b] = runs;
   const delta = b
-    ? deltaCurve(a, b).map(({distanceM, deltaMs}) => ({x: distanceM, y: deltaMs}))
+    ? deltaCurve(a, b).map(({distanceM, deltaMs, afterGap}) => ({
+        x: distanceM,
+        y: deltaMs,
+        afterGap,
+      }))
     : [];
   const lengthM = Math.max(1, ...runs.map(({samples}) => samples.at(-1)?.distanceM ?? 0));
   const tops = runs.map(({samples}) => Math.max(0, ...samples.map(sample => sample.speedKph)));
@@ -69,11 +72,8 @@ export const Traces = memo(({runs}) => {
         x={{ticks: roundTicks(0, lengthM * 0.95, 4), format: placeOf}}
         y={{from: 0, to: TOP_GEAR, ticks: [2, 5, TOP_GEAR]}}
       />
-      {pieces.length > runs.length && (
-        <AppText variant="meta" colour="muted" style={styles.note}>
-          {t('telemetry.signalLost')}
-        </AppText>
-      )}
+      {pieces.length > runs.length && <Footnote text={t('telemetry.signalLost')} />}
+      {delta.some(point => point.afterGap) && <Footnote text={t('telemetry.deltaLost')} />}
     </ChartArea>
   );
 });
@@ -95,5 +95,3 @@ const Trace = ({runs, pieces, field, textOf, placeOf, ...chart}) => {
     </Chart>
   );
 };
-
-const styles = StyleSheet.create({note: {marginHorizontal: space.gutter, marginTop: space.s}});
