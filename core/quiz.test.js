@@ -8,6 +8,7 @@ const questionsOf = (count, category, locale) =>
     id: `${category}-${locale}-${n}`,
     category,
     locale,
+    prompt: `${category} ${locale} ${n}`,
     options: ['a', 'b', 'c'].toSpliced(n % 4, 0, 'right'),
     correctIndex: n % 4,
   }));
@@ -37,6 +38,21 @@ test('a mixed round takes five from each category, however uneven the pack', () 
     questionsIn(drawRound(pack, {category: 'mixed', locale: 'en'}), 'circuit').length,
     5,
   );
+});
+
+test('a prompt comes twice only when the pack has too few, and then not twice running', () => {
+  const isVaried = teams => {
+    const pack = questionsOf(2 * teams, 'driverTeam', 'en').map((question, n) => ({
+      ...question,
+      prompt: `Who drives for team ${n % teams}?`,
+    }));
+    const prompts = drawRound(pack, {category: 'driverTeam', locale: 'en'}).map(
+      each => each.prompt,
+    );
+    assert.equal(new Set(prompts).size, Math.min(10, teams));
+    assert.ok(prompts.every((prompt, place) => prompt !== prompts[place - 1]));
+  };
+  fc.assert(fc.property(fc.integer({min: 5, max: 11}), isVaried), {seed: 8});
 });
 
 test('a timeout is wrong, also when the first option is the right one', () => {

@@ -14,6 +14,7 @@ import {TimerRing} from '../components/quiz/TimerRing';
 import {useBottomInset} from '../hooks/useBottomInset';
 import {useQuizPack} from '../hooks/useQuizPack';
 import {useQuizRound} from '../hooks/useQuizRound';
+import {useSettled} from '../hooks/useSettled';
 import {hapticTick} from '../services/haptics';
 import {space} from '../theme';
 
@@ -35,6 +36,8 @@ export const QuizRoundScreen = ({navigation, route}) => {
   const round = useQuizRound(pack, category);
   const {question, given, marks, index, total} = round;
   const verdict = given === undefined ? null : verdictOn(given, question);
+  // The first answers and the score's buttons appear under the finger that called them up.
+  const pointerEvents = useSettled(question ? 'questions' : 'score') ? 'auto' : 'none';
 
   const answer = option => {
     round.answer(option);
@@ -62,7 +65,12 @@ export const QuizRoundScreen = ({navigation, route}) => {
         )}
       </PageHeader>
       <MarkStrip marks={marks} total={total} style={styles.marks} />
-      <ScrollView key={index} tabIndex={0} contentContainerStyle={styles.body}>
+      <ScrollView
+        key={index}
+        tabIndex={0}
+        style={{pointerEvents}}
+        contentContainerStyle={styles.body}
+      >
         {question ? (
           <Question
             question={question}
@@ -90,7 +98,7 @@ export const QuizRoundScreen = ({navigation, route}) => {
           />
         </View>
       ) : (
-        <View style={[styles.foot, {paddingBottom}]}>
+        <View style={[styles.foot, {paddingBottom, pointerEvents}]}>
           <PillButton label={t('quiz.again')} onPress={round.restart} />
           <PillButton
             testID="quiz-done"

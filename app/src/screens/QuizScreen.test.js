@@ -27,6 +27,7 @@ const openQuiz = async routes => {
 };
 
 const playScoring = async score => {
+  await wait(500);
   for (let number = 1; number <= 10; number++) {
     await press(number <= score ? 'Hit' : 'Miss 2');
     await press(number < 10 ? 'Next' : 'See score');
@@ -40,11 +41,15 @@ test('a round shows its score, and a worse one leaves the best score standing', 
   expect(screen.getByLabelText('Your score, 7 out of 10')).toBeVisible();
   expect(screen.getByText('New best')).toBeVisible();
 
+  // The second tap of a double tap on "See score" falls on this button.
+  await press('Done');
+  await wait(500);
   await press('Play again');
   await playScoring(4);
   expect(screen.getByLabelText('Your score, 4 out of 10')).toBeVisible();
   expect(screen.queryByText('New best')).toBeNull();
 
+  await wait(500);
   await press('Done');
   const card = within(screen.getByTestId('quiz-driverTeam'));
   expect(card.getByLabelText('Best score, 7 out of 10')).toBeVisible();
@@ -84,6 +89,15 @@ test('a pack is not offered until its pictures have come too', async () => {
   expect(screen.queryByText('Circuit layouts')).toBeNull();
   backend.routes[PICTURE] = picture;
   await press('Try again');
+  await press(/Circuit layouts/);
+  expect(screen.getByLabelText('Outline of a circuit')).toBeVisible();
+});
+
+test('the quiz plays offline, though its tab was never opened', async () => {
+  const backend = await renderApp({routes: {'/quiz/en': FULL_PACK, [PICTURE]: picture}});
+  await wait(4000);
+  backend.offline = true;
+  await press(/^Quiz, tab/);
   await press(/Circuit layouts/);
   expect(screen.getByLabelText('Outline of a circuit')).toBeVisible();
 });
