@@ -25,13 +25,16 @@ const page = () => player().props.source.html;
 const defaultTracks = () => [...page().matchAll(/src="([^"]*)" default/g)].map(([, src]) => src);
 
 /** Runs the script that the phone injects, on a stand-in for the page, and then breaks its video. */
-const failVideo = async () => {
-  const video = {querySelector: () => ({track: {}})};
+const failVideo = async (currentTime = 0) => {
+  const video = {currentTime, querySelector: () => ({track: {}})};
   const postMessage = data => fireEvent(player(), 'message', {nativeEvent: {data}});
   runInNewContext(player().props.injectedJavaScript, {
     document: {querySelector: () => video},
     window: {ReactNativeWebView: {postMessage}},
   });
+  const shown = page();
+  video.ontimeupdate();
+  expect(page()).toBe(shown);
   video.onerror();
   await wait(100);
 };
@@ -84,14 +87,17 @@ test('Acceptance 7: offline, an episode says so, and plays once the backend is b
   expect(player()).toBeVisible();
 });
 
-test('a video plays on through a lost connection, and says so only when it runs out', async () => {
+test('a video plays on through a lost connection, says so when it runs out, and goes on from there', async () => {
   const backend = await start();
   await openEpisode();
   backend.offline = true;
   await wait(6000);
   expect(player()).toBeVisible();
-  await failVideo();
+  await failVideo(31.5);
   expect(screen.getByText(/^Episodes need a connection/)).toBeVisible();
+  backend.offline = false;
+  await wait(3000);
+  expect(page()).toContain(`src="${addressOf(EPISODE.videoUrl)}#t=31.5"`);
 });
 
 test('a video that fails online can be tried again', async () => {

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useMemo, useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
@@ -19,6 +19,7 @@ export const EpisodePlayer = ({episode, title, language}) => {
   const {t} = useTranslation();
   const online = useSelector(selectOnline);
   const focused = useIsFocused();
+  const reachedS = useRef(0);
   const [state, setState] = useState('offline');
   if (state === 'offline' && online) setState('playing');
   if (state === 'failed' && !online) setState('offline');
@@ -31,7 +32,13 @@ export const EpisodePlayer = ({episode, title, language}) => {
   return (
     <View aria-live="polite" style={[styles.stage, state === 'playing' && styles.picture]}>
       {state === 'playing' && focused && (
-        <VideoFrame html={playerPage(episode, {title, language})} title={title} onFail={fail} />
+        <Video
+          episode={episode}
+          title={title}
+          language={language}
+          reachedS={reachedS}
+          onFail={fail}
+        />
       )}
       {state === 'offline' && (
         <EmptyState
@@ -47,6 +54,18 @@ export const EpisodePlayer = ({episode, title, language}) => {
       )}
     </View>
   );
+};
+
+/** Each page that is loaded, after a cut or a visit elsewhere, goes on from where the last one got. */
+const Video = ({episode, title, language, reachedS, onFail}) => {
+  const html = useMemo(
+    () => playerPage(episode, {title, language, fromS: reachedS.current}),
+    [episode, title, language, reachedS],
+  );
+  const noteProgress = seconds => {
+    reachedS.current = seconds;
+  };
+  return <VideoFrame html={html} title={title} onProgress={noteProgress} onFail={onFail} />;
 };
 
 const styles = StyleSheet.create({

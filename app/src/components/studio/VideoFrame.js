@@ -8,18 +8,20 @@ const WATCH_VIDEO = `
   var video = document.querySelector('video');
   var chosen = video.querySelector('track[default]');
   if (chosen) chosen.track.mode = 'showing';
-  video.onerror = () => window.ReactNativeWebView.postMessage('failed');
+  var tell = message => window.ReactNativeWebView.postMessage(String(message));
+  video.ontimeupdate = () => tell(video.ended ? 0 : video.currentTime);
+  video.onerror = () => tell('failed');
   if (video.error) video.onerror();
   true;`;
 
 /** Shows a `playerPage`. It is given the backend's origin, from which alone subtitles can be read. */
-export const VideoFrame = ({html, title, onFail}) => (
+export const VideoFrame = ({html, title, onProgress, onFail}) => (
   <WebView
     testID="video-frame"
     aria-label={title}
     source={{html, baseUrl: addressOf('')}}
     injectedJavaScript={WATCH_VIDEO}
-    onMessage={onFail}
+    onMessage={({nativeEvent: {data}}) => (data === 'failed' ? onFail() : onProgress(Number(data)))}
     onError={onFail}
     onRenderProcessGone={onFail}
     onContentProcessDidTerminate={onFail}

@@ -11,8 +11,9 @@ const STYLE = `
 const asText = text => text.replace(/[&<>"']/g, mark => `&#${mark.charCodeAt(0)};`);
 const link = path => asText(addressOf(path));
 
-/** The HTML that plays an episode, with the subtitles of `language` showing. It has no script. */
-export const playerPage = ({videoUrl, posterUrl, subtitleUrls}, {title, language}) => {
+/** The HTML that plays an episode from `fromS`, with `language`'s subtitles. It has no script. */
+export const playerPage = ({videoUrl, posterUrl, subtitleUrls}, {title, language, fromS}) => {
+  const fragment = fromS > 0 ? `#t=${fromS.toFixed(1)}` : '';
   const tracks = LOCALES.filter(locale => subtitleUrls[locale]).map(
     locale =>
       `<track kind="subtitles" srclang="${locale}" label="${LANGUAGE_NAMES[locale]}"
@@ -25,6 +26,6 @@ export const playerPage = ({videoUrl, posterUrl, subtitleUrls}, {title, language
       <title>${asText(title)}</title>
       <style>${STYLE}</style>
       <video controls autoplay playsinline controlslist="nodownload" aria-label="${asText(title)}"
-        src="${link(videoUrl)}" poster="${link(posterUrl)}">${tracks.join('')}</video>
+        src="${link(videoUrl)}${fragment}" poster="${link(posterUrl)}">${tracks.join('')}</video>
     </html>`;
 };
