@@ -1,5 +1,6 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {reply} from '../../test/fakeBackend';
+import {region} from '../../test/fakeLocalize';
 import {labels, openSession, show} from '../../test/openSession';
 import {renderApp, wait} from '../../test/renderApp';
 import {eventOf, makeSeason, seasonOfEvents, seasonRoutes} from '../../test/season';
@@ -46,6 +47,29 @@ test("shows the season being run, not next year's calendar, until that is picked
   expect(screen.getByTestId('2027-monaco-race')).toBeVisible();
 });
 
+test.each([
+  ['America/Los_Angeles', /19\sNov – 21\sNov/, /Sat,? 21 Nov/],
+  ['Europe/Berlin', /20\sNov – 22\sNov/, /Sun,? 22 Nov/],
+])("in %s, Las Vegas's days are those of its sessions", async (timeZone, days, raceDay) => {
+  region.timeZone = timeZone;
+  const sessions = [
+    ['FP1', '2026-11-20T00:30:00Z'],
+    ['Race', '2026-11-22T04:00:00Z'],
+  ];
+  const event = eventOf({
+    id: '2026-las-vegas',
+    round: 1,
+    name: 'Las Vegas',
+    circuitId: 'las-vegas',
+    sessions,
+  });
+  await openSessions(
+    seasonRoutes(seasonOfEvents([{...event, startDate: '2026-11-19', raceDate: '2026-11-21'}])),
+  );
+  expect(screen.getByRole('button', {expanded: true})).toHaveTextContent(days);
+  expect(screen.getByTestId('2026-las-vegas-race')).toHaveTextContent(raceDay);
+});
+
 test('a failed calendar can be tried again, and an empty one says so', async () => {
   const backend = await openSessions({'/seasons': () => reply(500)});
   await wait(2000);
@@ -55,7 +79,7 @@ test('a failed calendar can be tried again, and an empty one says so', async () 
   expect(screen.getByText('No season yet')).toBeVisible();
 });
 
-test('R9: after a cancellation renumbers the rounds, saved results stay with their event', async () => {
+test('after a cancellation renumbers the rounds, saved results stay with their event', async () => {
   const season = makeSeason();
   const backend = await openSession('2026-china-race', {routes: seasonRoutes(season)});
   const before = labels(/^P\d, /);

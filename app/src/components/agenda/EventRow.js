@@ -19,23 +19,28 @@ const newsOf = (event, isNext, t) => {
   return isToCome(event) ? {text: isNext && t('agenda.next'), colour: 'link'} : {};
 };
 
+/** When a weekend begins and races. Sessions show in the phone's zone, so their starts come first. */
+const spanOf = ({startDate, raceDate, sessions}) => {
+  const race = sessions.find(({type}) => type === 'Race');
+  return [sessions[0]?.startUtc ?? startDate, race?.startUtc ?? raceDate];
+};
+
 /** A weekend beside the day of its race. It opens to its sessions. */
 export const EventRow = ({event, isNext, open, onToggle, onLayout}) => {
   const {t} = useTranslation();
   const palette = usePalette();
   const news = newsOf(event, isNext, t);
-  const days = [event.startDate, event.raceDate].map(day =>
-    formatDate(day, 'date').replaceAll(' ', NO_BREAK_SPACE),
-  );
+  const [start, race] = spanOf(event);
+  const days = [start, race].map(day => formatDate(day, 'date').replaceAll(' ', NO_BREAK_SPACE));
 
   return (
     <View onLayout={onLayout} style={styles.row}>
       <View aria-hidden style={styles.date}>
         <AppText variant="title" tabular colour={news.colour ? 'text' : 'ghost'}>
-          {Number(event.raceDate.slice(-2))}
+          {/\d+/.exec(formatDate(race, 'day'))?.[0]}
         </AppText>
         <AppText variant="caps" colour="muted">
-          {formatDate(event.raceDate, 'month')}
+          {formatDate(race, 'month')}
         </AppText>
       </View>
       <View style={[styles.card, {backgroundColor: palette.surface}]}>
