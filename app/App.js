@@ -7,10 +7,14 @@ import {QueryClientProvider} from '@tanstack/react-query';
 import {Splash} from './src/components/Splash';
 import {RootNavigator} from './src/navigation/RootNavigator';
 import {watchBackend} from './src/services/backendWatch';
+import {watchKeptInstallId} from './src/services/clearData';
 import {watchAlerts} from './src/services/push/alertWatch';
 import {queryClient} from './src/services/queryClient';
+import {watchQuizPack} from './src/services/quizDownload';
 import {restoreSavedState} from './src/services/startUp';
 import {store} from './src/store';
+
+const WATCHES = [watchBackend, watchAlerts, watchKeptInstallId, watchQuizPack];
 
 export const App = () => {
   const [restored, setRestored] = useState(false);
@@ -18,8 +22,10 @@ export const App = () => {
   useEffect(() => {
     restoreSavedState().then(() => setRestored(true));
   }, []);
-  useEffect(() => (restored ? watchBackend() : undefined), [restored]);
-  useEffect(() => (restored ? watchAlerts() : undefined), [restored]);
+  useEffect(() => {
+    const stops = restored ? WATCHES.map(watch => watch()) : [];
+    return () => stops.forEach(stop => stop());
+  }, [restored]);
 
   return (
     <GestureHandlerRootView style={styles.root}>

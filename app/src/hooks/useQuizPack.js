@@ -19,7 +19,7 @@ const downloadPack = async ({client, queryKey: [kind, locale]}) => {
   return {locale, questions, pictures: Object.fromEntries(pictures)};
 };
 
-const packQuery = locale => ({queryKey: ['quiz', locale], queryFn: downloadPack});
+export const packQuery = locale => ({queryKey: ['quiz', locale], queryFn: downloadPack});
 
 /**
  * The quiz in the app's language: `{locale, questions, pictures}`, with SVG text by address. A saved

@@ -14,8 +14,13 @@ const LocalVote = z.object({
 
 export const votesSlice = createSavedSlice({
   name: 'votes',
-  schema: z.object({byEvent: z.record(Id, LocalVote).catch({})}),
+  schema: z.object({
+    byEvent: z.record(Id, LocalVote).catch({}),
+    // Events whose votes were cleared while their polls were open.
+    installIdKeptFor: z.array(Id).catch([]),
+  }),
   reducers: {
+    installIdKept: (state, {payload}) => ({...state, installIdKeptFor: payload}),
     voteAcknowledged: (state, {payload}) => {
       const known = state.byEvent[payload.eventId];
       if (known?.pollOpensAt === payload.pollOpensAt && payload.repeated) return;
@@ -24,7 +29,7 @@ export const votesSlice = createSavedSlice({
   },
 });
 
-export const {voteAcknowledged} = votesSlice.actions;
+export const {installIdKept, voteAcknowledged} = votesSlice.actions;
 
 /** This install's vote in a poll, if it has cast one. */
 export const selectVote = poll => state => {

@@ -1,9 +1,7 @@
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {useTranslation} from 'react-i18next';
-import {useDispatch} from 'react-redux';
-import {clearOfflineCache} from '../../services/offlineCache';
-import {dataCleared} from '../../store/saved';
+import {clearMyData} from '../../services/clearData';
 import {space} from '../../theme';
 import {AppText} from '../AppText';
 import {ConfirmSheet} from '../ConfirmSheet';
@@ -12,12 +10,7 @@ import {SettingsGroup} from './SettingsRows';
 
 export const PrivacySettings = () => {
   const {t} = useTranslation();
-  const dispatch = useDispatch();
   const [asking, setAsking] = useState(false);
-  const clear = () => {
-    dispatch(dataCleared());
-    clearOfflineCache();
-  };
 
   return (
     <SettingsGroup title={t('settings.privacy')}>
@@ -35,7 +28,7 @@ export const PrivacySettings = () => {
         title={t('settings.clearTitle')}
         message={t('settings.clearMessage')}
         action={t('settings.clearAction')}
-        onConfirm={clear}
+        onConfirm={clearMyData}
         onClose={() => setAsking(false)}
       />
     </SettingsGroup>
