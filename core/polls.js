@@ -16,19 +16,24 @@ export const countVotes = tallies => sumOf(Object.values(tallies));
 
 /**
  * Counts, largest first, as tenths of a percent. Plain rounding of 22 can stray far from the whole,
- * so the closest calls go the other way until the total is within one tenth of it.
+ * so the closest calls go the other way while that brings the total nearer to within one tenth of
+ * it. Equal counts go together, and none passes another.
  */
 const tenthsOf = counts => {
-  const total = sumOf(counts);
-  const exact = counts.map(count => (1000 * count) / total);
-  const tenths = exact.map(Math.round);
-  // Of two calls as close, take the one that does not part drivers with equal votes.
-  const weights = counts.map(n => (counts.indexOf(n) === counts.lastIndexOf(n) ? 1 : 1 - 1e-9));
-  const excess = () => sumOf(tenths) - 1000;
-  while (Math.abs(excess()) > 1) {
-    const errors = tenths.map((rounded, index) => (rounded - exact[index]) * weights[index]);
-    if (excess() > 0) tenths[errors.lastIndexOf(Math.max(...errors))] -= 1;
-    else tenths[errors.indexOf(Math.min(...errors))] += 1;
+  const exactOf = count => (1000 * count) / sumOf(counts);
+  let tenths = counts.map(count => Math.round(exactOf(count)));
+  const excessOf = shares => sumOf(shares) - 1000;
+  const sign = Math.sign(excessOf(tenths));
+  const errorOf = count => sign * (Math.round(exactOf(count)) - exactOf(count));
+  const closestCalls = [...new Set(counts)]
+    .filter(count => errorOf(count) > 0)
+    .sort((a, b) => errorOf(b) - errorOf(a));
+
+  for (const count of closestCalls) {
+    const excess = Math.abs(excessOf(tenths));
+    const other = tenths.map((share, rank) => (counts[rank] === count ? share - sign : share));
+    const isInOrder = other.every((share, rank) => rank === 0 || share <= other[rank - 1]);
+    if (excess > 1 && Math.abs(excessOf(other)) < excess && isInOrder) tenths = other;
   }
   return tenths;
 };

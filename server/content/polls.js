@@ -3,6 +3,8 @@ import {eventIdOf, sessionIdOf} from '../../core/sessions.js';
 import {markChanged} from '../db/meta.js';
 import {notFound, Refusal} from '../errors.js';
 import {bestClassifications, readResults, withDrivers} from '../season/results.js';
+import {findSessionRow, sessionRowsOf} from '../season/sessionRows.js';
+import {isCancelled} from '../season/sessionState.js';
 
 const HOUR_MS = 3_600_000;
 
@@ -26,8 +28,9 @@ const votesIn = async (tx, eventId) =>
 
 /** Opens a poll for so many hours from now. One that was open before keeps its votes. */
 export const openPoll = async (tx, {eventId, hours = POLL_HOURS}) => {
-  const races = await tx.query('select from sessions where id = $1', [raceOf(eventId)]);
-  if (races.length === 0) throw notFound(`event ${eventId} with a race; ids are like 2026-china`);
+  const race = await findSessionRow(tx, raceOf(eventId));
+  if (!race) throw notFound(`event ${eventId} with a race; ids are like 2026-china`);
+  if (isCancelled(race)) throw new Refusal(`The race of ${eventId} is cancelled`);
   if ((await readResults(tx, raceOf(eventId))).length === 0) {
     throw new Refusal(`The race of ${eventId} has no result yet, so there is no one to vote for`);
   }
@@ -66,10 +69,15 @@ const loadPolls = async db => {
   const raceIds = polls.map(poll => raceOf(poll.eventId));
   const classifications = await bestClassifications(db, raceIds);
   const results = new Map(classifications.map(best => [best.sessionId, withDrivers(best)]));
-  return polls.map(poll => ({...poll, results: results.get(raceOf(poll.eventId)) ?? []}));
+  const cancelled = (await sessionRowsOf(db, raceIds))
+    .filter(isCancelled)
+    .map(race => race.eventId);
+  return polls
+    .filter(poll => !cancelled.includes(poll.eventId))
+    .map(poll => ({...poll, results: results.get(raceOf(poll.eventId)) ?? []}));
 };
 
-/** The stored polls, newest race first, each with its race's `results`. Votes do not change them. */
+/** The polls of races that stand, newest first, each with its `results`. Votes do not change them. */
 export const storedPolls = ({db, remember}) => remember('stored polls', () => loadPolls(db));
 
 /** A map from each of these events to its votes by car number. */

@@ -3,6 +3,7 @@ import {after, before, test} from 'node:test';
 import {DotdPoll} from '../../core/schemas/content.js';
 import {eventually, runF1c, startTestBackend} from '../../test/support/backend.js';
 import {pollOf, postResult, postVote, seasonWithResults} from '../../test/support/content.js';
+import {assertHas} from '../../test/support/season.js';
 
 const HOUR_MS = 3_600_000;
 
@@ -43,6 +44,24 @@ test('a result that is posted again does not reopen a closed poll', async () => 
   await backend.operate('poll.close', {eventId: '2026-austria'});
   await postResult(backend, '2026-austria-race');
   assert.equal((await pollOf(backend, '2026-austria')).state, 'closed');
+});
+
+test('a cancelled race has no result to announce and no poll, until it is restored', async () => {
+  const [eventId, id] = ['2026-belgium', '2026-belgium-race'];
+  const race = async () =>
+    (await backend.get('/seasons/2026')).events
+      .flatMap(event => event.sessions)
+      .find(each => each.id === id);
+  await postResult(backend, id);
+  await backend.operate('session.cancel', {id});
+  assertHas(await race(), {state: 'cancelled', resultSource: null, resultsAt: null});
+  assert.equal(await pollOf(backend, eventId), undefined);
+  assert.equal((await postVote(backend, eventId)).status, 403);
+  await assert.rejects(backend.operate('poll.open', {eventId}), /is cancelled/);
+
+  await backend.operate('session.restore', {id});
+  assertHas(await race(), {resultSource: 'provisional'});
+  assert.equal((await postVote(backend, eventId)).status, 201);
 });
 
 test('a poll closes by the clock', async () => {

@@ -120,7 +120,7 @@ test("no table holds an installId, and nothing links one install's votes", async
   assert.notEqual(first.voter, second.voter);
 });
 
-test('R9: votes stay with their event when a race is cancelled and later rounds renumber', async () => {
+test('votes stay with their event when a race is cancelled and later rounds renumber', async () => {
   const installId = randomUUID();
   await postVote(backend, JAPAN, {installId});
   const dataset = seasonWithResults(CHINA, JAPAN);
@@ -133,7 +133,7 @@ test('R9: votes stay with their event when a race is cancelled and later rounds 
   assert.equal((await postVote(backend, JAPAN, {installId})).status, 409);
 });
 
-test('R9: votes follow a moved race that the feed knew by another name', async () => {
+test('votes follow a moved race that the feed knew by another name', async () => {
   const info = {
     Meeting: {Name: 'Lombardy Grand Prix', Country: {Name: 'Italy'}},
     Type: 'Race',

@@ -7,7 +7,7 @@ import yaml from 'js-yaml';
 import {pointsFor} from '../../core/points.js';
 import {Circuit, Result, SeasonDetail, Standing} from '../../core/schemas/season.js';
 import {lineLength} from '../../core/track.js';
-import {DATA, needs} from '../../test/support/needs.js';
+import {DATA, needs, ROOT} from '../../test/support/needs.js';
 import {assertHas, columnsOf, startSeasonBackend} from '../../test/support/season.js';
 import {runsClockwise} from './outline.js';
 
@@ -144,6 +144,19 @@ describe('F1DB, 2023 to 2026', needs('data'), () => {
         eventId,
       );
     }
+  });
+
+  test('the app has a translation of every reason for a retirement', () => {
+    const {reason: known} = JSON.parse(readFileSync(join(ROOT, 'app/src/i18n/en.json'), 'utf8'));
+    const reasons = Object.values(FILES)
+      .flatMap(file => published(`${file}-results.yml`))
+      .flatMap(({rows}) => rows.map(row => row.reasonRetired).filter(Boolean));
+    const texts = Object.values(known);
+    assert.ok(new Set(reasons).size >= 45);
+    assert.deepEqual(
+      reasons.filter(reason => !texts.includes(reason)),
+      [],
+    );
   });
 
   test('every event has its round, and an outline of the right length and direction', async () => {

@@ -18,7 +18,7 @@ const NORTH = {place: 'north', day: '03-10', results: raceRows()};
 const SOUTH = {place: 'south', day: '04-14'};
 const WEST = {place: 'west', day: '05-12', results: raceRows([21, 22, 7, 8])};
 
-test('R5: a changed classification reaches results, standings and caches, but is not news', async () => {
+test('a changed classification reaches results, standings and caches, but is not news', async () => {
   await backend.list(2090, [NORTH]);
   const {resultsAt} = await backend.session('2090-north-race');
   const etag = (await backend.request('/seasons/2090/standings')).headers.get('ETag');
@@ -39,7 +39,7 @@ test('an old result is dated by its session, so that importing it alerts nobody'
   assertHas(await backend.session('2019-north-race'), {resultsAt: '2019-03-10T16:00:00.000Z'});
 });
 
-test('R9: when a race is dropped and rounds renumber, ids and results stay put', async () => {
+test('when a race is dropped and rounds renumber, ids and results stay put', async () => {
   await backend.list(2091, [NORTH, SOUTH, WEST]);
   const results = await backend.results('2091-west-race');
 

@@ -42,13 +42,13 @@ describe('recordings beside F1DB', needs('data'), () => {
     }
   });
 
-  test('R4: alone, the recording gives a provisional result that scores', async () => {
+  test('alone, the recording gives a provisional result that scores', async () => {
     assertHas(await albonIn(feedFirst), {position: 4, points: 5, provisional: true});
     const standings = await feedFirst.get('/seasons/2025/standings');
     assertHas(standings[3], {refId: 'alexander-albon', points: 5});
   });
 
-  test('R11: long stays in the garage are no pit stops, from either source', async () => {
+  test('long stays in the garage are no pit stops, from either source', async () => {
     for (const backend of [feedFirst, f1dbFirst]) {
       const stops = await backend.get('/sessions/2026-australia-race/pit-stops');
       assert.equal(stops.length, 30);
@@ -60,7 +60,7 @@ describe('recordings beside F1DB', needs('data'), () => {
     assertHas(await f1dbFirst.session('2023-azerbaijan-q'), {startUtc: '2023-04-28T13:00:00.000Z'});
   });
 
-  test('R4: official replaces provisional, and both orders give the same answers', async () => {
+  test('official replaces provisional, and both orders give the same answers', async () => {
     await feedFirst.f1c('import', F1DB);
     assertHas(await albonIn(feedFirst), {position: 11, points: 0, provisional: false});
     const paths = Object.keys(SESSIONS).flatMap(id => [

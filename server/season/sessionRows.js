@@ -26,3 +26,7 @@ const CALENDAR_LOCK = 461_002;
 
 /** Makes transactions that add or rename events take turns, on all backends. */
 export const lockCalendar = tx => tx.query('select pg_advisory_xact_lock($1)', [CALENDAR_LOCK]);
+
+/** The stored sessions that have these ids. */
+export const sessionRowsOf = (db, ids) =>
+  db.query(`${SESSION_ROWS} where s.id = any($1::text[])`, [ids]);

@@ -40,6 +40,15 @@ export const stateOf = (row, now) => {
   return elapsedMs < LONGEST_WAIT_MS ? 'live' : 'finished';
 };
 
+/** A cancelled session has no result to show or announce, though one may be stored. */
+const resultOf = row =>
+  row.resultSource && !isCancelled(row)
+    ? {
+        resultSource: row.resultSource,
+        resultsAt: row.resultsAt ?? new Date(endOf(row)).toISOString(),
+      }
+    : {resultSource: null, resultsAt: null};
+
 /** A row of `sessionRows.js` as the API's Session. */
 export const describeSession = (row, now) => ({
   id: row.id,
@@ -47,8 +56,7 @@ export const describeSession = (row, now) => ({
   type: row.type,
   startUtc: startOf(row),
   state: stateOf(row, now),
-  resultSource: row.resultSource,
-  resultsAt: row.resultSource && (row.resultsAt ?? new Date(endOf(row)).toISOString()),
+  ...resultOf(row),
   recorded: row.recorded,
 });
 

@@ -80,6 +80,31 @@ test.each([
   expect(keptVote()).toBeUndefined();
 });
 
+test('"Clear my data" keeps the installId until the poll that it voted in has closed', async () => {
+  const installId = () => store.getState().settings.installId;
+  const backend = await openScreen({'POST /votes': () => reply(201, COUNTED)});
+  await voteForHamilton();
+  const voter = installId();
+  await press('Back');
+  await press(/^Settings/);
+  backend.offline = true;
+  for (let times = 0; times < 2; times++) {
+    await press('Clear my data');
+    await press('Clear everything');
+    await wait(500);
+    expect([keptVote(), installId()]).toEqual([undefined, voter]);
+  }
+  backend.offline = false;
+  await wait(6000);
+  expect(installId()).toBe(voter);
+
+  backend.routes['/polls'] = [{...COUNTED, state: 'closed'}];
+  backend.status.revision++;
+  await wait(6000);
+  expect(installId()).toEqual(expect.not.stringMatching(voter));
+  expect(installId()).toHaveLength(voter.length);
+});
+
 test('offline, voting is unavailable, and the poll still closes on time', async () => {
   const backend = await openScreen();
   backend.offline = true;
@@ -90,7 +115,7 @@ test('offline, voting is unavailable, and the poll still closes on time', async 
   expect(screen.getByText('Voting closed')).toBeVisible();
 });
 
-test('L4: on TV delay, the poll does not give away that the race is over', async () => {
+test('on TV delay, the poll does not give away that the race is over', async () => {
   const season = makeSeason();
   Object.assign(season.events[0].sessions[2], {
     startUtc: inSeconds(-5400),
@@ -102,7 +127,7 @@ test('L4: on TV delay, the poll does not give away that the race is over', async
   expect(await screen.findAllByRole('radio')).toHaveLength(4);
 });
 
-test("the history has our poll's winner, else the official one, else says that none was held", async () => {
+test("the history has our poll's winner, else the official one, else says what is missing", async () => {
   const raceOf = (name, index) => {
     const start = `2026-03-0${index + 1}T12:00:00Z`;
     const state = name === 'Pending' ? {state: 'finished'} : finishedAt(start);
@@ -130,7 +155,9 @@ test("the history has our poll's winner, else the official one, else says that n
   expect(screen.getByTestId('winner-2026-official')).toHaveTextContent(
     /Oscar PiastriOfficial fan vote31\.0%/,
   );
-  expect(screen.getAllByText('No vote was held')).toHaveLength(2);
+  expect(screen.getByText('Vote figures not available')).toBeVisible();
+  expect(screen.getByText('Results not in yet')).toBeVisible();
+  expect(screen.queryByText('No vote was held')).toBeNull();
   await press(/Official GP/);
   expect(await screen.findByLabelText('Charles Leclerc, 12.4%')).toBeVisible();
 });

@@ -54,7 +54,7 @@ test('an earlier round can be picked', async () => {
   expect(labels(/^P1, /)).toEqual(['P1, Lando Norris, McLaren, 25 points, 1 win']);
 });
 
-test('R5: standings follow a correction, and then show offline', async () => {
+test('standings follow a correction, and then show offline', async () => {
   const backend = await openStandings();
   backend.routes[STANDINGS] = after(CHINA, roundOf('2026-japan', DRIVERS));
   backend.status.revision++;
@@ -65,7 +65,7 @@ test('R5: standings follow a correction, and then show offline', async () => {
   expect(screen.getByText('Offline · saved moments ago')).toBeVisible();
 });
 
-test("L4: a race's points are left out until the TV has shown its end", async () => {
+test("a race's points are left out until the TV has shown its end", async () => {
   await openStandings({settings: {tvDelayS: 40}});
   await wait(38_000);
   expect(screen.getByLabelText(/^P1, Lando Norris/)).toBeVisible();

@@ -1,7 +1,9 @@
 import {verdictOf} from '../../../core/polls';
+import {seasonOf} from '../../../core/sessions';
 import {i18n} from '../i18n';
 import {sessionsOf} from './calendar';
 
+const FIRST_OFFICIAL_VOTE = 2016;
 const ONE_DECIMAL = {minimumFractionDigits: 1, maximumFractionDigits: 1};
 
 export const isFinishedRace = ({type, state}) => type === 'Race' && state === 'finished';
@@ -31,9 +33,16 @@ export const driverName = (season, driverId) =>
 export const percentageText = value =>
   value === null ? '' : i18n.t('vote.percentage', {value, formatParams: {value: ONE_DECIMAL}});
 
+/** Why a race has no verdict. */
+const absenceText = (race, poll) => {
+  if (poll) return i18n.t('vote.noVotes');
+  if (!race.resultSource) return i18n.t('agenda.awaited');
+  return seasonOf(race.id) < FIRST_OFFICIAL_VOTE ? i18n.t('vote.none') : i18n.t('vote.notIn');
+};
+
 /** Whose figures a verdict's are or, without one, why there are none. */
-export const sourceText = ({poll, verdict}) => {
-  if (!verdict) return poll ? i18n.t('vote.noVotes') : i18n.t('vote.none');
+export const sourceText = ({race, poll, verdict}) => {
+  if (!verdict) return absenceText(race, poll);
   return verdict.source === 'poll'
     ? i18n.t('vote.votes', {count: verdict.total})
     : i18n.t('vote.official');

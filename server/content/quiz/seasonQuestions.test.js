@@ -11,7 +11,7 @@ const carOf = ([driver, team, races]) => ({
   races,
 });
 
-test('R8: however drivers swap seats, a question has exactly one right answer', () => {
+test('however drivers swap seats, a question has exactly one right answer', () => {
   const seats = fc.array(fc.tuple(fc.nat(25), fc.nat(10), fc.boolean()), {size: 'medium'});
   let asked = 0;
   const hasOneAnswer = cars => {

@@ -10,9 +10,10 @@ import {findSessionRow, requireSessionRow} from '../sessionRows.js';
 import {dateOf, describeSession, isCancelled, startOf} from '../sessionState.js';
 import {parseTypedTime} from './typedTime.js';
 
-/** A Session, with the start that the operator's move replaced. */
+/** A Session, with any stored result's source and the start that the operator's move replaced. */
 const describe = row => ({
   ...describeSession(row, Date.now()),
+  resultSource: row.resultSource,
   movedFrom: row.operatorStart && startOf({...row, operatorStart: null}),
 });
 

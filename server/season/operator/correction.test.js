@@ -28,7 +28,7 @@ const corrected = async (id, text) => {
   return results(id);
 };
 
-test('R5: a correction moves results and standings, and outlasts F1DB until removed', async () => {
+test('a correction moves results and standings, and outlasts F1DB until removed', async () => {
   const id = '2091-north-race';
   await list(2091, [NORTH]);
   const {resultsAt} = await session(id);

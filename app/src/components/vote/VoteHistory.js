@@ -56,7 +56,7 @@ const NoWinners = () => {
 const Winners = ({year, polls, onOpenPoll}) => {
   const queries = [useSeason(year), useFanVotes(year)];
   const [shownId, setShownId] = useState(null);
-  // Without the official figures, "No vote was held" could be untrue.
+  // Without the official figures, "Vote figures not available" could be untrue.
   const missing = queries.find(query => !query.data);
   if (missing) return <QueryView query={missing} />;
 

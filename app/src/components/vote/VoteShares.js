@@ -21,7 +21,7 @@ export const VoteShares = ({season, race, poll, verdict, style}) => {
   return (
     <View testID="vote-shares" style={[styles.list, style]}>
       <AppText variant="caps" colour="muted">
-        {dotted(final && t('vote.final'), sourceText({poll, verdict}))}
+        {dotted(final && t('vote.final'), sourceText({race, poll, verdict}))}
       </AppText>
       {verdict?.shares.map(({driverId, percentage}) => (
         <ShareRow

@@ -21,7 +21,7 @@ export const WinnerRow = ({season, race, poll, verdict, onPress}) => {
   );
   const source = (
     <AppText variant="meta" colour="muted">
-      {sourceText({poll, verdict})}
+      {sourceText({race, poll, verdict})}
     </AppText>
   );
 
