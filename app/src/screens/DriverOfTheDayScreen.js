@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {useIsFocused} from '@react-navigation/native';
 import {isOpen} from '../../../core/polls';
+import {HiddenPoll} from '../components/horizon/HiddenPoll';
 import {Page} from '../components/Page';
 import {PageHeader} from '../components/PageHeader';
 import {PageScroll} from '../components/PageScroll';
@@ -47,6 +48,7 @@ export const DriverOfTheDayScreen = ({navigation, route}) => {
         <QueryView query={query}>
           {() => (
             <>
+              <HiddenPoll />
               {poll && <FeaturedPoll key={poll.eventId} poll={poll} />}
               <VoteHistory polls={polls} onOpenPoll={feature} />
             </>

@@ -7,6 +7,7 @@ import {NextSessionCard} from '../components/home/NextSessionCard';
 import {OffSeasonCard} from '../components/home/OffSeasonCard';
 import {OnAirCard} from '../components/home/OnAirCard';
 import {ResultsStrip} from '../components/home/ResultsStrip';
+import {ContinueWatching} from '../components/horizon/ContinueWatching';
 import {Page} from '../components/Page';
 import {PageScroll} from '../components/PageScroll';
 import {QueryView} from '../components/QueryView';
@@ -17,14 +18,17 @@ import {useCalendar} from '../hooks/useCalendar';
 import {useNextSession} from '../hooks/useNextSession';
 import {selectConnection} from '../store/backend';
 import {space} from '../theme';
+import {hasRun} from '../utils/agenda';
 
 const LATEST_RESULTS = 5;
 
 export const HomeScreen = () => {
   const {seasons, sessions, query} = useCalendar();
-  const decided = sessions.filter(session => session.resultSource);
+  const decided = sessions.filter(session => hasRun(session) && !isRunning(session));
   // Until a new season's first points are scored, last year's standings are the ones to show.
-  const year = decided.findLast(({type}) => isRace(type))?.event.season ?? seasons.at(-1)?.year;
+  const year =
+    decided.findLast(({type, resultSource}) => isRace(type) && resultSource)?.event.season ??
+    seasons.at(-1)?.year;
 
   return (
     <Page>
@@ -33,6 +37,7 @@ export const HomeScreen = () => {
         <QueryView query={query}>
           {() => (
             <>
+              <ContinueWatching />
               <Headline sessions={sessions} lastEvent={decided.at(-1)?.event} />
               <VoteBanner />
               {decided.length > 0 && (

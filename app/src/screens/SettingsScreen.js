@@ -11,7 +11,7 @@ import {AlertSettings} from '../components/settings/AlertSettings';
 import {ChoiceRow} from '../components/settings/ChoiceRow';
 import {FavouriteSettings} from '../components/settings/FavouriteSettings';
 import {PrivacySettings} from '../components/settings/PrivacySettings';
-import {SettingsGroup} from '../components/settings/SettingsRows';
+import {SettingsGroup, SwitchRow} from '../components/settings/SettingsRows';
 import {selectSettings, settingsChanged} from '../store/settings';
 import {space} from '../theme';
 
@@ -41,6 +41,12 @@ export const SettingsScreen = () => {
             options={[{value: null, label: t('settings.phoneLanguage')}, ...LANGUAGES]}
             value={settings.locale}
             onChange={locale => dispatch(settingsChanged({locale}))}
+          />
+          <SwitchRow
+            title={t('spoiler.title')}
+            detail={t('spoiler.hint')}
+            value={settings.spoilerFree}
+            onChange={spoilerFree => dispatch(settingsChanged({spoilerFree}))}
           />
         </SettingsGroup>
         <AlertSettings />

@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {EpochMs, Id} from '../../../core/schemas/common';
+import {EpochMs, Id, Ms} from '../../../core/schemas/common';
 import {createSavedSlice} from './saved';
 
 // Over two months of sessions, and only the last week's are ever hidden.
@@ -12,6 +12,7 @@ const Place = z.object({
   t: EpochMs,
   lap: z.int().nullable(),
   part: z.int().nullable(),
+  remainingMs: Ms.nullable(),
   at: EpochMs,
 });
 
@@ -54,7 +55,6 @@ export const watchedSlice = createSavedSlice({
 
 export const {sessionRevealed, liveJoined, liveReached, placeReached, placeForgotten} =
   watchedSlice.actions;
-export const selectWatched = state => state.watched;
 
 /**
  * Where Watch takes up a session. Leaving Live counts only for a fan who is keeping clear of
@@ -63,4 +63,12 @@ export const selectWatched = state => state.watched;
 export const selectPlace = ({watched: {places, livePlace}, settings}, sessionId) => {
   const left = settings.spoilerFree && livePlace?.sessionId === sessionId ? livePlace : undefined;
   return places[sessionId]?.at >= (left?.at ?? 0) ? places[sessionId] : left;
+};
+
+/** Every place that Watch would take up, the most recent first. */
+export const selectLatestPlaces = state => {
+  const {places, livePlace} = state.watched;
+  return [...new Set([...Object.keys(places), livePlace?.sessionId])]
+    .flatMap(sessionId => (sessionId && selectPlace(state, sessionId)) ?? [])
+    .sort((a, b) => b.at - a.at);
 };

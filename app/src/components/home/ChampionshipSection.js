@@ -11,6 +11,7 @@ import {AppText} from '../AppText';
 import {Card} from '../Card';
 import {ColourBar} from '../ColourBar';
 import {GhostHeading} from '../GhostHeading';
+import {StandingsLimit} from '../horizon/StandingsLimit';
 import {Icon} from '../Icon';
 import {PodiumRow} from './PodiumRow';
 
@@ -38,6 +39,7 @@ export const ChampionshipSection = ({year}) => {
     <>
       <GhostHeading text={t('home.standings')} />
       <View style={styles.cards}>
+        <StandingsLimit year={year} brief style={styles.limit} />
         {favourites.length === 0 && <PickFavouritesCard />}
         {favourites.map(({kind, label, entrant}) => (
           <FavouriteCard
@@ -117,5 +119,6 @@ const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: space.m},
   bar: {height: 52},
   texts: {flex: 1, gap: 2},
+  limit: {marginHorizontal: 0, marginVertical: 0},
   leaders: {gap: space.s},
 });

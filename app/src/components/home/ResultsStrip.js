@@ -9,6 +9,7 @@ import {space} from '../../theme';
 import {AppText} from '../AppText';
 import {Card} from '../Card';
 import {GhostHeading} from '../GhostHeading';
+import {HiddenResultCard} from '../horizon/HiddenResultCard';
 import {PodiumRow} from './PodiumRow';
 
 /** The top three of each of `sessions`, side by side. */
@@ -22,9 +23,13 @@ export const ResultsStrip = ({sessions}) => {
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.strip}
       >
-        {sessions.map(session => (
-          <ResultCard key={session.id} session={session} />
-        ))}
+        {sessions.map(session =>
+          session.state === 'held' ? (
+            <HiddenResultCard key={session.id} session={session} style={styles.card} />
+          ) : (
+            <ResultCard key={session.id} session={session} />
+          ),
+        )}
       </ScrollView>
     </>
   );

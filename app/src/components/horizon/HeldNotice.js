@@ -9,11 +9,14 @@ import {Notice} from '../Notice';
 import {PillButton} from '../PillButton';
 import {HiddenActions} from './HiddenActions';
 
-/** Says that a session is held back, if it is, and offers the way on. `text` replaces the why. */
-export const HeldNotice = ({session, text, style}) => {
+/**
+ * Says that a session is held back, if it is. `text` replaces the reason. Unless it is `brief`, or
+ * lies over a player, it also offers the way on.
+ */
+export const HeldNotice = ({session, text, brief = false, style}) => {
   const {t} = useTranslation();
   const {tvDelayS: seconds} = useSelector(selectSettings);
-  const isOverPlayer = Boolean(usePlayer());
+  const hasActions = !usePlayer() && !brief;
   const heldBy = session?.heldBy;
   if (!heldBy) return null;
 
@@ -29,8 +32,8 @@ export const HeldNotice = ({session, text, style}) => {
       text={text ?? reasons[heldBy]}
       style={[styles.notice, style]}
     >
-      {heldBy === 'spoiler' && !isOverPlayer && <HiddenActions session={session} />}
-      {heldBy === 'playhead' && !isOverPlayer && (
+      {heldBy === 'spoiler' && hasActions && <HiddenActions session={session} />}
+      {heldBy === 'playhead' && hasActions && (
         <PillButton
           compact
           kind="secondary"

@@ -9,6 +9,7 @@ import {space} from '../../theme';
 import {scoredEvents, standingRows} from '../../utils/championship';
 import {dotted} from '../../utils/phrases';
 import {EmptyState} from '../EmptyState';
+import {StandingsLimit} from '../horizon/StandingsLimit';
 import {PickerButton} from '../PickerButton';
 import {QueryView} from '../QueryView';
 import {PointsChart} from './PointsChart';
@@ -29,6 +30,7 @@ export const Championship = ({season, kind}) => {
 
   return (
     <>
+      <StandingsLimit year={season.year} />
       {rounds.length > 0 && (
         <PickerButton
           title={t('standings.round')}

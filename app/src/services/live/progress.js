@@ -29,9 +29,9 @@ export const createProgress = reached => {
     note: ({id: timelineId, sessionId, type}, frame, atEnd = false) => {
       const wasAtEnd = endedId === timelineId;
       endedId = atEnd || showsTheEnd(frame, isRace(type)) ? timelineId : null;
-      unsaved = endedId
-        ? null
-        : {sessionId, timelineId, t: frame.t, lap: frame.lap, part: frame.part};
+      const {t, lap, part, remainingMs} = frame;
+      const isUnderWay = !endedId && frame.phase !== 'notStarted';
+      unsaved = isUnderWay ? {sessionId, timelineId, t, lap, part, remainingMs} : null;
       if (endedId && !wasAtEnd) {
         reveal(sessionId);
         store.dispatch(placeForgotten(sessionId));

@@ -1,4 +1,5 @@
 import {unannouncedResults} from '../../../../core/alerts';
+import {heldBy, resultOnTvAt} from '../../../../core/horizon';
 import {isRace, seasonOf} from '../../../../core/sessions';
 import {resultsQuery} from '../../hooks/useResults';
 import {seasonQuery} from '../../hooks/useSeason';
@@ -6,8 +7,8 @@ import {i18n} from '../../i18n';
 import {sessionTitle} from '../../i18n/names';
 import {store} from '../../store';
 import {alertsNoted, resultAnnounced} from '../../store/alerts';
-import {selectTvDelayMs} from '../../store/settings';
 import {onPhoneClock, trueNow} from '../clock';
+import {currentHorizon} from '../horizon';
 import {queryClient} from '../queryClient';
 import {whenSaved} from '../startUp';
 import {notifier} from './notifier';
@@ -27,13 +28,18 @@ const winnerOf = async session => {
   return drivers.find(({id}) => id === first?.driverId)?.name;
 };
 
+const dueAt = session => resultOnTvAt(session, currentHorizon());
+
+/** Never of a session that will still be held back when its alert shows. */
+const mayNameWinner = session =>
+  store.getState().settings.alertWinner &&
+  !heldBy(session, currentHorizon(), Math.max(trueNow(), dueAt(session)));
+
 const textOf = async session => {
-  const name = store.getState().settings.alertWinner && (await winnerOf(session).catch(() => null));
+  const name = mayNameWinner(session) && (await winnerOf(session).catch(() => null));
   if (!name) return i18n.t('alerts.resultsIn');
   return isRace(session.type) ? i18n.t('alerts.wins', {name}) : i18n.t('alerts.fastest', {name});
 };
-
-const dueAt = session => Date.parse(session.resultsAt) + selectTvDelayMs(store.getState());
 
 /** Shows the alert now or, when the session is still running on the fan's TV, once it has ended. */
 const deliver = async session => {

@@ -61,3 +61,13 @@ test('L4: the alert waits for the TV delay, also when that grows meanwhile', asy
   await app.visit();
   expect(phone.shown).toMatchObject([{at: Date.parse(resultsAt) + 40_000}]);
 });
+
+test('spoiler-free keeps the winner out of an alert, also out of one that is waiting', async () => {
+  const settings = {alertResults: true, alertWinner: true, tvDelayS: 20};
+  const {app, change} = await alertScene({settings});
+  change(RACE, justFinished());
+  await pass(10_000);
+  await app.set({spoilerFree: true});
+  await pass(11_000);
+  expect(phone.shown).toMatchObject([{body: 'Results are in'}]);
+});

@@ -2,6 +2,8 @@ import {StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import {useNavigation} from '@react-navigation/native';
 import {useCircuit} from '../../../hooks/useCircuit';
+import {usePlayer} from '../../../hooks/usePlayback';
+import {useWatchLink} from '../../../hooks/useWatchLink';
 import {formatDate} from '../../../i18n/dates';
 import {radii, space, usePalette} from '../../../theme';
 import {startOf} from '../../../utils/calendar';
@@ -19,7 +21,8 @@ export const SessionCard = () => {
   const {data: circuit} = useCircuit(event);
   const {state, startUtc, recorded} = session;
   const follow = () => navigation.navigate('Tabs', {screen: 'LiveTab'}, {pop: true});
-  const watch = () => navigation.navigate('Watch', {sessionId: session.id});
+  const watch = useWatchLink();
+  const isInWatch = usePlayer()?.source === 'watch';
 
   return (
     <View style={[styles.card, {backgroundColor: usePalette().surface}]}>
@@ -40,13 +43,13 @@ export const SessionCard = () => {
               style={styles.action}
             />
           )}
-          {state === 'finished' && recorded && (
+          {(state === 'finished' || state === 'live') && recorded && !isInWatch && (
             <PillButton
               compact
               kind="secondary"
               icon="play"
-              label={t('detail.watch')}
-              onPress={watch}
+              label={state === 'live' ? t('watch.fromStart') : t('detail.watch')}
+              onPress={() => watch(session.id)}
               style={styles.action}
             />
           )}

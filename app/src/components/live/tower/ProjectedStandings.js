@@ -2,6 +2,7 @@ import {memo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
+import {seasonOf} from '../../../../../core/sessions';
 import {usePlayback} from '../../../hooks/usePlayback';
 import {useSession} from '../../../hooks/useSession';
 import {useStandingsBefore} from '../../../hooks/useStandings';
@@ -11,6 +12,7 @@ import {entrantFinder} from '../../../utils/entrants';
 import {standingsAt} from '../../../utils/tower/projection';
 import {AppText} from '../../AppText';
 import {EntrantName, EntrantRow} from '../../EntrantRow';
+import {StandingsLimit} from '../../horizon/StandingsLimit';
 import {QueryView} from '../../QueryView';
 import {SegmentedControl} from '../../SegmentedControl';
 
@@ -41,6 +43,7 @@ export const ProjectedStandings = () => {
         onChange={setKind}
       />
       <View style={styles.table}>
+        <StandingsLimit year={seasonOf(timeline.sessionId)} beforeId={timeline.sessionId} />
         <QueryView query={before}>
           {standings =>
             standingsAt(frame, timeline, standings)
