@@ -1,5 +1,6 @@
 /* How much of a session its laps cover. Each rule gives null for a session that is all there. */
 import {perDriver} from './laps.js';
+import {sum} from './maths.js';
 
 // The official count of laps outside races differs from timing's by a lap or so for each driver.
 const WHOLE_SHARE = 0.9;
@@ -8,7 +9,6 @@ const WHOLE_SHARE = 0.9;
 const wasSeen = lap => lap.endedAt !== null || lap.s3Ms !== null;
 
 const lastLaps = laps => perDriver(laps, own => ({last: own.at(-1).lap})).map(({last}) => last);
-const sum = values => values.reduce((total, value) => total + value, 0);
 
 /**
  * `{ranges: [[from, to]], total}`: the laps of a race that were seen for most of the cars that

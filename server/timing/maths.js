@@ -1,3 +1,5 @@
+export {median, quantile, sum} from '../../core/maths.js';
+
 /** The remainder that is never negative. */
 export const wrap = (value, size) => value - Math.floor(value / size) * size;
 
@@ -5,13 +7,6 @@ export const wrap = (value, size) => value - Math.floor(value / size) * size;
 export const shareBetween = (from, to) => to - from - Math.round(to - from);
 
 export const clamp = (value, least, most) => Math.min(most, Math.max(least, value));
-
-export const quantile = (values, share) =>
-  Float64Array.from(values).sort()[Math.min(values.length - 1, Math.floor(values.length * share))];
-
-export const median = values => quantile(values, 0.5);
-
-export const sum = values => values.reduce((total, value) => total + value, 0);
 
 /** The last whole number from `low` to below `high` that passes a test which fails only after it. */
 export const lastWhere = (low, high, passes) => {
