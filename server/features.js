@@ -3,10 +3,11 @@ import {contentOperations} from './content/operations.js';
 import {contentRoutes} from './content/routes.js';
 import {watchRevision} from './db/meta.js';
 import {tokenOperations} from './db/token.js';
-import {notFound} from './errors.js';
+import {notFound, Refusal} from './errors.js';
 import {recordingOperations} from './recordings/operations.js';
 import {recordingRoutes} from './recordings/routes.js';
 import {createCache} from './db/cache.js';
+import {watchFollowers} from './live/followers.js';
 import {createOnAir} from './live/onAir.js';
 import {liveOperations} from './live/operations.js';
 import {liveRoutes} from './live/routes.js';
@@ -43,11 +44,20 @@ export const createContext = async ({db, demo}) => ({
   db,
   demo,
   onAir: createOnAir(db),
+  followers: watchFollowers(db),
   remember: createCache(db),
   revision: await watchRevision(db),
 });
 
+// PostgreSQL's codes for a NUL in text and in JSON.
+const UNSTORABLE_TEXT = ['22021', '22P05'];
+
 export const runOperation = async (context, name, input) => {
   if (!Object.hasOwn(operations, name)) throw notFound('such operation');
-  return (await operations[name](context, input ?? {})) ?? null;
+  try {
+    return (await operations[name](context, input ?? {})) ?? null;
+  } catch (cause) {
+    if (!UNSTORABLE_TEXT.includes(cause.code)) throw cause;
+    throw new Refusal('The input holds a NUL character, which cannot be stored', {cause});
+  }
 };

@@ -3,6 +3,7 @@ import {isCurrentFrame} from '../../core/frameCodec.js';
 import {Airing} from '../../core/schemas/live.js';
 import {parseOrRefuse} from '../errors.js';
 import {LIMITS} from '../limits.js';
+import {FollowerReport} from './followers.js';
 
 export const FrameBytes = z
   .instanceof(Uint8Array)
@@ -19,6 +20,7 @@ export const liveOperations = {
   },
   /** Does nothing, so that a command can learn whether the backend is there and takes its token. */
   'live.check': () => null,
+  'feed.report': ({followers}, input) => followers.hear(parseOrRefuse(FollowerReport, input)),
   'feed.pause': ({onAir}) => onAir.setPaused(true),
   'feed.resume': ({onAir}) => onAir.setPaused(false),
 };

@@ -12,9 +12,30 @@ export const carsOf = records => {
 
 export const countLaps = cars => cars.reduce((sum, car) => sum + car.laps.length, 0);
 
+const timesIn = ({timeMs, s1Ms, s2Ms, s3Ms}) => [timeMs, s1Ms, s2Ms, s3Ms].filter(Boolean).length;
+
+/** The lap and sector times that are known. A hole in a feed keeps its laps, but loses these. */
+export const countTimes = cars =>
+  cars.flatMap(car => car.laps).reduce((sum, lap) => sum + timesIn(lap), 0);
+
+/** One item for each lap; of two, the later. */
+const byLap = items =>
+  [...new Map(items.map(item => [item.lap, item])).values()].sort((a, b) => a.lap - b.lap);
+
 /** The car with those of its stored laps that it lacks. */
-export const withStoredLaps = (car, storedCars) => {
-  const stored = storedCars.find(({number}) => number === car.number)?.laps ?? [];
-  const laps = new Map([...stored, ...car.laps].map(lap => [lap.lap, lap]));
-  return {...car, laps: [...laps.values()].sort((a, b) => a.lap - b.lap)};
+export const withStoredLaps = (car, stored) => ({
+  ...car,
+  laps: byLap([...stored.laps, ...car.laps]),
+});
+
+/** The car as an import left it, with what a follower knows beyond that. */
+export const onTopOfImport = (car, imported) => {
+  if (countTimes([car]) <= countTimes([imported]) && car.laps.length <= imported.laps.length) {
+    return imported;
+  }
+  return {
+    ...car,
+    laps: byLap([...car.laps, ...imported.laps].sort((a, b) => timesIn(a) - timesIn(b))),
+    pitStops: byLap([...car.pitStops, ...imported.pitStops]),
+  };
 };

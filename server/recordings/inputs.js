@@ -59,9 +59,20 @@ export const ImportInput = z.object({
 });
 
 /** A follower sends the head and the outcome only when they have changed. */
-export const AppendInput = RecordingInput.partial({head: true, outcome: true});
+export const AppendInput = RecordingInput.partial({head: true, outcome: true}).extend({
+  seen: z
+    .object({importedAt: z.string().nullable()})
+    .nullish()
+    .describe('The stored recording that this adds to, if any'),
+  isPoorer: z.boolean().optional().describe('Whether the stored telemetry is to stay'),
+});
 
-export const ResumeInput = z.object({id: Id});
+export const OneRecording = z.object({id: Id});
+
+export const BookmarkInput = z.object({
+  file: z.string().max(5000),
+  bookmark: z.object({position: z.int().nonnegative(), ending: z.base64().max(2000)}).optional(),
+});
 
 export const ReplayInput = Timeline.pick({sessionId: true, type: true, eventName: true}).extend({
   layoutId: Id.nullish(),

@@ -1,22 +1,32 @@
 /* What a recording leaves beside its frames, kept by session and car number. */
 import {insertRows, sliceParams} from '../db/rows.js';
-import {deleteTimeline} from '../live/timelines.js';
 
-/** How much of a session is stored, as `{laps, final, telemetry, frames}`, or null for nothing. */
-export const readExtent = async (db, sessionId) => {
-  const [extent] = await db.query(
-    `select final,
-       (select coalesce(sum(json_array_length(laps)), 0) from car_records where session_id = $1) as laps,
-       (select count(*) from telemetry where session_id = $1) as telemetry,
-       (select count(*) from frames where timeline_id = $1) as frames
-     from recordings where session_id = $1`,
+/** `{final, importedAt}`, or null if the session has no recording. */
+export const readRecordingRow = async (db, sessionId) =>
+  (
+    await db.query('select final, imported_at from recordings where session_id = $1 for update', [
+      sessionId,
+    ])
+  )[0] ?? null;
+
+export const saveRecordingRow = (tx, sessionId, columns) =>
+  insertRows(tx, 'recordings', [{sessionId, ...columns}], {key: ['sessionId']});
+
+/** How many laps of `telemetry` and `frames` are stored, with the bytes of the `middleFrame`. */
+export const readCounts = async (db, sessionId) => {
+  const [counts] = await db.query(
+    `select frames, (select count(*) from telemetry where session_id = $1) as telemetry,
+       (select data from frames where timeline_id = $1 order by t offset frames / 2 limit 1) as middle_frame
+     from (select count(*) as frames from frames where timeline_id = $1) as counted`,
     [sessionId],
   );
-  return extent ?? null;
+  return counts;
 };
 
-export const saveRecordingRow = (tx, sessionId, {final}) =>
-  insertRows(tx, 'recordings', [{sessionId, final}], {key: ['sessionId']});
+export const readCars = (db, sessionId) =>
+  db.query('select number, laps, stints, pit_stops from car_records where session_id = $1', [
+    sessionId,
+  ]);
 
 /** Each car is `{number, laps, stints, pitStops}`. */
 export const saveCars = (tx, sessionId, cars) =>
@@ -43,16 +53,16 @@ export const readCarLists = async (db, sessionId, name) => {
   return rows.map(({number, list}) => ({number, list: JSON.parse(list)}));
 };
 
-/** Each lap is `{number, lap, bytes}`. */
-export const saveTelemetry = async (tx, sessionId, laps) => {
+/** Each lap is `{number, lap, bytes}`. With `keep`, one that is stored already stays. */
+export const saveTelemetry = async (tx, sessionId, laps, {keep = false} = {}) => {
   if (laps.length === 0) return;
   await tx.query(
     `insert into telemetry
      select distinct on (number, lap) $1, number, lap, substring($2::bytea from start for length)
      from json_to_recordset($3::json) as slice (number int, lap int, start int, length int)
      order by number, lap, start desc
-     on conflict (session_id, number, lap) do update set data = excluded.data`,
-    [sessionId, ...sliceParams(laps)],
+     on conflict (session_id, number, lap) do update set data = excluded.data where not $4`,
+    [sessionId, ...sliceParams(laps), keep],
   );
 };
 
@@ -88,9 +98,3 @@ export const readJournal = (db, sessionId) =>
 
 export const deleteJournal = (tx, sessionId) =>
   tx.query('delete from feed_journal where session_id = $1', [sessionId]);
-
-/** Forgets a session's frames, laps, stints, stops and telemetry. Its result stays. */
-export const deleteRecording = async (tx, sessionId) => {
-  await tx.query('delete from recordings where session_id = $1', [sessionId]);
-  await deleteTimeline(tx, sessionId);
-};

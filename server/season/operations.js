@@ -12,6 +12,7 @@ import {
 } from './operator/calendar.js';
 import {setCircuit, showCircuit} from './operator/circuit.js';
 import {correctResults, removeCorrection} from './operator/correction.js';
+import {checkGivenName} from './operator/givenName.js';
 import * as inputs from './operator/inputs.js';
 import {locateRecording} from './recordings.js';
 import {readResults} from './results.js';
@@ -20,6 +21,7 @@ import {lockCalendar} from './sessionRows.js';
 const Locate = z.object({
   info: z.looseObject({}).nullish(),
   sessionId: z.string().nullish(),
+  at: z.number().min(0).max(1e14).nullish().describe('An instant in the recording'),
   pending: z
     .object({
       events: z.array(Event.omit({sessions: true}).extend({listed: z.boolean().default(true)})),
@@ -55,7 +57,10 @@ const change = (schema, run) =>
 
 export const seasonOperations = {
   'season.import': operation(Dataset, importAndCount),
-  'season.locate': operation(Locate, locateRecording),
+  'season.locate': operation(Locate, async (db, input) => {
+    await checkGivenName(db, input);
+    return locateRecording(db, input);
+  }),
   'session.list': operation(inputs.Scope, listSessions),
   'session.move': change(inputs.Move, moveSession),
   'session.cancel': change(inputs.Subject, cancelSessions),

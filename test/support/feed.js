@@ -6,7 +6,9 @@ import {promisify} from 'node:util';
 import {deflateRawSync} from 'node:zlib';
 import WebSocket from 'ws';
 import {decodePacket} from '../../core/frameCodec.js';
+import {MERGED_TOPICS} from '../../server/feed/formats/payloads.js';
 import {readRecordings} from '../../server/feed/sources/readRecordings.js';
+import {mergeUpdate} from '../../server/timing/merge.js';
 import {scratchFolder} from './backend.js';
 import {DATA} from './needs.js';
 
@@ -28,6 +30,15 @@ export const entryOf = ({topic, data, time}) => {
 /** Messages as a recorder writes them. */
 export const linesOf = messages =>
   messages.map(message => `${JSON.stringify({A: entryOf(message)})}\n`).join('');
+
+/** The line with which a recorder would begin after these messages. */
+export const snapshotAfter = messages => {
+  const state = {};
+  for (const {topic, data} of messages) {
+    if (MERGED_TOPICS.includes(topic)) state[topic] = mergeUpdate(state[topic], data);
+  }
+  return `${JSON.stringify({R: state})}\n`;
+};
 
 /** The path of a new file with this text. */
 export const fileWith = (text, name = 'feed.txt', folder = scratchFolder()) => {

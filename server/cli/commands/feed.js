@@ -49,6 +49,20 @@ const runFollow = async (path, options) => {
   await withOperator(options, operate => followPath(path, {...settings, operate}));
 };
 
+const runDelete = async (id, options) => {
+  const input = {id: id.toLowerCase()};
+  const gone = await withOperator(options, operate => operate('recording.delete', input), {
+    offline: true,
+  });
+  const parts = [
+    `Deleted the recording of ${input.id}`,
+    gone.result && 'its provisional result',
+    gone.poll && 'its poll',
+    gone.session && 'its place in the calendar',
+  ];
+  console.log(parts.filter(Boolean).join(', '));
+};
+
 export const addFeedCommands = program => {
   storeCommand(program, 'import', 'store an F1DB checkout, a recording, or a folder of them')
     .argument('<paths...>')
@@ -66,4 +80,9 @@ export const addFeedCommands = program => {
     .argument('<path>', "a recorder's file or folder, or - for a pipe")
     .addOption(sessionOption())
     .action(runFollow);
+
+  const recording = program.command('recording').description('manage stored recordings');
+  storeCommand(recording, 'delete', "delete a session's recording, and all that came of it")
+    .argument('<sessionId>', 'such as 2026-china-race')
+    .action(runDelete);
 };

@@ -8,10 +8,13 @@ export const namesItself = info =>
 export const nameless = name =>
   new Refusal(`${name} does not say which session it is; name it with --session`);
 
-/** Asks the backend which session a recording is. `sessionId` serves one that does not say. */
-export const locate = async (operate, {name, info, sessionId, pending}) => {
+/**
+ * Asks the backend which session a recording is. `sessionId` serves one that does not say, and is
+ * refused if that session is far from `at`, an instant in the recording.
+ */
+export const locate = async (operate, {name, info, sessionId, at, pending}) => {
   if (!namesItself(info) && !sessionId) throw nameless(name);
-  const identity = namesItself(info) ? {info} : {info: null, sessionId};
+  const identity = namesItself(info) ? {info} : {info: null, sessionId, at};
   try {
     return {...(await operate('season.locate', {...identity, pending})), info: identity.info};
   } catch (cause) {

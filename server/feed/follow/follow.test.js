@@ -17,20 +17,14 @@ import {
   messagesAt,
   recorderPath,
   recordingPath,
+  snapshotAfter,
 } from '../../../test/support/feed.js';
 import {needs} from '../../../test/support/needs.js';
-import {mergeUpdate} from '../../timing/merge.js';
 import {importPaths} from '../import/importer.js';
-import {deleteRecording} from '../../recordings/storage.js';
+import {deleteRecording} from '../../recordings/deletion.js';
 
 const ID = '2024-china-sq';
 const RECORDING = recordingPath('2024-china-sprint-qualifying');
-
-const snapshotAfter = messages => {
-  const state = {};
-  for (const {topic, data} of messages) state[topic] = mergeUpdate(state[topic], data);
-  return `${JSON.stringify({R: state})}\n`;
-};
 
 describe('f1c follow', needs('data'), () => {
   let backend, phone, imported, firstHalf, secondHalf;
@@ -169,7 +163,7 @@ describe('f1c follow', needs('data'), () => {
     assert.deepEqual([code, stderr], [1, 'f1c: Standard input is empty\n']);
   });
 
-  test('L9: frames go on through a delayed start, which the feed can move or cancel', async () => {
+  test('frames go on through a delayed start, which the feed can move or cancel', async () => {
     const id = '2024-china-fp1';
     const opening = firstHalf.slice(
       0,

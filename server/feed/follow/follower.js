@@ -1,13 +1,20 @@
+import {resolve} from 'node:path';
 import {LIMITS} from '../../limits.js';
 import {PAUSE, withPauses} from './pauses.js';
 import {openLiveSession} from './session.js';
-import {growingMessages} from '../sources/growingMessages.js';
+import {startReporter} from './reporter.js';
+import {growingMessages, untilItExists} from '../sources/growingMessages.js';
+import {offsetAfter} from '../formats/lines.js';
+import {patiently} from '../client/outages.js';
 import {locate, nameless, namesItself} from '../client/naming.js';
 import {infoAfter} from '../sources/readRecordings.js';
 import {createOrderer, createSessionSplitter, createStrayFilter} from '../formats/sequence.js';
 
 // How long a message whose time jumps waits for another to bear it out.
 const STRAY_WAIT_MS = 1000;
+const UNHEARD = Object.fromEntries(
+  ['notify', 'onMessage', 'onSkip', 'onState', 'onBookmark'].map(name => [name, () => {}]),
+);
 
 /** One session's stretch of the feed. Its messages are held until it is known which session. */
 const openStretch = options => {
@@ -50,19 +57,23 @@ const openStretch = options => {
 /**
  * The live path: airs and stores the sessions in an async iterable of messages, until it ends or
  * `signal` says to stop. `sessionId` names the first session if the feed does not, and `notify` is
- * called with lines for the operator.
+ * called with lines for the operator. A message may have a `bookmark` of its place in a file, which
+ * goes to `onBookmark` if the message opens a session and those before it are stored.
  */
 export const followMessages = async (messages, settings) => {
-  const options = {name: 'The feed', notify: () => {}, onSkip: () => {}, ...settings};
+  const options = {name: 'The feed', ...UNHEARD, ...settings};
   const strays = createStrayFilter(options.onSkip);
   const opensSession = createSessionSplitter();
   let stretch = null;
   let heardAt = 0;
+  let isAllStored = true;
 
   const take = async released => {
-    for (const message of released) {
+    for (const {bookmark, ...message} of released) {
       if (opensSession(message)) {
         await stretch?.close({superseded: true});
+        isAllStored &&= !stretch?.isNameless();
+        if (stretch && bookmark && isAllStored) await options.onBookmark(bookmark);
         stretch = openStretch(stretch ? {...options, sessionId: undefined} : options);
       }
       await stretch.push(message);
@@ -74,6 +85,7 @@ export const followMessages = async (messages, settings) => {
       if (performance.now() - heardAt > STRAY_WAIT_MS) await take(strays.flush());
       await stretch?.pause();
     } else {
+      options.onMessage(message);
       await take(strays.push(message));
       heardAt = performance.now();
     }
@@ -83,22 +95,39 @@ export const followMessages = async (messages, settings) => {
   if (stretch?.isNameless()) throw nameless(options.name);
 };
 
-/** Follows a file, a folder or a pipe, and tells the operator how many lines it could not read. */
-export const followPath = async (path, options) => {
-  const {operate, sessionId, signal, notify} = options;
-  const name = path === '-' ? 'Standard input' : path;
-  let skipped = 0;
-  let reported = 0;
-  const reportSkipped = () => notify(`Unreadable lines skipped: ${(reported = skipped)}`);
-  const onSkip = () => {
-    // At 1, 10, 100 and so on, so that a broken recorder is noticed and does not fill the log.
-    if (Number.isInteger(Math.log10(++skipped))) reportSkipped();
-  };
-
-  const messages = growingMessages(path, {name, signal, onSkip});
-  // A missing backend or a wrong name is reported now, and not when the session starts.
+/** Waits for the backend and then for the path, and gives the offset in it to start at. */
+const prepare = async (path, {name, operate, sessionId, signal, notify}) => {
+  // A wrong token or name is reported now, and not when the session starts.
   await (sessionId ? locate(operate, {name, sessionId}) : operate('live.check'));
-  notify(`Following ${path === '-' ? 'standard input' : path}`);
-  await followMessages(messages, {...options, name, onSkip});
-  if (skipped > reported) reportSkipped();
+  if (path === '-') return 0;
+  await untilItExists(path, {signal, onWait: () => notify(`Waiting for ${path}`)});
+  return offsetAfter(path, await operate('recording.bookmark', {file: resolve(path)}));
+};
+
+/** Follows a file, a folder or a pipe. In a file, it starts at the session that it was last on. */
+export const followPath = async (path, options) => {
+  const {signal, notify} = options;
+  const name = path === '-' ? 'Standard input' : path;
+  const source = path === '-' ? 'standard input' : resolve(path);
+  const operate = patiently(options.operate, options);
+  const {stop, ...listeners} = startReporter({...options, source});
+  try {
+    const start = await prepare(path, {...options, name, operate}).catch(error => {
+      if (!signal.aborted) throw error;
+    });
+    if (signal.aborted) return;
+    const messages = growingMessages(path, {name, signal, start, onSkip: listeners.onSkip});
+    notify(
+      `Following ${path === '-' ? source : path}${start ? ', after the sessions that are stored' : ''}`,
+    );
+    await followMessages(messages, {
+      ...options,
+      ...listeners,
+      name,
+      sessionId: start ? undefined : options.sessionId,
+      onBookmark: bookmark => operate('recording.bookmark', {file: source, bookmark}),
+    });
+  } finally {
+    await stop();
+  }
 };

@@ -12,7 +12,15 @@ const LONGEST_WAIT_MS = 500;
 const AFTERMATH_SAVE_MS = 5000;
 
 /** Decides when a live session's frames go on air and when they are stored. */
-export const createPublisher = ({run, saver, broadcaster, isInvented, wasFinal, notify}) => {
+export const createPublisher = ({
+  run,
+  saver,
+  broadcaster,
+  isInvented,
+  wasFinal,
+  onState,
+  notify,
+}) => {
   const unsaved = [];
   let newest = null;
   let freshCount = 0;
@@ -51,7 +59,7 @@ export const createPublisher = ({run, saver, broadcaster, isInvented, wasFinal, 
     await save();
     const isNews = state === 'on air' || !wasFinal;
     if (newest && isNews) await broadcaster.sendLast(saver.timeline(), newest);
-    state = 'ended';
+    onState((state = 'ended'));
     notify(run.isFinal() ? 'finished' : 'ended without a result');
   };
 
@@ -63,7 +71,7 @@ export const createPublisher = ({run, saver, broadcaster, isInvented, wasFinal, 
     }
     await broadcaster.sendWaiting(saver.timeline());
     if (state !== 'on air') notify('on air');
-    state = 'on air';
+    onState((state = 'on air'));
     if (unsaved.length > 0) await saveBehind();
   };
 
@@ -79,11 +87,14 @@ export const createPublisher = ({run, saver, broadcaster, isInvented, wasFinal, 
       collect();
       const count = freshCount;
       freshCount = 0;
-      if (!isWorthPublishing()) return;
+      if (!isWorthPublishing()) return onState('waiting');
       if (!isOver()) await (count > BACKLOG_FRAMES ? save() : air(count));
       else if (state !== 'ended') await end();
       else if (performance.now() - savedAt > AFTERMATH_SAVE_MS) await save();
     },
+
+    /** Waits for a save that is under way. */
+    settle: () => saving,
 
     /** A feed that merely breaks off gets no last packet, so phones wait for it to come back. */
     close: async ({superseded}) => {

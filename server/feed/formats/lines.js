@@ -1,4 +1,4 @@
-import {closeSync, fstatSync, openSync, readSync} from 'node:fs';
+import {closeSync, fstatSync, openSync, readSync, statSync} from 'node:fs';
 import {Refusal} from '../../errors.js';
 import {LIMITS} from '../../limits.js';
 
@@ -71,14 +71,26 @@ const readAt = (path, position, most) => {
   }
 };
 
+/** The offset after a bookmarked line, or 0 if there is none or the file no longer has it there. */
+export const offsetAfter = (path, bookmark) => {
+  if (!bookmark || !statSync(path).isFile()) return 0;
+  const ending = Buffer.from(bookmark.ending, 'base64');
+  const from = Math.max(0, bookmark.position - CHUNK_BYTES - ending.length);
+  const index = readAt(path, from, bookmark.position - from).indexOf(ending);
+  return index < 0 ? 0 : from + index + ending.length;
+};
+
 /**
  * Returns `next()`, which gives a file's next line, or null when there is none for now. In a
  * `growing` file a half-written last line waits for its end, and the file may be missing for a while.
+ * `next.bookmarkOf(line)` marks the line just given by how it ends, which is with its time.
  */
-export const openLines = (path, {growing = false} = {}) => {
+export const openLines = (path, {growing = false, start = 0} = {}) => {
   let splitter = createLineSplitter();
-  let position = 0;
-  let lastRead = Buffer.alloc(0);
+  let position = start;
+  let lastRead = start
+    ? readAt(path, Math.max(0, start - REMEMBERED_BYTES), Math.min(start, REMEMBERED_BYTES))
+    : Buffer.alloc(0);
 
   const readOverlapping = () => {
     try {
@@ -107,7 +119,14 @@ export const openLines = (path, {growing = false} = {}) => {
     const rest = growing ? [] : splitter.flush();
     return rest.length > 0 ? rest : null;
   };
-  return oneByOne(() => readLines() ?? lastLine());
+  const bookmarkOf = line => ({
+    position,
+    ending: Buffer.from(line.slice(-REMEMBERED_BYTES)).toString('base64'),
+  });
+  return Object.assign(
+    oneByOne(() => readLines() ?? lastLine()),
+    {bookmarkOf},
+  );
 };
 
 /** Everything that `next()` gives before its first null. */

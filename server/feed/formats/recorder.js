@@ -31,14 +31,15 @@ const snapshotLinesFor = path => {
 /** As `openLines`, but with undercut-f1's snapshot first, and reading on through a restart. */
 export const openRecorderLines = (path, options) => {
   const nextLine = openLines(path, options);
-  let atStart = true;
-  return oneByOne(() => {
+  let atStart = !options?.start;
+  const next = oneByOne(() => {
     const line = nextLine();
     if (line === null) return null;
     const before = atStart ? snapshotLinesFor(path) : [];
     atStart = line === RESTARTED;
     return atStart ? [] : [...before, line];
   });
+  return Object.assign(next, {bookmarkOf: nextLine.bookmarkOf});
 };
 
 /**
@@ -48,6 +49,7 @@ export const openRecorderLines = (path, options) => {
 export const createLineDecoder = (name, onSkip) => {
   const joinIndented = createIndentJoiner();
   const snapshot = new Map();
+  const inSnapshot = new Set();
   let hasFullTiming = false;
   let understood = false;
   let foreignLines = 0;
@@ -62,7 +64,13 @@ export const createLineDecoder = (name, onSkip) => {
       snapshot: true,
     }));
     snapshot.clear();
+    inSnapshot.clear();
     return messages;
+  };
+
+  const flush = () => {
+    const time = parseUtc(snapshot.get('Heartbeat')?.Utc);
+    return time > 0 ? releaseSnapshot(time) : [];
   };
 
   const decodeEntry = ([feedTopic, data, utc]) => {
@@ -70,8 +78,11 @@ export const createLineDecoder = (name, onSkip) => {
     const topic = feedTopic === SPARE_TIMING && !hasFullTiming ? 'TimingData' : feedTopic;
     if (!FEED_TOPICS.includes(topic)) return [];
     if (utc === SNAPSHOT) {
+      // The recorder has started again, and may now be told of another session.
+      const earlier = inSnapshot.has(feedTopic) && snapshot.has('SessionInfo') ? flush() : [];
+      inSnapshot.add(feedTopic);
       snapshot.set(topic, data);
-      return [];
+      return earlier;
     }
     const time = parseUtc(utc);
     if (time > 0) return [...releaseSnapshot(time), {topic, data, time}];
@@ -81,7 +92,7 @@ export const createLineDecoder = (name, onSkip) => {
 
   const decodeLine = line => {
     try {
-      const entries = entriesOfLine(line);
+      const entries = entriesOfLine(line, onSkip);
       understood = true;
       return entries.flatMap(decodeEntry);
     } catch {
@@ -93,10 +104,7 @@ export const createLineDecoder = (name, onSkip) => {
 
   return {
     push: line => joinIndented(line).flatMap(decodeLine),
-    flush: () => {
-      const time = parseUtc(snapshot.get('Heartbeat')?.Utc);
-      return time > 0 ? releaseSnapshot(time) : [];
-    },
+    flush,
     foreignLines: () => (understood ? 0 : foreignLines),
   };
 };

@@ -35,9 +35,44 @@ const entriesOfRecord = record => {
   throw new TypeError('Not a record of the feed');
 };
 
-/** Throws if the line is corrupt or is from no known recorder. */
-export const entriesOfLine = line => {
-  if (!/^[[{]/.test(line)) throw new SyntaxError('Not a record of the feed');
-  const record = line.startsWith('[') ? parsePythonLiteral(line) : JSON.parse(line);
+const entriesOfText = text => {
+  const record = text.startsWith('[') ? parsePythonLiteral(text) : JSON.parse(text);
   return entriesOfRecord(record).map(withParsedPayload);
+};
+
+const isEscaped = (line, index) => {
+  let first = index;
+  while (line[first - 1] === '\\') first--;
+  return (index - first) % 2 === 1;
+};
+
+/** Where the bracket opens that the line's last character closes, or -1. */
+const lastRecordStart = line => {
+  let depth = 0;
+  let quote = null;
+  for (let index = line.length - 1; index >= 0; index--) {
+    const char = line[index];
+    if (quote) quote = char === quote && !isEscaped(line, index) ? null : quote;
+    else if (char === '"' || char === "'") quote = char;
+    else if (char === ']' || char === '}') depth++;
+    else if ((char === '[' || char === '{') && --depth === 0) return index;
+  }
+  return -1;
+};
+
+/**
+ * Throws if the line is corrupt or is from no known recorder. A recorder that was killed in
+ * mid-line goes on there when it is back: its new record is read, and `onCut` told of the old.
+ */
+export const entriesOfLine = (line, onCut) => {
+  if (!/^[[{]/.test(line)) throw new SyntaxError('Not a record of the feed');
+  try {
+    return entriesOfText(line);
+  } catch (error) {
+    const start = lastRecordStart(line);
+    const entries = start > 0 ? entriesOfText(line.slice(start)) : [];
+    if (entries.length === 0) throw error;
+    onCut?.();
+    return entries;
+  }
 };

@@ -47,7 +47,7 @@ describe('f1c import', needs('data'), () => {
     return stdout;
   };
 
-  test('R4: the official result replaces the provisional one, and stays', async t => {
+  test('the official result replaces the provisional one, and stays', async t => {
     const albon = async () => {
       const results = await backend.get('/sessions/2025-miami-sprint/results');
       const {position, provisional} = results.find(row => row.driverId === 'alexander-albon');
@@ -65,15 +65,12 @@ describe('f1c import', needs('data'), () => {
     assert.deepEqual(await albon(), {position: 11, provisional: false});
     assert.deepEqual(await backend.get('/sessions/2025-miami-sprint/laps'), laps);
 
-    await t.test(
-      'R11: long stays in the garage are no pit stops, with or without F1DB',
-      async () => {
-        const official = await backend.get('/sessions/2026-australia-race/pit-stops');
-        const named = stops => stops.map(({driverId, lap}) => `${driverId} ${lap}`).sort();
-        assert.equal(PitStop.array().parse(stopsFromFeed).length, 30);
-        assert.deepEqual(named(stopsFromFeed), named(official));
-      },
-    );
+    await t.test('long stays in the garage are no pit stops, with or without F1DB', async () => {
+      const official = await backend.get('/sessions/2026-australia-race/pit-stops');
+      const named = stops => stops.map(({driverId, lap}) => `${driverId} ${lap}`).sort();
+      assert.equal(PitStop.array().parse(stopsFromFeed).length, 30);
+      assert.deepEqual(named(stopsFromFeed), named(official));
+    });
   });
 
   test('a folder gives every recording in it, and reports the one without a name', async () => {

@@ -25,7 +25,8 @@ const nameable = ({checkouts, recordings}, {sessionId, progress}) => {
 const locateAll = async (recordings, {operate, sessionId, pending}) => {
   const items = [];
   for (const {path, recording} of recordings) {
-    const located = await locate(operate, {name: path, info: recording.info, sessionId, pending});
+    const {info, origin: at} = recording;
+    const located = await locate(operate, {name: path, info, sessionId, at, pending});
     items.push({path, recording, located});
   }
   const found = items.map(item => item.located);

@@ -1,5 +1,5 @@
 /* A feed as it is being written, as an async iterable of messages. */
-import {constants, openSync, readdirSync} from 'node:fs';
+import {constants, existsSync, openSync, readdirSync} from 'node:fs';
 import {Socket} from 'node:net';
 import {addAbortSignal} from 'node:stream';
 import {setTimeout as sleep} from 'node:timers/promises';
@@ -24,6 +24,8 @@ import {LATEST_MS} from '../formats/sequence.js';
 // Files are polled, since change notices do not cross network mounts or containers.
 const POLL_MS = 50;
 const CATCH_UP_MS = 2000;
+// A living feed sends a heartbeat within this. A snapshot with none after it may still be the result.
+const LONE_SNAPSHOT_MS = 20_000;
 // A recorder may log a few lines before its first record.
 const MOST_GREETING_LINES = 10;
 
@@ -45,12 +47,20 @@ async function* pipeMessages(stream, {name, onSkip, signal}) {
   if (decoder.foreignLines() > 0) throw notARecording(name);
 }
 
-async function* fileMessages(file, {onSkip, signal}) {
-  const nextLine = openRecorderLines(file, {growing: true});
+/** Each message has a `bookmark`, of the end of the last line before its own that gave any. */
+async function* fileMessages(file, {start, onSkip, signal}) {
+  const nextLine = openRecorderLines(file, {growing: true, start});
   const decoder = createLineDecoder(file, onSkip);
+  let [bookmark, readAt] = [null, performance.now()];
   while (!signal.aborted) {
-    for (const line of drain(nextLine)) yield* unpackAll(decoder.push(line), onSkip);
+    for (const line of drain(nextLine)) {
+      const messages = decoder.push(line);
+      for (const message of unpackAll(messages, onSkip)) yield {...message, bookmark};
+      if (messages.length > 0) bookmark = nextLine.bookmarkOf(line);
+      readAt = performance.now();
+    }
     if (decoder.foreignLines() > MOST_GREETING_LINES) throw notARecording(file);
+    if (performance.now() - readAt > LONE_SNAPSHOT_MS) yield* unpackAll(decoder.flush(), onSkip);
     await sleep(POLL_MS);
   }
 }
@@ -94,9 +104,15 @@ const mayBecomeRecording = folder => {
   return names.length === 0 || names.some(isEarlyFile) || isRecordingFolder(folder);
 };
 
+export const untilItExists = async (path, {signal, onWait}) => {
+  if (!existsSync(path)) onWait();
+  while (!existsSync(path)) await sleep(POLL_MS, null, {signal});
+};
+
 /**
- * The messages in a file, a folder, a named pipe or (for `-`) standard input, from the start and
- * then as they come. Only a pipe ends by itself; `signal` ends the others.
+ * The messages in a file, a folder, a named pipe or (for `-`) standard input, from the start
+ * (in a file, from the offset `start`) and then as they come.
+ * Only a pipe ends by itself; `signal` ends the others.
  */
 export const growingMessages = (path, options) => {
   if (path === '-') return pipeMessages(process.stdin, options);

@@ -84,6 +84,29 @@ test('a line cut off anywhere is skipped and counted, and costs no other', () =>
   );
 });
 
+for (const name of ['FastF1', 'classic SignalR', 'SignalR Core']) {
+  test(`${name}, killed anywhere in a line, is read again from its next record`, () => {
+    const lines = FORMATS[name].filter(line => line !== json({C: 'd', M: []}));
+    const data = {Messages: {7: {Message: `DRIVER'S "]}" \\`}}};
+    const killed = json({A: entryOf({topic: 'RaceControlMessages', data, time: NOON})});
+    return fc.assert(
+      fc.asyncProperty(fc.integer({min: 1, max: killed.length}), async cut => {
+        const recording = await readRecording(fileWith(killed.slice(0, cut) + lines.join('\n')));
+        assert.deepEqual([[...recording.messages], recording.skipped()], [EXPECTED, 1]);
+      }),
+      {seed: 2, numRuns: 40},
+    );
+  });
+}
+
+test('a snapshot that only the next snapshot follows is read at the time of its heartbeat', async () => {
+  const Heartbeat = {Utc: new Date(NOON - 5000).toISOString()};
+  const lines = [{...STATE, Heartbeat, LapCount: {CurrentLap: 3}}, STATE].map(json);
+  const messages = await messagesAt(fileWith(`${lines.join('\n')}\n${linesOf(UPDATES)}`));
+  assert.equal(messages.find(({topic}) => topic === 'LapCount').time, NOON - 5000);
+  assert.deepEqual(messages.slice(-4), EXPECTED);
+});
+
 test('lines past the limits of length, nesting and inflated size are skipped', async () => {
   const utc = new Date(NOON).toISOString();
   const depth = LIMITS.feedNesting + 1;

@@ -1,0 +1,98 @@
+/* Whole recordings and F1DB datasets, as `f1c import` sends them. */
+import {decodeFrame} from '../../core/frameCodec.js';
+import {openPollForResult} from '../content/polls.js';
+import {markChanged} from '../db/meta.js';
+import {parseOrRefuse} from '../errors.js';
+import {deleteFrames} from '../live/timelines.js';
+import {seasonOperations} from '../season/operations.js';
+import {lockCalendar} from '../season/sessionRows.js';
+import {countLaps, countTimes} from './cars.js';
+import {RecordingInput} from './inputs.js';
+import {attach, saveBody, saveHead, saveOutcome} from './parts.js';
+import {
+  deleteCars,
+  deleteJournal,
+  readCars,
+  readCounts,
+  readRecordingRow,
+  saveRecordingRow,
+  saveTelemetry,
+} from './storage.js';
+
+/** The measures by which one recording is fuller than another, the weightiest first. */
+const fullnessOf = ({cars, final, telemetry, frames, middleFrame}) => ({
+  times: countTimes(cars),
+  laps: countLaps(cars),
+  final,
+  telemetry,
+  hasPositions: Boolean(middleFrame) && !decodeFrame(middleFrame).estimated,
+  stationaryTimes: cars.flatMap(car => car.pitStops).filter(stop => stop.stationaryMs).length,
+  frames,
+});
+
+const isFuller = (one, other) => {
+  const measure = Object.keys(one).find(name => one[name] !== other[name]);
+  return measure !== undefined && one[measure] > other[measure];
+};
+
+const fullnessOfInput = ({cars, outcome, telemetry, frames}) =>
+  fullnessOf({
+    cars,
+    final: outcome.classification !== null,
+    telemetry: telemetry.length,
+    frames: frames.length,
+    middleFrame: frames[Math.floor(frames.length / 2)]?.bytes,
+  });
+
+const readFullness = async (tx, id) => {
+  const row = await readRecordingRow(tx, id);
+  return row && fullnessOf({...row, ...(await readCounts(tx, id)), cars: await readCars(tx, id)});
+};
+
+/** A poorer recording may still have laps of telemetry, or the end, that the stored one lacks. */
+const addWhatIsMissing = async (tx, {id, head, telemetry, outcome}, stored) => {
+  await saveTelemetry(tx, id, telemetry, {keep: true});
+  if (telemetry.length > 0) await markChanged(tx);
+  if (stored.final || !outcome.classification) return;
+  await attach(tx, {...head, track: null});
+  await saveOutcome(tx, id, outcome, {live: false});
+};
+
+export const saveRecording = async (tx, recording) => {
+  await lockCalendar(tx);
+  const fullness = fullnessOfInput(recording);
+  const {laps, final, telemetry, frames} = fullness;
+  const counts = {laps, final, telemetry, frames};
+  const stored = await readFullness(tx, recording.id);
+  if (stored && isFuller(stored, fullness)) {
+    await addWhatIsMissing(tx, recording, stored);
+    return {sessionId: recording.id, stored: false, ...counts};
+  }
+  const {id} = await saveHead(tx, recording.head);
+  await saveRecordingRow(tx, id, {final, importedAt: new Date().toISOString()});
+  for (const forget of [deleteFrames, deleteCars, deleteJournal]) await forget(tx, id);
+  await saveBody(tx, id, recording);
+  await saveOutcome(tx, id, recording.outcome, {live: false});
+  await markChanged(tx);
+  return {sessionId: id, stored: true, ...counts};
+};
+
+/** Only a result that was news on arrival is dated, so an old race gets no poll. */
+const openPollsForResultsSince = async (tx, since) => {
+  const fresh = await tx.query('select id from sessions where results_at >= $1', [since]);
+  for (const {id} of fresh) await openPollForResult(tx, id);
+};
+
+export const saveImport = async (tx, {datasets, recordings}) => {
+  const began = new Date().toISOString();
+  const withinThis = {db: {...tx, transaction: work => work(tx)}};
+  const saved = {datasets: [], recordings: []};
+  for (const dataset of datasets) {
+    saved.datasets.push(await seasonOperations['season.import'](withinThis, dataset));
+  }
+  for (const recording of recordings) {
+    saved.recordings.push(await saveRecording(tx, parseOrRefuse(RecordingInput, recording)));
+  }
+  await openPollsForResultsSince(tx, began);
+  return saved;
+};
