@@ -1,20 +1,17 @@
 import {createFeedClock} from './feedClock.js';
 import {createFramer} from './framer.js';
-import {mergeUpdate} from './merge.js';
 import {createRecords} from './records/index.js';
+import {createSessionState} from './state/index.js';
 import {createSurveyor} from './surveyor.js';
 
 // A few minutes of running. A feed that has positions at all has sent some by then.
 const TIMING_WITHOUT_POSITIONS = 2000;
 
-/** A handler that merges each message into `state`, and then pushes it to the readers. */
-const mergingInto = (state, readers) => message => {
-  const {topic, data, snapshot} = message;
-  if (typeof data !== 'object' || data === null) return;
-  if (topic !== 'Position' && topic !== 'CarData') {
-    state[topic] = mergeUpdate(snapshot ? null : state[topic], data);
-  }
-  for (const reader of readers) reader.push(message);
+/** A handler that reads each message into `state`, and then tells the readers what that changed. */
+const readingInto = (state, readers) => message => {
+  if (typeof message.data !== 'object' || message.data === null) return;
+  const changes = state.push(message);
+  for (const reader of readers) reader.push(message, changes);
 };
 
 /**
@@ -22,12 +19,12 @@ const mergingInto = (state, readers) => message => {
  * what was learned of the track out. It does no I/O and reads no clock.
  */
 export const createEngine = ({type, track = null}) => {
-  const state = {};
-  const records = createRecords({type, state});
-  const surveyor = createSurveyor({type, track, state});
+  const state = createSessionState(type);
+  const records = createRecords(state);
+  const surveyor = createSurveyor({track, state});
   const framer = createFramer(surveyor);
   const clock = createFeedClock({
-    onMessage: mergingInto(state, [surveyor, records]),
+    onMessage: readingInto(state, [surveyor, records]),
     onSecond: framer.draft,
     onBreak: framer.flush,
   });
@@ -63,9 +60,9 @@ export const createEngine = ({type, track = null}) => {
  * `track`. An engine given the result places cars from the recording's first second.
  */
 export const learnTrack = ({type, track = null, messages}) => {
-  const state = {};
-  const surveyor = createSurveyor({type, track, state});
-  const clock = createFeedClock({onMessage: mergingInto(state, [surveyor])});
+  const state = createSessionState(type);
+  const surveyor = createSurveyor({track, state});
+  const clock = createFeedClock({onMessage: readingInto(state, [surveyor])});
   let timingAlone = 0;
   for (const message of messages) {
     clock.push(message);
@@ -74,4 +71,21 @@ export const learnTrack = ({type, track = null, messages}) => {
     if (surveyor.learner.isConfirmed() || timingAlone > TIMING_WITHOUT_POSITIONS) break;
   }
   return surveyor.learner.track();
+};
+
+/** The engine without its frames, for work that needs only the `records`. */
+export const createRecorder = type => {
+  const state = createSessionState(type);
+  const records = createRecords(state);
+  const clock = createFeedClock({onMessage: readingInto(state, [records])});
+  return {
+    state,
+    records,
+    push: clock.push,
+    advance: clock.advance,
+    finish: () => {
+      clock.finish();
+      records.finish();
+    },
+  };
 };

@@ -1,6 +1,6 @@
 import {clamp} from './maths.js';
 import {createPlacer} from './places/placer.js';
-import {rowsAt} from './tower/rows.js';
+import {frameAt} from './tower/frame.js';
 
 const LAG_WITH_POSITIONS_MS = 500;
 // Nearly every mini-sector takes less, so a car's next crossing is known when it is placed.
@@ -15,7 +15,7 @@ const POSITIONS_WITHIN_MS = 3200;
  * went next.
  */
 export const createFramer = surveyor => {
-  const {session, field, positions} = surveyor;
+  const {field, positions} = surveyor;
   const placer = createPlacer(surveyor);
   const drafts = [];
   let frames = [];
@@ -38,7 +38,7 @@ export const createFramer = surveyor => {
   };
 
   return {
-    draft: t => drafts.push(session.frameAt(t, rowsAt(t, field))),
+    draft: t => drafts.push(frameAt(t, field)),
 
     /** The lag takes one step however many frames are due, so a stalled feed does not run it up. */
     release: now => {

@@ -7,7 +7,7 @@ import {columns, officialRows} from '../../test/support/records.js';
 
 const qualifying = (path, type, official, more) =>
   recording(path, type, run => {
-    test('L1: each part has its cut, and its clock runs out as it ends', () => {
+    test('each part has its cut, and its clock runs out as it ends', () => {
       const isRunning = frame => frame?.phase === 'running';
       const parts = changesOf(
         run.frames.filter(isRunning),
@@ -23,7 +23,7 @@ const qualifying = (path, type, official, more) =>
       );
     });
 
-    test("L2: the order and best laps are F1DB's, with the laps that ended after a flag", () => {
+    test("the order and best laps are F1DB's, with the laps that ended after a flag", () => {
       const expected = officialRows(...official).map((row, index) => [
         Number(row.driverNumber),
         parseDuration(row[index < 10 ? 'q3' : index < 15 ? 'q2' : 'q1']),

@@ -1,12 +1,11 @@
 import {createField} from './tower/field.js';
-import {createSession} from './tower/session.js';
 import {createLearner} from './track/learner.js';
 import {createPositions} from './track/positions.js';
 
-/** Reads messages into what is known of the session, its cars and its track. It makes no frames. */
-export const createSurveyor = ({type, track, state}) => {
-  const session = createSession({type, state});
-  const field = createField({session, state, onMark: (number, mark) => learner.add(number, mark)});
+/** Follows the cars of a session's state round the track, and learns the track. It makes no frames. */
+export const createSurveyor = ({track, state}) => {
+  const session = state.session;
+  const field = createField({state, onMark: (number, mark) => learner.add(number, mark)});
   const positions = createPositions(field.cars);
   const learner = createLearner({track, positions, layout: field.layout});
 
@@ -16,14 +15,13 @@ export const createSurveyor = ({type, track, state}) => {
     positions,
     learner,
 
-    push: message => {
+    push: (message, changes) => {
       if (message.topic === 'CarData') return;
       if (message.topic === 'Position') {
         positions.add(message);
         learner.catchUp();
       } else {
-        session.push(message);
-        field.push(message);
+        field.push(message, changes);
       }
     },
   };

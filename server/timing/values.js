@@ -3,13 +3,14 @@ import {parseDuration} from '../../core/times.js';
 
 const DAY_MS = 86_400_000;
 const SMALL_COUNT = /^\d{1,3}$/;
-const CAR_NUMBER = /^\d{1,2}$/;
 
 export const textOf = value => (typeof value === 'string' && value.trim()) || null;
 
 /** A lap, position or age, which the feed sends as a number or as text. */
 export const countOf = value =>
-  typeof value !== 'object' && SMALL_COUNT.test(value) ? Number(value) : null;
+  value !== undefined && typeof value !== 'object' && SMALL_COUNT.test(value)
+    ? Number(value)
+    : null;
 
 export const durationOf = value => {
   const ms = textOf(value) && parseDuration(value);
@@ -28,8 +29,14 @@ export const entriesOf = value => Object.entries(asObject(value));
 
 export const itemsOf = value => Object.values(asObject(value));
 
-/** [number, value] pairs of an object keyed by car. Course cars have three digits. */
+// Looked up for every line of timing.
+const CAR_NUMBERS = new Map(Array.from({length: 100}, (_, number) => [`${number}`, number]));
+
+/** The car that a key names, or null. Course cars have three digits. */
+export const carNumberOf = key => CAR_NUMBERS.get(key) ?? null;
+
+/** [number, value] pairs of an object keyed by car. */
 export const byCar = value =>
   entriesOf(value)
-    .filter(([key, item]) => item && CAR_NUMBER.test(key))
+    .filter(([key, item]) => item && carNumberOf(key) !== null)
     .map(([key, item]) => [Number(key), item]);

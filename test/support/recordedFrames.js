@@ -41,10 +41,10 @@ export const recording = (path, type, more) =>
       });
     });
 
-    test('L6: no dot runs backwards or jumps', () => assertDotsRise(run.frames, 0.04));
+    test('no dot runs backwards or jumps', () => assertDotsRise(run.frames, 0.04));
 
     if (isRace(type)) {
-      test('L7: gaps rise down the tower, and non-starters are last, with no dot', () => {
+      test('gaps rise down the tower, and non-starters are last, with no dot', () => {
         run.frames.forEach(assertTowerHolds);
       });
     }

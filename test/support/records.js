@@ -6,26 +6,22 @@ import {ControlMessage, FlagPeriod} from '../../core/schemas/live.js';
 import {Result} from '../../core/schemas/season.js';
 import {Lap, PitStop, Stint} from '../../core/schemas/timing.js';
 import {formatDuration} from '../../core/times.js';
-import {mergeUpdate} from '../../server/timing/merge.js';
-import {createRecords} from '../../server/timing/records/index.js';
+import {createRecorder} from '../../server/timing/engine.js';
 import {readRecording} from './feed.js';
 import {DATA} from './needs.js';
 
-/** A session's records without the rest of the engine. `feed` merges and pushes more messages. */
+/** A session's records from the engine, without frames. `feed` pushes more messages. */
 export const recordsOf = (type, messages = []) => {
-  const state = {};
-  const records = createRecords({type, state});
+  const {state, records, push, advance, finish} = createRecorder(type);
   const feed = more => {
     for (const message of more) {
-      const {topic, data, snapshot} = message;
-      if (topic !== 'CarData' && topic !== 'Position') {
-        state[topic] = mergeUpdate(snapshot ? null : state[topic], data);
-      }
-      records.push(message);
+      // Made-up messages are far apart, with no heartbeat between them to move the clock on.
+      advance(message.time);
+      push(message);
     }
   };
   feed(messages);
-  return {...records, feed, state};
+  return {...records, feed, finish, topics: state.topics};
 };
 
 export const finishedRecordsOf = (type, messages) => {

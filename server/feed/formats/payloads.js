@@ -15,6 +15,7 @@ export const MERGED_TOPICS = [
   'PitLaneTimeCollection',
   'PitStopSeries',
   'RaceControlMessages',
+  'WeatherData',
   'Heartbeat',
 ];
 

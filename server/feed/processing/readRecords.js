@@ -1,5 +1,4 @@
-import {mergeUpdate} from '../../timing/merge.js';
-import {createRecords} from '../../timing/records/index.js';
+import {createRecorder} from '../../timing/engine.js';
 import {MERGED_TOPICS} from '../formats/payloads.js';
 import {messagesFrom} from '../sources/messagesFrom.js';
 
@@ -9,14 +8,9 @@ import {messagesFrom} from '../sources/messagesFrom.js';
  * any lap, and the samples of that hour need not be unpacked.
  */
 export const readRecords = (source, type) => {
-  const state = {};
-  const records = createRecords({type, state});
-  for (const message of messagesFrom(source, {topics: MERGED_TOPICS})) {
-    const {topic, data, snapshot} = message;
-    state[topic] = mergeUpdate(snapshot ? null : state[topic], data);
-    records.push(message);
-  }
-  records.finish();
+  const {records, push, finish} = createRecorder(type);
+  for (const message of messagesFrom(source, {topics: MERGED_TOPICS})) push(message);
+  finish();
 
   let skipped = 0;
   const span = records.telemetrySpan();

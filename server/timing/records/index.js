@@ -1,78 +1,50 @@
-import {isRace} from '../../../core/sessions.js';
-import {officialBests} from './bestLaps.js';
-import {carLaps} from './carLaps.js';
-import {LATE_MS} from './carLog.js';
-import {classifyByTime, isRankable} from './classification.js';
-import {createCourse} from './course.js';
+import {LATE_MS} from '../state/carLog.js';
+import {inTimingOrder} from '../state/order.js';
+import {classifyByTime} from './classification.js';
 import {settlePositions} from './lapPositions.js';
-import {createPitStops} from './pitStops.js';
+import {lapsOf, pitVisitsOf, stintsOf} from './laps.js';
 import {classifyRace} from './raceClassification.js';
-import {createRaceControl} from './raceControl.js';
 import {rosterOf} from './roster.js';
-import {stintsOf} from './stints.js';
 import {createTelemetry, spanOfLaps} from './telemetry.js';
-import {createTimingLog} from './timingLog.js';
 
 const lapRows = ({number, laps}) =>
   laps.map(({crossedAt, leftPitAt, visit, ...lap}) => ({number, ...lap}));
 
+/** False for a car that was already out when a recording without a snapshot began. */
+const isRankable = car => Boolean(car.position || car.laps);
+
 /**
- * Keeps a session's records: laps, stints, stops, telemetry and its classification. `state` holds
- * the merged topics, and each message is pushed after it was merged. Every reader but
- * `takeTelemetry` may be called at any time and changes nothing.
+ * A session's records, read from its state: laps, stints, stops, telemetry and its classification.
+ * Every reader but `takeTelemetry` may be called at any time and changes nothing.
  */
-export const createRecords = ({type, state}) => {
-  const race = isRace(type);
-  const course = createCourse();
-  const control = createRaceControl();
-  const timing = createTimingLog({type, state, course});
-  const pits = createPitStops({race, state, course});
-  const telemetry = createTelemetry(timing.numbers);
-  const keepers = [course, control, timing, pits, telemetry];
+export const createRecords = state => {
+  const {type, course, control, session, cars} = state;
+  const telemetry = createTelemetry(cars.numbers);
   let now = 0;
 
-  const push = message => {
-    if (!message.data) return;
-    now = message.time;
-    for (const keeper of keepers) keeper.push(message);
-  };
-
-  const carOf = ({number, gridPosition}) => {
-    const line = state.TimingData?.Lines?.[number] ?? {};
-    const log = timing.logOf(number);
-    const bests = officialBests(type, line, log.segmentBests);
-    const laps = carLaps(log, {
-      type,
-      bests,
-      rulings: control.rulingsFor(number),
-      firstPart: timing.firstPart(),
-      startT: course.startT(),
-      isOver: course.isOver(),
-      settledAt: now - LATE_MS,
-    });
-    const stints = stintsOf(state.TimingAppData?.Lines?.[number]?.Stints, laps, {race});
-    return {number, gridPosition, line, bests, laps, stints};
-  };
-
-  const roster = () => rosterOf({state, timing, race});
-  const cars = () => (timing.numbers().length > 0 ? roster().map(carOf) : []);
-  const hasLaps = () => cars().some(car => car.laps.length > 0);
+  const lapsByCar = () =>
+    cars.all().map(car => ({number: car.number, laps: lapsOf(car, state, now - LATE_MS)}));
+  const hasLaps = () => lapsByCar().some(({laps}) => laps.length > 0);
+  const pitVisits = () => cars.all().flatMap(pitVisitsOf);
 
   const classification = () => {
-    if (!course.isFinal()) return null;
-    const ranked = cars().filter(isRankable);
-    if (!ranked.some(car => car.laps.length > 0)) return null;
-    return race ? classifyRace(ranked, course) : classifyByTime(ranked, type);
+    if (!course.isFinal() || !hasLaps()) return null;
+    const order = inTimingOrder(cars.all().filter(isRankable), session);
+    if (order.length === 0) return null;
+    return session.isRace ? classifyRace(order, state) : classifyByTime(order, type);
   };
 
   const isCancelled = () => {
     if (course.statusAt(now) === 'Cancelled') return true;
-    const wasClosed = course.isOver() && timing.numbers().length > 0;
+    const wasClosed = course.isOver() && cars.all().length > 0;
     return (control.isCalledOff() || wasClosed) && course.startT() === null && !hasLaps();
   };
 
   return {
-    push,
+    push: message => {
+      now = message.time;
+      telemetry.push(message);
+    },
     /** Takes car data or positions that were left out while timing was read. */
     pushSamples: telemetry.push,
     finish: () => {
@@ -80,19 +52,20 @@ export const createRecords = ({type, state}) => {
     },
     header: () => ({
       startT: course.startT(),
-      roster: roster(),
-      messages: control.messages(),
+      roster: rosterOf(state),
+      messages: control.messages().map(({scope, sector, number, ...message}) => message),
       flags: course.flagPeriods(now),
     }),
-    laps: () => settlePositions(cars().flatMap(lapRows)),
-    stints: () => cars().flatMap(({number, stints}) => stints.map(stint => ({number, ...stint}))),
-    pitStops: () => {
-      const messages = control.messages();
-      return cars().flatMap(car => pits.stopsOf({...car, messages}));
-    },
-    telemetrySpan: () => spanOfLaps(cars(), course.startT()),
+    /** As the header's messages, with their `scope`, `sector` and car `number`. */
+    controlMessages: control.messages,
+    laps: () => settlePositions(lapsByCar().flatMap(lapRows)),
+    stints: () => cars.all().flatMap(stintsOf),
+    /** As `pitStops`, with `inAt`, `outAt`, `oldCompound` and the `compound` of any new set. */
+    pitVisits,
+    pitStops: () => pitVisits().map(({inAt, outAt, compound, oldCompound, ...stop}) => stop),
+    telemetrySpan: () => spanOfLaps(lapsByCar(), course.startT()),
     takeTelemetry: lengthM =>
-      telemetry.take(cars(), {
+      telemetry.take(lapsByCar(), {
         lengthM,
         now: course.isOver() ? Infinity : now,
         startT: course.startT(),

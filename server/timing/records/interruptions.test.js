@@ -35,7 +35,7 @@ for (const [name, type] of [
     };
 
     const snapshotAt = cut =>
-      Object.entries(recordsOf(type, messages.slice(0, cut)).state).map(([topic, data]) => ({
+      Object.entries(recordsOf(type, messages.slice(0, cut)).topics).map(([topic, data]) => ({
         topic,
         data,
         time: messages[cut].time,

@@ -37,9 +37,11 @@ const outInQ1 = [
   timing(100, {NumberOfLaps: 2}),
 ];
 
-test('lap 1 of a race has a position and no time', () => {
+test('lap 1 of a race has a position, and a time from the start signal that is marked', () => {
+  assert.deepEqual(lapsOf(played('Race', opening), 'timeEstimated').flat(), [true, undefined]);
+  assert.equal(played('Race', opening.slice(1)).laps()[0].timeMs, null);
   assert.deepEqual(lapsOf(played('Race', opening), ...TIMES, 'position', 'endedAt'), [
-    [1, null, null, 30000, 30000, 1, instant(90)],
+    [1, 89630, null, 30000, 30000, 1, instant(90)],
     [2, 90000, 29000, 30000, 31000, 1, instant(180)],
   ]);
 });
@@ -107,7 +109,7 @@ test('an out-lap whose time includes the garage has none', () => {
   ]);
 });
 
-test('L2: a lap that ends 70 s after Finished counts in its own segment, with no result yet', () => {
+test('a lap that ends 70 s after Finished counts in its own segment, with no result yet', () => {
   const records = played('Q', outInQ1, [
     status(120, 'Finished'),
     part(150, 2),

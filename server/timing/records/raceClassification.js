@@ -1,58 +1,54 @@
-import {inTimingOrder, lapCountOf, withPositions} from './classification.js';
-import {durationOf, itemsOf, textOf} from '../values.js';
+import {sum} from '../maths.js';
+import {lapCountOf, withPositions} from './classification.js';
+import {gridPositionOf} from './roster.js';
 
 const CLASSIFIED_SHARE = 0.9;
-// `Finished` and the first car's crossing come within this of each other, in either order.
-const FLAG_SLACK_MS = 1000;
 // By this much `Started` to `Finished` is longer than the official time of a race.
 const SIGNAL_DELAY_MS = 230;
-// Green and purple. On the way to the grid every mini-sector is yellow.
-const RACED_SEGMENTS = [2049, 2051];
+const AGREES_WITHIN_MS = 250;
 
-const gapOf = ({line}) => durationOf(/^\+(.+)/.exec(textOf(line.GapToLeader))?.[1]);
-
-const byLaps = (a, b) => lapCountOf(b) - lapCountOf(a);
-
-const lastCrossing = ({laps}) => laps.at(-1)?.endedAt ?? null;
-
-const beganInPit = ({laps}) => laps[0]?.lap === 1 && laps[0].pitOut;
-
-const tookStart = car =>
-  lapCountOf(car) > 0 ||
-  itemsOf(car.line.Speeds).some(speed => speed?.Value) ||
-  itemsOf(car.line.Sectors).some(sector =>
-    itemsOf(sector?.Segments).some(segment => RACED_SEGMENTS.includes(segment?.Status)),
-  );
-
-const tookFlag = (car, finishT) => {
-  if (lastCrossing(car) && finishT) return lastCrossing(car) > finishT - FLAG_SLACK_MS;
-  return car.line.Retired !== true && car.line.Stopped !== true;
+const beganInPit = car => {
+  const [first] = car.sheet.read().laps;
+  return first?.lap === 1 && first.pitOut;
 };
+
+const bestOf = car => car.sheet.read().bests[0]?.timeMs ?? null;
 
 /** As in official results, a car that stopped but is classified counts as a finisher. */
-const statusOf = (car, {classified, finishT}) => {
+const statusOf = (car, classified) => {
   if (classified) return 'Finished';
-  if (!tookStart(car)) return 'DNS';
-  return lapCountOf(car) > 0 && tookFlag(car, finishT) ? 'NC' : 'DNF';
+  if (!car.tookStart) return 'DNS';
+  return lapCountOf(car) > 0 && car.finishedAt !== null ? 'NC' : 'DNF';
 };
 
-/** The feed has no race time. Its clock gives one, unless the start was from the pit lane. */
-const winningTime = (winner, {startT, finishT}) => {
-  if (!startT || !finishT || beganInPit(winner)) return null;
-  const behindFirstHome = (lastCrossing(winner) ?? finishT) - finishT;
-  const finishedAt = behindFirstHome > FLAG_SLACK_MS ? finishT + behindFirstHome : finishT;
-  return Math.round(finishedAt - startT - SIGNAL_DELAY_MS);
+/** The winner's laps added up, of which the first is worked out. Null if the feed missed the start. */
+const drivenTime = winner => {
+  const {laps} = winner.sheet.read();
+  const [first, last] = [laps[0], laps.at(-1)];
+  if (first?.lap !== 1 || !first.timeMs || last.lap !== winner.laps) return null;
+  if (laps.length === last.lap && laps.every(lap => lap.timeMs)) {
+    return sum(laps.map(lap => lap.timeMs));
+  }
+  return first.crossedAt && last.crossedAt && first.timeMs + last.crossedAt - first.crossedAt;
 };
 
-/** The classification of a race or sprint as timing has it, with the penalties that it applied. */
-export const classifyRace = (cars, course) => {
-  const order = inTimingOrder(cars, (a, b) => byLaps(a, b) || lastCrossing(a) - lastCrossing(b));
-  order.sort((a, b) => byLaps(a, b) || tookStart(b) - tookStart(a));
+/**
+ * The feed has no race time. The signals for the start and the flag give it best, unless the laps
+ * show that the flag was signalled late or for another car. A start from the pit lane gives none.
+ */
+const winningTime = (winner, {course, session}) => {
+  if (beganInPit(winner) || winner.finishedAt === null || session.wasCutShort) return null;
+  const [startT, finishT] = [course.startT(), course.finishT()];
+  const signalledMs = startT && finishT && Math.round(finishT - startT - SIGNAL_DELAY_MS);
+  const drivenMs = drivenTime(winner);
+  return !drivenMs || Math.abs(signalledMs - drivenMs) < AGREES_WITHIN_MS ? signalledMs : drivenMs;
+};
+
+/** The classification of a race or sprint from timing's order, with the penalties that it applied. */
+export const classifyRace = (cars, state) => {
+  const order = cars.toSorted((a, b) => lapCountOf(b) - lapCountOf(a) || b.tookStart - a.tookStart);
   const [winner] = order;
-  // A race that is stopped and not resumed ends with no car taking the flag.
-  const finishT = tookFlag(winner, course.finishT()) ? course.finishT() : null;
-  const winningMs = winningTime(winner, {startT: course.startT(), finishT});
-  const bestOf = car => car.bests[0]?.timeMs ?? null;
+  const winningMs = winningTime(winner, state);
   const [fastest] = order.filter(bestOf).sort((a, b) => bestOf(a) - bestOf(b));
   const isGridStart = order.filter(beganInPit).length < order.length / 2;
 
@@ -60,8 +56,8 @@ export const classifyRace = (cars, course) => {
     const laps = lapCountOf(car);
     const lapsDown = lapCountOf(winner) - laps;
     const classified = laps > 0 && laps >= Math.floor(lapCountOf(winner) * CLASSIFIED_SHARE);
-    const status = statusOf(car, {classified, finishT});
-    const gapMs = car !== winner && lapsDown === 0 ? gapOf(car) : null;
+    const status = statusOf(car, classified);
+    const gapMs = car !== winner && lapsDown === 0 ? car.gap.ms : null;
     return {
       number: car.number,
       classified,
@@ -71,7 +67,7 @@ export const classifyRace = (cars, course) => {
       status,
       reason: null,
       laps,
-      gridPosition: isGridStart && beganInPit(car) ? null : car.gridPosition,
+      gridPosition: isGridStart && beganInPit(car) ? null : gridPositionOf(car, state),
       bestLapMs: bestOf(car),
       fastestLap: car === fastest,
     };

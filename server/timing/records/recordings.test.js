@@ -163,7 +163,7 @@ describe('records of real sessions', needs('data'), () => {
     ['the pit topics', /^$/, 99],
     ['pit entries and exits alone', /^Pit/, 500],
   ]) {
-    test(`R11: Australia has F1DB's 30 stops from ${topics}`, async () => {
+    test(`Australia has F1DB's 30 stops from ${topics}`, async () => {
       const stops = (await australia.read(withheld)).pitStops();
       assert.equal(stops.length, 30);
       for (const row of officialRows('2026-australia', 'pit-stops')) {
@@ -175,10 +175,10 @@ describe('records of real sessions', needs('data'), () => {
 
   test('a pit lane time reported late and without its lap is exact', async () => {
     const stops = ofCar((await australia.records()).pitStops(), 14);
-    assert.deepEqual(stops, [{number: 14, lap: 11, durationMs: 25895}]);
+    assert.deepEqual(stops, [{number: 14, lap: 11, durationMs: 25895, stationaryMs: 10_000}]);
   });
 
-  test('R1: laps down, NC, DNF and DNS in the provisional result of Australia', async () => {
+  test('laps down, NC, DNF and DNS in the provisional result of Australia', async () => {
     const rows = (await australia.records()).classification();
     const named = [87, 11, 18, 14, 81, 27].flatMap(number => ofCar(rows, number));
     assert.deepEqual(columns(named, 'position', 'status', 'laps', 'lapsDown'), [
@@ -201,7 +201,7 @@ describe('records of real sessions', needs('data'), () => {
     assert.deepEqual(numbersOf(fastest), numbersOf(official.slice(0, 1)));
   });
 
-  test('R4: Albon is 4th in the recording, with only the penalties given in the race', async () => {
+  test('Albon is 4th in the recording, with only the penalties given in the race', async () => {
     const rows = (await miami.records()).classification();
     const named = [23, 1].flatMap(number => ofCar(rows, number));
     assert.deepEqual(columns(named, 'position', 'gapMs'), [

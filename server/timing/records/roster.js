@@ -18,18 +18,21 @@ const personOf = driver => {
   };
 };
 
+export const gridPositionOf = ({number, positionAtStart = null}, {topics, session}) =>
+  session.isRace
+    ? countOf(topics.TimingAppData?.Lines?.[number]?.GridPos) || positionAtStart
+    : null;
+
 /**
  * The cars of a session, with null for what the feed has not said. Timing decides who takes part,
  * because DriverList can also hold drivers who sit the session out.
  */
-export const rosterOf = ({state, timing, race}) => {
-  const timed = timing.numbers();
-  const numbers = timed.length > 0 ? timed : byCar(state.DriverList).map(([number]) => number);
-  const gridPositionOf = number =>
-    countOf(state.TimingAppData?.Lines?.[number]?.GridPos) || timing.positionAtStart(number);
-  return numbers.map(number => ({
-    number,
-    ...personOf(state.DriverList?.[number]),
-    gridPosition: race ? gridPositionOf(number) : null,
+export const rosterOf = state => {
+  const {topics, cars} = state;
+  const listed = () => byCar(topics.DriverList).map(([number]) => ({number}));
+  return (cars.all().length > 0 ? cars.all() : listed()).map(car => ({
+    number: car.number,
+    ...personOf(topics.DriverList?.[car.number]),
+    gridPosition: gridPositionOf(car, state),
   }));
 };

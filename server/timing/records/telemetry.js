@@ -1,6 +1,6 @@
 import {median} from '../maths.js';
 import {createCarData} from './carData.js';
-import {LATE_MS} from './carLog.js';
+import {LATE_MS} from '../state/carLog.js';
 import {MAX_SILENCE_MS, placeOnLap, traceOf} from './lapTrace.js';
 import {encodeTelemetry} from './telemetryCodec.js';
 
@@ -10,7 +10,7 @@ const MAX_DRIFT = 0.25;
 /** The stretch of time that a lap's telemetry covers; `from` is null when that is not known. */
 const windowOf = (lap, before, startT) => {
   const end = {to: lap.endedAt, endsOnLine: lap.crossedAt !== null};
-  if (lap.timeMs && lap.crossedAt) {
+  if (lap.timeMs && !lap.timeEstimated && lap.crossedAt) {
     return {...end, from: lap.crossedAt - lap.timeMs, startsOnLine: lap.lap > 1};
   }
   if (lap.pitOut) return {...end, from: lap.leftPitAt, startsOnLine: false};

@@ -8,8 +8,8 @@ const OVERDUE_MS = 1500;
 
 /** The colours of the lap that a car is on. They stay up from the line to the next crossing. */
 export const coloursOf = (car, {count}) => {
-  if (car.inPit) return [];
-  const reached = car.pitAt > car.way.passedAt ? -1 : (car.way.miniSector ?? -1);
+  if (car.facts.inPit) return [];
+  const reached = car.facts.pitAt > car.way.passedAt ? -1 : (car.way.miniSector ?? -1);
   const colours = [];
   for (let index = 0; index < count; index++) {
     colours.push(index <= reached ? colourOf(car.statuses[index]) : 'none');
@@ -22,9 +22,9 @@ export const isOnFastLap = (car, t, {pace, bestLapMs}) => {
   const {way} = car;
   const done = way.miniSector + 1;
   // Any lap after a fast one is quick for its first mini-sector.
-  if (car.inPit || done < 2 || !(done < pace.durations?.length)) return false;
+  if (car.facts.inPit || done < 2 || !(done < pace.durations?.length)) return false;
   const startedAt = way.timeAt(way.passed - done);
-  if (!(startedAt > car.pitAt)) return false;
+  if (!(startedAt > car.facts.pitAt)) return false;
   const slowing = Math.max(1, bestLapMs / pace.lapMs);
   const allowedMs = upTo => sum(pace.durations.slice(0, upTo)) * slowing * FAST_WITHIN + SLACK_MS;
   return (

@@ -1,37 +1,42 @@
-import {sum} from '../maths.js';
+/*
+ * A race's gaps. Each car is timed against one just ahead, where the times are freshest, and its gap
+ * to the leader is the sum of those. An interval is the difference of two gaps, so the two agree.
+ */
 import {isTimed} from './car.js';
+import {keepInOrder} from './inOrder.js';
 
 // The feed's gap is to the millisecond, but may be a lap old or belong to another pair of cars.
 const FEED_ARRIVES_WITHIN_MS = 500;
-const FEED_AGREES_WITHIN_MS = 1000;
+const FEED_AGREES_WITHIN_MS = 500;
 const LONGEST_MINI_SECTOR_MS = 10_000;
 const JUST_PASSED_MS = 1000;
 
+const hasFinished = car => car.state === 'finished';
+
 /** The last crossing that counts: gaps stay as they were at the flag. */
-const lastOf = car => (car.finishedOn ?? car.way).passed;
+const lastOf = car => (hasFinished(car) ? car.linePassed : car.way.passed);
 
 const differenceAt = (passed, car, ahead) => car.way.timeAt(passed) - ahead.way.timeAt(passed);
 
-/** The latest crossing, within a lap, that a car made at least `leastMs` after the one ahead. */
-const commonCrossing = (car, ahead, count, leastMs) => {
-  if (!isTimed(car) || !isTimed(ahead) || lastOf(car) === null || lastOf(ahead) === null)
+/** The latest crossing, within a lap, that both cars were seen to make. */
+const commonCrossing = (car, ahead, count) => {
+  if (!isTimed(car) || !isTimed(ahead) || lastOf(car) === null || lastOf(ahead) === null) {
     return null;
+  }
   const latest = Math.min(lastOf(car), lastOf(ahead));
   for (let passed = latest; passed >= latest - count; passed--) {
-    if (differenceAt(passed, car, ahead) >= leastMs) return passed;
+    if (!Number.isNaN(differenceAt(passed, car, ahead))) return passed;
   }
   return null;
 };
 
-/** The gap at the latest common crossing, which is negative if the car was in front there. */
-const gapOf = (car, ahead, fed, count) => {
-  const passed = commonCrossing(car, ahead, count, -Infinity);
-  if (passed === null) return fed.ms;
+/** The interval at a crossing, which is negative if the car was in front there. */
+const intervalAt = (passed, car, ahead) => {
   const timedMs = differenceAt(passed, car, ahead);
-  if (fed.ms === null || fed.at < car.way.timeAt(passed) - FEED_ARRIVES_WITHIN_MS) return timedMs;
-  // After the flag the feed's figure may hold a penalty, as its order does.
-  if (car.finishedOn) return fed.ms;
-  return timedMs >= 0 && Math.abs(fed.ms - timedMs) < FEED_AGREES_WITHIN_MS ? fed.ms : timedMs;
+  const fed = car.facts.interval;
+  const isFresh = fed.ms !== null && fed.at >= car.way.timeAt(passed) - FEED_ARRIVES_WITHIN_MS;
+  const agrees = timedMs >= 0 && Math.abs(fed.ms - timedMs) < FEED_AGREES_WITHIN_MS;
+  return isFresh && agrees ? fed.ms : timedMs;
 };
 
 /** How long ago the car ahead made the crossing that an overtaken car has yet to make. */
@@ -40,78 +45,95 @@ const overdueMs = (car, ahead, t) => {
   return Math.max(0, until - ahead.way.timeAt(lastOf(car) + 1) || 0);
 };
 
+/** Whether a car's gap may have grown by a stop since it made a crossing. */
+const hasPittedSince = (car, passed) =>
+  lastOf(car) > passed && (car.facts.inPit || car.facts.pitAt > car.way.timeAt(passed));
+
 /**
- * A car that was in front at the latest common crossing has since been overtaken, in the pits or on
- * the track. It is then as far behind as it is overdue.
+ * A car's gap to the leader at its last crossing, by way of the nearest car ahead that was there
+ * first and has lost no time since, in the pits or by being overtaken. Null if there is none.
  */
-const gapsOf = (car, {leader, ahead, aheadMs}, {t, count}) => {
-  const intervalMs = gapOf(car, ahead, car.fedInterval, count);
-  if (!(intervalMs < 0)) return [intervalMs, gapOf(car, leader, car.fedGap, count)];
-  const behindMs =
-    lastOf(ahead) > lastOf(car) ? overdueMs(car, ahead, t) : Math.min(-intervalMs, JUST_PASSED_MS);
-  return [behindMs, aheadMs === null ? null : aheadMs + behindMs];
+const gapByWayOf = (car, fronts) => {
+  const passed = isTimed(car) ? lastOf(car) : null;
+  for (let index = fronts.length - 1; index >= 0 && passed !== null; index--) {
+    const {car: front, gapMs, isOvertaken} = fronts[index];
+    if (gapMs === null || isOvertaken || !isTimed(front) || hasPittedSince(front, passed)) continue;
+    const isNext = index === fronts.length - 1;
+    const behindMs = (isNext ? intervalAt : differenceAt)(passed, car, front);
+    if (behindMs >= 0) return gapMs + behindMs;
+  }
+  return null;
+};
+
+const plus = (a, b) => (a === null || b === null ? null : a + b);
+
+/** `{intervalMs, gapMs, isOvertaken}` for a car on the road, given the same of the cars ahead. */
+const measure = (car, fronts, {t, count}) => {
+  const {car: ahead, gapMs: aheadMs} = fronts.at(-1);
+  const {gap, interval} = car.facts;
+  const passed = commonCrossing(car, ahead, count);
+  if (passed === null) {
+    const gapMs = gapByWayOf(car, fronts) ?? gap.ms ?? plus(aheadMs, interval.ms);
+    return {intervalMs: interval.ms, gapMs, isOvertaken: false};
+  }
+  const timedMs = intervalAt(passed, car, ahead);
+  // It was in front there and has been passed since, so it is as far behind as it is overdue.
+  const isOvertaken = timedMs < 0 && lastOf(ahead) > lastOf(car);
+  const justPassedMs = timedMs < 0 ? Math.min(-timedMs, JUST_PASSED_MS) : timedMs;
+  const intervalMs = isOvertaken ? overdueMs(car, ahead, t) : justPassedMs;
+  const byWayMs = isOvertaken ? null : gapByWayOf(car, fronts);
+  return {intervalMs, gapMs: byWayMs ?? plus(aheadMs, intervalMs) ?? gap.ms, isOvertaken};
+};
+
+/** After the flag the feed's figures are official, and may hold a penalty as its order does. */
+const officialGapOf = ({facts}, above) => {
+  const isFinal = ({ms, at}) => ms !== null && at >= facts.lineAt - FEED_ARRIVES_WITHIN_MS;
+  if (isFinal(facts.gap)) return facts.gap.ms;
+  return isFinal(facts.interval) ? plus(above.gapToLeaderMs, facts.interval.ms) : null;
 };
 
 const lapsDown = (car, leader, count) => {
-  if (!isTimed(car) || !isTimed(leader)) return car.fedGap.laps;
-  if (car.finishedOn) return Math.max(0, leader.laps - car.laps);
-  const leaderWasFirst = leader.way.passedAt <= car.way.passedAt;
+  if (!isTimed(car) || !isTimed(leader)) return car.facts.gap.laps;
+  if (hasFinished(car)) return Math.max(0, leader.facts.laps - car.facts.laps);
+  const leaderWasFirst = hasFinished(leader) || leader.way.passedAt <= car.way.passedAt;
   const behind = leader.way.passed - car.way.passed - (leaderWasFirst ? 0 : 1);
-  return Math.max(0, Math.floor(behind / count));
-};
-
-/** The most rows that can be picked, in order, with gaps to the leader that never fall. */
-const longestRising = rows => {
-  const chains = [];
-  for (const row of rows) {
-    const length =
-      chains.findLastIndex(chain => chain.at(-1).gapToLeaderMs <= row.gapToLeaderMs) + 1;
-    if (row.gapToLeaderMs >= 0) chains[length] = [...(chains[length - 1] ?? []), row];
-  }
-  return chains.at(-1);
-};
-
-/** Puts rows between the gaps of their neighbours, in proportion to their intervals. */
-const spread = (rows, fromMs, next) => {
-  const intervals = [...rows, next].map(row => Math.max(1, row?.gapToAheadMs ?? 0));
-  const scale = next ? Math.min(1, (next.gapToLeaderMs - fromMs) / sum(intervals)) : 1;
-  rows.forEach((row, index) => {
-    row.gapToLeaderMs = fromMs + Math.round(sum(intervals.slice(0, index + 1)) * scale);
-  });
-};
-
-/** Gaps taken at different crossings run against the order for a moment, as around a stop. */
-const keepInOrder = rows => {
-  if (!rows.some((row, index) => row.gapToLeaderMs < rows[index - 1]?.gapToLeaderMs)) return;
-  let from = 0;
-  for (const next of [...longestRising(rows).slice(1), null]) {
-    const to = next ? rows.indexOf(next) : rows.length;
-    if (to > from + 1) spread(rows.slice(from + 1, to), rows[from].gapToLeaderMs, next);
-    from = to;
-  }
+  const laps = Math.max(0, Math.floor(behind / count));
+  return hasFinished(leader) ? Math.min(laps, leader.facts.laps - car.facts.laps) : laps;
 };
 
 /** Fills in the gaps of a race, given its cars and their rows in order. Cars that are out have none. */
 export const addRaceGaps = (cars, rows, now) => {
-  let front = null;
+  const fronts = [];
+  const running = [];
   rows.forEach((row, index) => {
     const car = cars[index];
-    if (row.state !== 'notStarted') row.lapsDown = lapsDown(car, cars[0], now.count);
+    if (row.state !== 'notStarted') row.lapsDown = Math.max(0, lapsDown(car, cars[0], now.count));
     if (row.state !== 'running' && row.state !== 'finished') return;
-    [row.gapToAheadMs, row.gapToLeaderMs] = front ? gapsOf(car, front, now) : [null, 0];
-    front = {leader: front?.leader ?? car, ahead: car, aheadMs: row.gapToLeaderMs};
+    const above = running.at(-1);
+    const {intervalMs, gapMs, isOvertaken} = above
+      ? measure(car, fronts, now)
+      : {intervalMs: null, gapMs: 0, isOvertaken: false};
+    row.gapToAheadMs = intervalMs;
+    row.gapToLeaderMs = (above && hasFinished(car) ? officialGapOf(car, above) : null) ?? gapMs;
+    fronts.push({car, gapMs, isOvertaken});
+    running.push(row);
   });
-  keepInOrder(rows.filter(row => row.gapToLeaderMs !== null));
+  keepInOrder(running.filter(row => row.gapToLeaderMs !== null));
+  running.forEach((row, index) => {
+    const aheadMs = running[index - 1]?.gapToLeaderMs ?? null;
+    if (aheadMs !== null && row.gapToLeaderMs !== null)
+      row.gapToAheadMs = row.gapToLeaderMs - aheadMs;
+  });
 };
 
-const bestLapGap = (car, other) => {
-  const isComparable = car.bestLapMs && other?.bestLapMs && car.bestLapPart === other.bestLapPart;
-  return isComparable ? Math.max(0, car.bestLapMs - other.bestLapMs) : null;
+const bestLapGap = (best, other) => {
+  const isComparable = best?.timeMs && other?.timeMs && best.qSegment === other.qSegment;
+  return isComparable ? Math.max(0, best.timeMs - other.timeMs) : null;
 };
 
 /** Outside races, gaps are between best laps of the same part. */
-export const addBestLapGaps = (cars, rows) =>
+export const addBestLapGaps = (bests, rows) =>
   rows.forEach((row, index) => {
-    row.gapToAheadMs = bestLapGap(cars[index], cars[index - 1]);
-    row.gapToLeaderMs = bestLapGap(cars[index], cars[0]);
+    row.gapToAheadMs = bestLapGap(bests[index], bests[index - 1]);
+    row.gapToLeaderMs = bestLapGap(bests[index], bests[0]);
   });

@@ -6,36 +6,16 @@ const LOOKS_BACK = 6;
 // A car that seems this far ahead of where the feed has it has more likely been counted a lap out.
 const LONGEST_LEAD_MS = 45_000;
 
-const byProgress = (a, b) => b.laps - a.laps || a.lineAt - b.lineAt || a.fedGap.ms - b.fedGap.ms;
-const byBestLap = (a, b) => (a.bestLapMs ?? Infinity) - (b.bestLapMs ?? Infinity) || 0;
-
-/**
- * The feed's order. It sends a position only when that changes, so without a snapshot some cars
- * have none: they fill the free positions on merit.
- */
-export const fedOrderOf = ({cars, session}) => {
-  const byMerit = session.isRace ? byProgress : byBestLap;
-  const placed = [];
-  const unplaced = [];
-  for (const car of cars.values()) (car.position ? placed : unplaced).push(car);
-  unplaced.sort(byMerit);
-  const order = [];
-  for (const car of placed.sort((a, b) => a.position - b.position || byMerit(a, b))) {
-    while (unplaced.length > 0 && order.length + 1 < car.position) order.push(unplaced.shift());
-    order.push(car);
-  }
-  return order.concat(unplaced);
-};
-
-/** Whether a car beat the other to its latest crossings, since the feed last put it behind. */
+/** Whether a car beat the other to its latest crossings, since the feed last put or timed it behind. */
 const hasPassed = (car, other) => {
-  if (car.state !== 'running' || other.finishedOn || !isTimed(car) || !other.countsLaps)
+  if (car.state !== 'running' || other.state === 'finished' || !isTimed(car) || !other.countsLaps)
     return false;
   const {way} = car;
   const reached = other.way.passed ?? -1;
   const leadAt = passed =>
     (passed > reached ? Infinity : other.way.timeAt(passed)) - way.timeAt(passed);
-  const demotedAt = Math.min(car.lostPlaceAt, other.gainedPlaceAt);
+  const {lostPlaceAt, interval} = car.facts;
+  const demotedAt = Math.max(Math.min(lostPlaceAt, other.facts.gainedPlaceAt), interval.at);
   let led = 0;
   for (let passed = way.passed; passed > way.passed - LOOKS_BACK; passed--) {
     if (leadAt(passed) < 0 || way.timeAt(passed) <= demotedAt) return false;

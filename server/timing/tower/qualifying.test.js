@@ -7,7 +7,7 @@ import {columns, instant, sent, shown, status, timing} from '../../../test/suppo
 const best = (seconds, number, lapS, more) =>
   timing(seconds, {BestLapTimes: {0: shown(lapS)}, ...more}, number);
 
-test('L1: the cut is read from the feed, so P16 is safe among 22 cars and out among 20', () => {
+test('the cut is read from the feed, so P16 is safe among 22 cars and out among 20', () => {
   const cutsOf = NoEntries => {
     const parts = [2, 3].map(SessionPart => sent(SessionPart, 'TimingData', {SessionPart}));
     const {at} = watched('Q', [entered([1], {SessionPart: 1, NoEntries}), parts]);
@@ -17,7 +17,7 @@ test('L1: the cut is read from the feed, so P16 is safe among 22 cars and out am
   assert.deepEqual(cutsOf([20, 15, 10]), [15, 10, null]);
 });
 
-test('L2: a lap that ends 70 s after the flag counts, and the end of Q1 is only a break', () => {
+test('a lap that ends 70 s after the flag counts, and the end of Q1 is only a break', () => {
   const {at} = watched('Q', [
     [entered([1, 2], {SessionPart: 1}), heartbeats(1200)],
     [status(0, 'Started'), best(500, 1, 80), best(510, 2, 81), status(1080, 'Finished')],

@@ -39,7 +39,7 @@ test("the feed's own gap is used while it is fresh and agrees with the crossings
   );
 });
 
-test('L5: two lapped cars 0.6 s apart have that gap, and are a battle', () => {
+test('two lapped cars 0.6 s apart have that gap, and are a battle', () => {
   const cars = [
     {number: 1, laps: 8},
     {number: 2, lapS: 80, laps: 6},
@@ -57,7 +57,7 @@ test('L5: two lapped cars 0.6 s apart have that gap, and are a battle', () => {
   assert.deepEqual(findBattles(frame), [[2, 3]]);
 });
 
-test('L5: the leader 0.6 s behind a backmarker is no battle, and has not lapped it', () => {
+test('the leader 0.6 s behind a backmarker is no battle, and has not lapped it', () => {
   const cars = [
     {number: 1, laps: 4},
     {number: 2, start: 59.4, laps: 3},
@@ -67,7 +67,7 @@ test('L5: the leader 0.6 s behind a backmarker is no battle, and has not lapped 
   assert.deepEqual(findBattles(frame), []);
 });
 
-test('L7: a car that never started is behind every running car, and has no dot', () => {
+test('a car that never started is behind every running car, and has no dot', () => {
   const cars = [
     {number: 1, laps: 0},
     {number: 2, laps: 4},
@@ -87,7 +87,7 @@ test('L7: a car that never started is behind every running car, and has no dot',
   }
 });
 
-test('L8: cars reordered in the pit lane under a red flag stay as the feed has them', () => {
+test('cars reordered in the pit lane under a red flag stay as the feed has them', () => {
   const cars = [1, 2, 3].map(number => ({number, start: number, laps: 1.95}));
   const {at} = watched('Race', [
     raced(cars),
@@ -105,7 +105,7 @@ test('L8: cars reordered in the pit lane under a red flag stay as the feed has t
   assert.deepEqual(columns(at(590).cars, 'state', 'path'), new Array(3).fill(['running', 'pit']));
 });
 
-test('L9: a delayed start has a frame every second, and each says that it has not started', () => {
+test('a delayed start has a frame every second, and each says that it has not started', () => {
   const beats = Array.from({length: 80}, (_, beat) => sent(beat * 15, 'Heartbeat', {}));
   const {frames} = watched('Race', [entered([1, 2]), status(-10, 'Inactive'), beats]);
   assert.equal(frames.length, 1196);

@@ -1,33 +1,50 @@
+import {inTimingOrder} from '../state/order.js';
 import {coloursOf, isOnFastLap} from './fastLap.js';
 import {addBestLapGaps, addRaceGaps} from './gaps.js';
-import {fedOrderOf, withOvertakes} from './order.js';
-import {noteFinishers, startRankOf, stateOf} from './states.js';
+import {withOvertakes} from './order.js';
+import {bestOf, lastLapMsOf, sectorsOf} from './shownLaps.js';
+import {followState, startRankOf} from './states.js';
 
-const lapOf = (car, session) => {
-  const laps = car.laps ?? 0;
+const lapOf = ({state, facts}, session) => {
+  const laps = facts.laps ?? 0;
+  if (state === 'notStarted') return 0;
+  const isRacing = session.isRace && state !== 'finished' && session.phase !== 'notStarted';
   // In races the feed counts laps done, and otherwise laps begun.
-  return session.isRace && !car.finishedOn && session.phase !== 'notStarted' ? laps + 1 : laps;
+  return isRacing && laps !== session.totalLaps() ? laps + 1 : laps;
 };
 
-const rowOf = (car, {session, layout}) => ({
-  number: car.number,
-  place: null,
-  path: car.inPit ? 'pit' : 'track',
-  state: car.state,
-  lap: car.state === 'notStarted' ? 0 : lapOf(car, session),
-  miniSector: car.way.miniSector,
-  gapToAheadMs: null,
-  gapToLeaderMs: null,
-  lapsDown: 0,
-  lastLapMs: car.lastLapMs,
-  bestLapMs: car.bestLapMs,
-  compound: car.compound,
-  tyreAge: car.tyreAge,
-  stops: car.stops,
-  onFastLap: false,
-  segments: session.isRace ? [] : coloursOf(car, layout),
-  crossings: car.way.takeFresh(),
-});
+const pathOf = car => {
+  if (car.garagedOnLap !== null) return 'garage';
+  return car.facts.inPit ? 'pit' : 'track';
+};
+
+const rowOf = (car, {state, session, layout}) => {
+  const {facts} = car;
+  const {laps, stints, stopCount} = facts.sheet.read();
+  const tyres = stints.at(-1);
+  const compound = tyres?.compound ?? null;
+  return {
+    number: car.number,
+    place: null,
+    path: pathOf(car),
+    state: car.state,
+    lap: lapOf(car, session),
+    miniSector: car.way.miniSector,
+    gapToAheadMs: null,
+    gapToLeaderMs: null,
+    lapsDown: 0,
+    lastLapMs: lastLapMsOf(facts, state),
+    bestLapMs: bestOf(facts, session)?.timeMs ?? null,
+    compound,
+    tyreAge: compound && tyres.startAge + Math.max(0, (laps.at(-1)?.lap ?? 0) + 1 - tyres.fromLap),
+    stops: stopCount,
+    onFastLap: false,
+    segments: session.isRace ? [] : coloursOf(car, layout),
+    crossings: car.way.takeFresh(),
+    sectorsMs: session.isRace ? [] : sectorsOf(facts),
+    heading: null,
+  };
+};
 
 const raceRows = (order, t, field) => {
   const {session, layout} = field;
@@ -41,10 +58,14 @@ const raceRows = (order, t, field) => {
 };
 
 const bestLapRows = (cars, t, field) => {
+  const {session} = field;
   const rows = cars.map(car => rowOf(car, field));
-  addBestLapGaps(cars, rows);
-  if (field.session.isSuspended()) return rows;
-  const par = {pace: field.pace, bestLapMs: cars[0]?.bestLapMs};
+  addBestLapGaps(
+    cars.map(car => bestOf(car.facts, session)),
+    rows,
+  );
+  if (session.isSuspended()) return rows;
+  const par = {pace: field.pace, bestLapMs: rows[0]?.bestLapMs};
   rows.forEach((row, index) => {
     row.onFastLap = isOnFastLap(cars[index], t, par);
   });
@@ -53,9 +74,8 @@ const bestLapRows = (cars, t, field) => {
 
 /** A frame's cars as they stand now, in order, still without places. */
 export const rowsAt = (t, field) => {
-  const {session} = field;
-  const order = fedOrderOf(field);
-  if (session.isRace) noteFinishers(order, session);
-  for (const car of order) car.state = stateOf(car, t, field);
+  const {state, session, cars} = field;
+  const order = inTimingOrder(state.cars.all(), session).map(({number}) => cars.get(number));
+  for (const car of order) followState(car, {t, leaderLaps: order[0].facts.laps ?? 0}, field);
   return (session.isRace ? raceRows : bestLapRows)(order, t, field);
 };

@@ -1,60 +1,88 @@
 import {GRID_MINI_SECTORS} from './segments.js';
 
-// Timing sets `Stopped` and `Retired` on cars that go on, so they count only while a car is silent.
+// Timing calls cars stopped or retired that go on, so that counts only while a car is silent.
 const SILENT_MS = 20_000;
-const RETIRED_AFTER_MS = 180_000;
+// Timing takes a minute or more to say it. No mini-sector takes this long, even behind a safety car.
+const STILL_S = 35;
+const FIELD_MOVES_WITHIN_MS = 2000;
+const RETIRED_AFTER_MS = 120_000;
+const INTO_GARAGE_MS = 75_000;
+// Cars have come back from the garage 26 laps down.
+const GARAGED_FOR_GOOD_LAPS = 30;
 const LEAVES_GRID_WITHIN_MS = 45_000;
 // Long enough for the last of a field that follows a safety car out.
 const LEAVES_PITS_WITHIN_MS = 150_000;
 const FIRST_CROSSING_WITHIN_MS = 20_000;
 const STRANDED_MS = 300_000;
-// The winner's crossing and the status that announces the flag come in either order.
-const FLAG_ARRIVES_WITHIN_MS = 10_000;
 
-/** Notes which cars, given in order, have taken the chequered flag. */
-export const noteFinishers = (cars, {chequeredAt}) => {
-  const [leader] = cars;
-  if (chequeredAt === null || !leader) return;
-  const flagAt = Math.min(
-    ...cars.map(car => car.finishedOn?.at ?? (car === leader ? car.lineAt : Infinity)),
-  );
-  if (flagAt < chequeredAt - FLAG_ARRIVES_WITHIN_MS) return;
-  for (const car of cars) {
-    if (car.finishedOn || car.lineAt < flagAt) continue;
-    car.finishedOn = {at: car.lineAt, passed: car.linePassed};
-  }
-};
-
-const hasSetOff = (car, {runningFrom}) =>
-  car.laps > 0 || Math.max(car.way.passedAt, car.inPit ? -Infinity : car.pitAt) > runningFrom;
+const hasSetOff = ({facts, way}, {runningFrom}) =>
+  facts.tookStart || Math.max(way.passedAt, facts.inPit ? -Infinity : facts.pitAt) > runningFrom;
 
 /** 0 for a car that is racing, 1 for one left on the grid or in the pits, and 2 for a non-starter. */
 export const startRankOf = (car, t, session) => {
   if (car.state === 'notStarted') return 2;
   if (session.lightsOutAt === null || hasSetOff(car, session)) return 0;
-  return car.inPit || t - session.lightsOutAt > FIRST_CROSSING_WITHIN_MS ? 1 : 0;
+  return car.facts.inPit || t - session.lightsOutAt > FIRST_CROSSING_WITHIN_MS ? 1 : 0;
 };
 
+const isOffGrid = ({way: {miniSector}}, {count}) =>
+  miniSector > 1 && miniSector < count - GRID_MINI_SECTORS;
+
 const missedTheStart = (car, t, {session, layout}) => {
-  if (hasSetOff(car, session)) return false;
-  if (car.stopped || car.retired) return true;
+  const {facts, way} = car;
+  if (facts.isCalledOut) return true;
   if (layout.count === 0 || session.runningFrom === null) return false;
-  const {passedAt, miniSector} = car.way;
-  const isOffGrid = miniSector > 1 && miniSector < layout.count - GRID_MINI_SECTORS;
-  if (isOffGrid && Number.isFinite(passedAt) && t - passedAt > STRANDED_MS) return true;
-  const isOnGrid = session.lightsOutAt !== null && car.position !== null && !car.inPit;
+  const isStranded = Number.isFinite(way.passedAt) && t - way.passedAt > STRANDED_MS;
+  if (isStranded && isOffGrid(car, layout)) return true;
+  const isOnGrid = session.lightsOutAt !== null && facts.position !== null && !facts.inPit;
   return t - session.runningFrom > (isOnGrid ? LEAVES_GRID_WITHIN_MS : LEAVES_PITS_WITHIN_MS);
 };
 
-export const stateOf = (car, t, field) => {
+const silenceOf = ({way, facts}, t) =>
+  t - Math.max(way.passedAt, facts.lineAt, facts.inPit ? -Infinity : facts.pitAt);
+
+const isCalledAndSilent = (car, t) => car.facts.isCalledOut && silenceOf(car, t) > SILENT_MS;
+
+/** Under a red flag, and until the restart has emptied it, cars wait in the lane for any time. */
+const hasGoneToGarage = (car, t, session) =>
+  isCalledAndSilent(car, t) ||
+  (!session.isSuspended() &&
+    t - car.facts.pitAt > INTO_GARAGE_MS &&
+    t - session.resumedAt > LEAVES_PITS_WITHIN_MS);
+
+/** A car in its garage may be mended, whatever timing calls it, so it is out only when that is too late. */
+const stateInPit = (car, {t, leaderLaps}, {session}) => {
+  if (hasGoneToGarage(car, t, session)) car.garagedOnLap ??= leaderLaps;
+  if (car.garagedOnLap === null) return 'running';
+  const isOver = session.chequeredAt !== null || session.phase === 'final';
+  return isOver || leaderLaps - car.garagedOnLap >= GARAGED_FOR_GOOD_LAPS ? 'retired' : 'stopped';
+};
+
+const stateOnTrack = (car, {t}, {session, layout, movedAt}) => {
+  if (t - movedAt < FIELD_MOVES_WITHIN_MS && !session.isSuspended()) car.stillS++;
+  // On the grid, a car may be waiting for a restart.
+  const isParked = car.stillS > STILL_S && isOffGrid(car, layout);
+  if (!isParked && !isCalledAndSilent(car, t)) return 'running';
+  const isGone = car.facts.isCalledOut && silenceOf(car, t) > RETIRED_AFTER_MS;
+  return isGone || session.phase === 'final' ? 'retired' : 'stopped';
+};
+
+const stateOf = (car, now, field) => {
   const {session} = field;
-  if (car.knockedOut) return 'knockedOut';
-  if (car.finishedOn) return 'finished';
+  const {facts} = car;
+  if (facts.knockedOut) return 'knockedOut';
+  if (facts.finishedAt !== null) return 'finished';
   if (session.phase === 'notStarted') return 'running';
-  const silentMs = t - Math.max(car.way.passedAt, car.lineAt);
-  const hasStopped = (car.stopped || car.retired) && silentMs > SILENT_MS;
-  if (!session.isRace) return hasStopped && !car.inPit ? 'stopped' : 'running';
-  if (missedTheStart(car, t, field)) return session.wasJoinedBlind() ? 'retired' : 'notStarted';
-  if (!hasStopped) return 'running';
-  return car.retired || silentMs > RETIRED_AFTER_MS ? 'retired' : 'stopped';
+  if (!session.isRace) return isCalledAndSilent(car, now.t) && !facts.inPit ? 'stopped' : 'running';
+  // The lorry that recovers a car may take it over the timing loops.
+  if (car.state === 'retired' && facts.isCalledOut) return 'retired';
+  if (hasSetOff(car, session)) return (facts.inPit ? stateInPit : stateOnTrack)(car, now, field);
+  if (!missedTheStart(car, now.t, field)) return 'running';
+  return session.wasJoinedBlind() ? 'retired' : 'notStarted';
+};
+
+/** Sets a car's state at `now`, which is `{t, leaderLaps}`. Call it once for each second. */
+export const followState = (car, now, field) => {
+  if (!car.facts.inPit) car.garagedOnLap = null;
+  car.state = stateOf(car, now, field);
 };

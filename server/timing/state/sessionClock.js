@@ -11,7 +11,7 @@ const wholeSeconds = ms => Math.max(0, Math.round(ms / 1000)) * 1000;
  * The time left: the feed's clock or, without one, the regulation length less the time run. A red
  * flag stops that clock in qualifying, and not in practice.
  */
-export const createSessionClock = ({type, state}) => {
+export const createSessionClock = ({type, topics}) => {
   const lengths = PART_MINUTES[type] ?? [];
   let runMs = 0;
   let runningSince = null;
@@ -24,7 +24,7 @@ export const createSessionClock = ({type, state}) => {
   };
 
   const feedClockAt = t => {
-    const clock = state.ExtrapolatedClock;
+    const clock = topics.ExtrapolatedClock;
     const remainingMs = parseDuration(textOf(clock?.Remaining));
     if (remainingMs === null || remainingMs > LONGEST_MS) return NaN;
     return remainingMs - (clock.Extrapolating === true ? Math.max(0, t - parseUtc(clock.Utc)) : 0);

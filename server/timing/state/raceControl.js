@@ -28,6 +28,7 @@ export const createRaceControl = () => {
   const messages = new Map();
   const rulings = [];
   let calledOff = false;
+  let inOrder = null;
 
   const add = (item, time) => {
     const text = textOf(item?.Message);
@@ -38,8 +39,12 @@ export const createRaceControl = () => {
       lap: countOf(item.Lap),
       category: textOf(item.Category) ?? 'Other',
       flag: textOf(item.Flag),
+      scope: textOf(item.Scope),
+      sector: countOf(item.Sector),
+      number: countOf(item.RacingNumber),
       text,
     });
+    inOrder = null;
     const ruling = rulingOf(text);
     if (ruling) rulings.push(ruling);
     calledOff ||= CANCELLATION.test(text);
@@ -49,7 +54,8 @@ export const createRaceControl = () => {
     push: ({topic, data, time}) => {
       if (topic === 'RaceControlMessages') itemsOf(data.Messages).forEach(item => add(item, time));
     },
-    messages: () => [...messages.values()].sort((a, b) => a.t - b.t),
+    /** `{t, lap, category, flag, scope, sector, number, text}`; a new list whenever one is added. */
+    messages: () => (inOrder ??= [...messages.values()].sort((a, b) => a.t - b.t)),
     rulingsFor: number => rulings.filter(ruling => ruling.number === number),
     isCalledOff: () => calledOff,
   };

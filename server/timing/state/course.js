@@ -28,6 +28,8 @@ export const createCourse = () => {
   const flags = createHistory();
   const leaderLaps = createHistory();
   let finalised = false;
+  let startT = null;
+  let isOver = false;
 
   const noteStatus = (t, status, {isChange = true} = {}) => {
     // Whatever else is unknown, nothing was running before the first start that was seen.
@@ -46,10 +48,13 @@ export const createCourse = () => {
   };
 
   const push = ({topic, data, time, snapshot}) => {
+    if (topic === 'TimingData') return;
     if (topic === 'SessionStatus') noteStatus(time, data.Status, {isChange: !snapshot});
     if (topic === 'TrackStatus') flags.note(time, flagBy('code', countOf(data.Status)));
     if (topic === 'LapCount') noteLap(time, data.CurrentLap);
     if (topic === 'SessionData') noteSeries(data);
+    startT = findStart();
+    isOver = ['Finalised', 'Ends'].includes(statuses.at(Infinity));
   };
 
   const lapAt = time => {
@@ -58,13 +63,13 @@ export const createCourse = () => {
   };
 
   /** Null when the only start seen is a restart, as in a race joined under a red flag. */
-  const startT = () => {
+  const findStart = () => {
     const start = statuses.list().find(({value}) => value === 'Started');
     return start && (lapAt(start.t) ?? 1) === 1 ? start.t : null;
   };
 
   const isBeforeStart = time =>
-    startT() === null ? statuses.at(time) === 'Inactive' && !(lapAt(time) > 1) : time < startT();
+    startT === null ? statuses.at(time) === 'Inactive' && !(lapAt(time) > 1) : time < startT;
 
   const flagPeriod = ({t: from, value: flag}, next, now) => {
     const until = next?.t ?? now;
@@ -72,15 +77,22 @@ export const createCourse = () => {
     return {flag, from, to: next?.t ?? null, fromLap, toLap: next ? toLap : null};
   };
 
-  const isOver = () => ['Finalised', 'Ends'].includes(statuses.at(Infinity));
+  const lastTimeOf = status => statuses.list().findLast(({value}) => value === status)?.t ?? null;
 
   return {
     push,
-    startT,
+    startT: () => startT,
     isBeforeStart,
-    isOver,
-    isFinal: () => finalised && isOver(),
-    finishT: () => statuses.list().findLast(({value}) => value === 'Finished')?.t ?? null,
+    isOver: () => isOver,
+    isFinal: () => finalised && isOver,
+    finishT: () => lastTimeOf('Finished'),
+    /** Whether the session, or its part, has had its chequered flag. */
+    hasFlagFallen: () => lastTimeOf('Finished') > lastTimeOf('Started'),
+    isSuspendedAt: time =>
+      flags.at(time) === 'red' || ['Aborted', 'Inactive'].includes(statuses.at(time)),
+    /** How often it was stopped once under way. */
+    suspensions: () =>
+      statuses.list().filter(({t, value}) => value === 'Aborted' && !isBeforeStart(t)).length,
     statusAt: statuses.at,
     flagAt: flags.at,
     flagPeriods: now =>

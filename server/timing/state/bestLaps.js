@@ -26,20 +26,34 @@ const ruledLap = (laps, ruling, type) => {
   return candidates.find(({lap}) => lap === number) ?? (ruling.timeMs ? candidates[0] : null);
 };
 
+/** Each lap that race control has ruled on, and whether its last word was to delete it. */
+const verdictsOn = (laps, {type, rulings}) =>
+  new Map(rulings.map(ruling => [ruledLap(laps, ruling, type), ruling.deleted]));
+
+/** Timing can miss that race control has reinstated a lap. A best that it missed `isReinstated`. */
+export const withReinstated = (bests, laps, session) => {
+  if (session.rulings.every(ruling => ruling.deleted)) return bests;
+  const reinstated = [...verdictsOn(laps, session)]
+    .filter(([lap, deleted]) => !deleted && lap?.timeMs && !lap.pitIn && !lap.pitOut)
+    .map(([{qSegment, timeMs, lap}]) => ({qSegment, timeMs, lap, isReinstated: true}))
+    .sort((a, b) => a.timeMs - b.timeMs);
+  const beats = best => lap =>
+    lap.qSegment === best.qSegment && lap.timeMs < (best.timeMs ?? Infinity);
+  return bests.map(best => reinstated.find(beats(best)) ?? best);
+};
+
 /**
- * The laps of one car that do not count. Race control's rulings apply in order, and then timing's
+ * The laps of one car that do not count. Race control's rulings apply in order, and then the car's
  * best has the last word: that lap counts, and no quicker one does. A lap that ended after
  * `settledAt` may be a new best that timing has yet to send.
  */
-export const deletedLaps = (laps, {type, rulings, bests, settledAt}) => {
-  const deleted = new Set();
-  for (const ruling of rulings) {
-    const lap = ruledLap(laps, ruling, type);
-    if (ruling.deleted) deleted.add(lap);
-    else deleted.delete(lap);
-  }
+export const deletedLaps = (laps, {bests, settledAt, ...session}) => {
+  const verdicts = verdictsOn(laps, session);
+  const deleted = new Set(laps.filter(lap => verdicts.get(lap)));
   for (const best of bests) {
-    const timed = laps.filter(lap => lap.timeMs !== null && lap.qSegment === best.qSegment);
+    const timed = laps.filter(
+      lap => lap.timeMs && !lap.timeEstimated && lap.qSegment === best.qSegment,
+    );
     const equal = timed.filter(lap => lap.timeMs === best.timeMs);
     if (equal.every(lap => deleted.has(lap))) deleted.delete(equal[0]);
     for (const lap of timed) {

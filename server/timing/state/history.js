@@ -17,5 +17,12 @@ export const createHistory = () => {
     return changes;
   };
 
-  return {note, list, at: time => list().findLast(change => change.t <= time)?.value ?? null};
+  const at = time => {
+    const all = list();
+    let index = all.length - 1;
+    while (index >= 0 && !(all[index].t <= time)) index--;
+    return index < 0 ? null : all[index].value;
+  };
+
+  return {note, list, at};
 };

@@ -1,4 +1,4 @@
-import {positionIn, snapshotTimes, timesIn} from './shownTimes.js';
+import {positionIn, snapshotTimes, speedsIn, timesIn} from './shownTimes.js';
 import {countOf, entriesOf} from '../values.js';
 
 /** How long after the event a time may still come. */
@@ -9,6 +9,7 @@ const blankEntry = lap => ({
   lap,
   times: {s1Ms: null, s2Ms: null, s3Ms: null, timeMs: null},
   arrivals: {},
+  speeds: null,
   part: null,
   position: null,
   countedAt: null,
@@ -50,11 +51,13 @@ const isOfLaterLap = ({times, arrivals}, {field, ms, time, lapBeganAt}) => {
  */
 export class CarLog {
   #race;
-  #entries = new Map();
+  #entries = [];
   #open = blankEntry(null);
   #countedAt = null;
   #isUnderWay = true;
   #visit = null;
+  #changedFrom = Infinity;
+  #countedVisits = 0;
 
   /** The lap that the car is on by the feed's count, or null before any count. */
   currentLap = null;
@@ -62,15 +65,39 @@ export class CarLog {
   /** The feed's `BestLapTimes`, which it sometimes wipes by mistake between qualifying's parts. */
   segmentBests = {};
 
+  /** The visits to the pit lane that timing counted while the feed was not there. */
+  missedVisits = 0;
+
   constructor({race}) {
     this.#race = race;
   }
 
-  /** What is known of each lap up to the current one, in order. */
-  entries() {
-    return [...this.#entries.values()]
-      .filter(({lap}) => lap >= 1 && lap <= this.currentLap)
-      .sort((a, b) => a.lap - b.lap);
+  /** What is known of each lap from `from` to the current one, in order. */
+  entries(from = 1) {
+    return this.#entries.slice(Math.max(1, from), this.currentLap + 1).filter(Boolean);
+  }
+
+  /** The times so far of the lap that the car is on. */
+  openTimes() {
+    return this.#open.times;
+  }
+
+  /** The first lap that has changed since this was last asked; Infinity for none. */
+  takeChangedFrom() {
+    const lap = this.#changedFrom;
+    this.#changedFrom = Infinity;
+    return lap;
+  }
+
+  /** The laps on which tyres can be new: `outLaps`, and `unseenLaps`, whose start was missed. */
+  lapStarts() {
+    const starts = {outLaps: [], unseenLaps: []};
+    for (let lap = 2; lap <= this.currentLap; lap++) {
+      const before = this.#entries[lap - 1];
+      if (before?.visit || this.#entries[lap]?.leftPitAt) starts.outLaps.push(lap);
+      else if (!before?.countedAt) starts.unseenLaps.push(lap);
+    }
+    return starts;
   }
 
   /** Takes a partial update. `line` is the car's whole state with that update merged in. */
@@ -78,10 +105,12 @@ export class CarLog {
     if (update.InPit === true) this.#enterPit(time);
     if (countOf(update.NumberOfLaps) !== null) this.#count(line, time);
     if (update.InPit === false) this.#leavePit(time);
-    const times = timesIn(update);
+    if (update.NumberOfPitStops) this.#countVisits(line, 1);
+    const times = (update.Sectors || update.LastLapTime) && timesIn(update);
     for (const field in times) {
       if (times[field] !== null) this.#setTime(field, times[field], time);
     }
+    if (update.Speeds) this.#setSpeeds(speedsIn(update), time);
     if (update.BestLapTimes) this.#keepBests(update, line, update.LastLapTime?.Value === '');
     this.#open.part ??= part;
   }
@@ -89,6 +118,8 @@ export class CarLog {
   /** Takes a snapshot, which holds the latest times but not when they were set. */
   restore({line, part}) {
     this.#keepBests(line, line);
+    this.#countVisits(line, 0);
+    this.#touch(1);
     if (countOf(line.NumberOfLaps) === null) return;
     if (this.#lapOf(line) !== this.#open.lap) {
       this.#moveTo(this.#lapOf(line), null);
@@ -105,6 +136,25 @@ export class CarLog {
     if (previous.s3Ms) this.#previous().position ??= positionIn(line);
   }
 
+  #touch(lap) {
+    this.#changedFrom = Math.min(this.#changedFrom, lap ?? Infinity);
+  }
+
+  #countVisits(line, seen) {
+    const counted = countOf(line.NumberOfPitStops) ?? 0;
+    this.missedVisits += Math.max(0, counted - this.#countedVisits - seen);
+    this.#countedVisits = Math.max(this.#countedVisits, counted);
+  }
+
+  #setSpeeds(speeds, time) {
+    for (const trap in speeds) {
+      if (speeds[trap] === null) continue;
+      const entry = trap === 'fl' && this.#hasJustCounted(time) ? this.#previous() : this.#open;
+      entry.speeds = {...entry.speeds, [trap]: speeds[trap]};
+      this.#touch(entry.lap);
+    }
+  }
+
   #keepBests(update, line, isWipe = false) {
     for (const [index] of entriesOf(update.BestLapTimes)) {
       if (isWipe && this.segmentBests[index]) continue;
@@ -118,8 +168,7 @@ export class CarLog {
   }
 
   #entry(lap) {
-    if (!this.#entries.has(lap)) this.#entries.set(lap, blankEntry(lap));
-    return this.#entries.get(lap);
+    return lap < 1 ? blankEntry(lap) : (this.#entries[lap] ??= blankEntry(lap));
   }
 
   #previous() {
@@ -127,6 +176,7 @@ export class CarLog {
   }
 
   #moveTo(lap, time) {
+    this.#touch(Math.min(this.currentLap, lap) - 1);
     this.currentLap = lap;
     this.#open = this.#entry(lap);
     this.#countedAt = time;
@@ -150,6 +200,7 @@ export class CarLog {
     if (entry.times[field] === ms) return;
     entry.times[field] = ms;
     entry.arrivals[field] = time;
+    this.#touch(entry.lap);
   }
 
   #isLate(field, time) {
@@ -166,6 +217,7 @@ export class CarLog {
     } else if (visit?.outAt && countedAt === null && (field === 's1Ms' || field === 's2Ms')) {
       // The lap went on after the pit lane, so it began there: on the way to the grid, say.
       Object.assign(this.#open, {visit: null, leftPitAt: visit.outAt});
+      this.#touch(this.currentLap - 1);
     }
     return this.#open;
   }
@@ -175,10 +227,12 @@ export class CarLog {
     const isRepeat = entry.visit && (entry.countedAt !== null || entry.visit.outAt === null);
     if (!isRepeat) entry.visit = {inAt: time, outAt: null};
     this.#visit = entry.visit;
+    this.#touch(this.currentLap - 1);
   }
 
   #leavePit(time) {
     if (this.#visit) this.#visit.outAt ??= time;
     if (!this.#open.visit) this.#open.leftPitAt ??= time;
+    this.#touch(this.currentLap - 1);
   }
 }

@@ -8,9 +8,19 @@ export const timesIn = line => ({
   timeMs: durationOf(line.LastLapTime?.Value),
 });
 
+/** The trap speeds in an update to a car's timing line. */
+export const speedsIn = ({Speeds}) => ({
+  i1: countOf(Speeds.I1?.Value) || null,
+  i2: countOf(Speeds.I2?.Value) || null,
+  fl: countOf(Speeds.FL?.Value) || null,
+  st: countOf(Speeds.ST?.Value) || null,
+});
+
 /** Without a snapshot, a position that never changes is never sent, but the leader's gap tells. */
 export const positionIn = line =>
-  countOf(line.Position) || (textOf(line.GapToLeader)?.startsWith('LAP') ? 1 : null);
+  countOf(line.Position) ||
+  countOf(line.Line) ||
+  (textOf(line.GapToLeader)?.startsWith('LAP') ? 1 : null);
 
 /** Splits the times that a snapshot shows between the car's `current` and `previous` laps. */
 export const snapshotTimes = (line, {race}) => {

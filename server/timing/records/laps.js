@@ -1,0 +1,61 @@
+import {deletedLaps} from '../state/bestLaps.js';
+
+const UNSEEN_LAP = {
+  s1Ms: null,
+  s2Ms: null,
+  s3Ms: null,
+  speedsKph: null,
+  position: null,
+  pitIn: false,
+  pitOut: false,
+  endedAt: null,
+  crossedAt: null,
+  leftPitAt: null,
+  visit: null,
+};
+
+/** A best lap set before the recording began, or in a gap in it, is known by time and number. */
+const withUnseenBests = (laps, bests) => {
+  const byNumber = new Map(laps.map(lap => [lap.lap, lap]));
+  // A segment's best carries the number of an earlier, quicker lap, so the quickest goes first.
+  for (const {qSegment, timeMs, lap} of bests.toSorted((a, b) => a.timeMs - b.timeMs)) {
+    const isListed = laps.some(each => each.timeMs === timeMs && each.qSegment === qSegment);
+    const known = byNumber.get(lap);
+    if (timeMs && lap && !isListed && !known?.timeMs) {
+      byNumber.set(lap, {...UNSEEN_LAP, ...known, qSegment, timeMs, lap});
+    }
+  }
+  return [...byNumber.values()].sort((a, b) => a.lap - b.lap);
+};
+
+/** All that is known of a car's laps, each saying whether it was `deleted`. */
+export const lapsOf = (car, {type, control}, settledAt) => {
+  const {laps: seen, bests} = car.sheet.read();
+  const laps = withUnseenBests(seen, bests);
+  const rulings = control.rulingsFor(car.number);
+  const deleted = deletedLaps(laps, {type, rulings, bests, settledAt});
+  return laps.map(lap => ({...lap, deleted: deleted.has(lap)}));
+};
+
+/** A car's stints over the laps that it has done. */
+export const stintsOf = car => {
+  const {laps, stints} = car.sheet.read();
+  const lastLap = laps.at(-1)?.lap ?? 0;
+  return stints
+    .filter(({fromLap}) => fromLap <= lastLap)
+    .map(({compound, fromLap, startAge}, index, driven) => {
+      const toLap = index + 1 < driven.length ? driven[index + 1].fromLap - 1 : lastLap;
+      return {number: car.number, compound, fromLap, toLap, startAge};
+    });
+};
+
+/** A car's stops, with when it entered and left the lane and the tyres before and after. */
+export const pitVisitsOf = car => {
+  const {stops, stints} = car.sheet.read();
+  return stops.map(stop => ({
+    number: car.number,
+    ...stop,
+    oldCompound: stints.findLast(({fromLap}) => fromLap <= stop.lap)?.compound ?? null,
+    compound: stints.find(({fromLap}) => fromLap === stop.lap + 1)?.compound ?? null,
+  }));
+};
