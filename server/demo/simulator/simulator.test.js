@@ -3,6 +3,7 @@ import {hash} from 'node:crypto';
 import {describe, test} from 'node:test';
 import fc from 'fast-check';
 import {decodeFrame} from '../../../core/frameCodec.js';
+import {readControlText} from '../../../core/momentFinder/controlText.js';
 import {isRace} from '../../../core/sessions.js';
 import {decodeTelemetry} from '../../timing/records/telemetryCodec.js';
 import {FINISHED_SESSIONS, LIVE_RACE} from '../calendar.js';
@@ -12,7 +13,9 @@ import {CIRCUITS} from '../reference/index.js';
 import {simulateSession} from './index.js';
 
 const numbersOf = cars => cars.map(car => car.number);
-const lapFacts = ({lap, timeMs, deleted}) => ({lap, timeMs, deleted});
+const lapFacts = ({lap, timeMs, timeEstimated, deleted}) => {
+  return {lap, timeMs: timeEstimated ? null : timeMs, deleted};
+};
 
 const assertEngineAgrees = ({recording, truth}, type) => {
   assert.deepEqual(numbersOf(recording.outcome.classification), numbersOf(truth));
@@ -75,7 +78,29 @@ describe('the live race', () => {
     assert.ok(race.truth.every(car => car.retired || car.stops.length === 1));
   });
 
-  test('Acceptance 3: in every frame, the order matches the gaps', () => {
+  test('a car is investigated, gets a time penalty, and stands for it at its stop', () => {
+    const rulings = race.recording.head.header.messages
+      .map(readControlText)
+      .filter(said => said?.reason);
+    assert.deepEqual(
+      rulings.map(({kind, stage, penaltyMs}) => [kind, stage ?? penaltyMs]),
+      [
+        ['investigation', 'noted'],
+        ['investigation', 'investigating'],
+        ['penalty', 5000],
+        ['served', 5000],
+      ],
+    );
+    const {pitStops} = race.recording.cars.find(car => car.number === rulings[0].numbers[0]);
+    assert.ok(pitStops[0].stationaryMs >= 7000);
+  });
+
+  test('every frame has the weather, which changes as the race goes on', () => {
+    assert.ok(joined.every(({weather}) => weather.trackC > weather.airC && !weather.rain));
+    assert.ok(new Set(joined.map(({weather}) => weather.trackC)).size > 3);
+  });
+
+  test('in every frame, the order matches the gaps', () => {
     for (const {t, cars} of joined) {
       const gaps = cars.map(car => car.gapToLeaderMs).filter(gap => gap !== null);
       assert.deepEqual(

@@ -2,7 +2,7 @@ import {LATE_MS} from '../state/carLog.js';
 import {inTimingOrder} from '../state/order.js';
 import {classifyByTime} from './classification.js';
 import {settlePositions} from './lapPositions.js';
-import {lapsOf, pitVisitsOf, stintsOf} from './laps.js';
+import {lapsOf, pitStopsOf, stintsOf} from './laps.js';
 import {classifyRace} from './raceClassification.js';
 import {rosterOf} from './roster.js';
 import {createTelemetry, spanOfLaps} from './telemetry.js';
@@ -25,7 +25,6 @@ export const createRecords = state => {
   const lapsByCar = () =>
     cars.all().map(car => ({number: car.number, laps: lapsOf(car, state, now - LATE_MS)}));
   const hasLaps = () => lapsByCar().some(({laps}) => laps.length > 0);
-  const pitVisits = () => cars.all().flatMap(pitVisitsOf);
 
   const classification = () => {
     if (!course.isFinal() || !hasLaps()) return null;
@@ -59,10 +58,8 @@ export const createRecords = state => {
     /** As the header's messages, with their `scope`, `sector` and car `number`. */
     controlMessages: control.messages,
     laps: () => settlePositions(lapsByCar().flatMap(lapRows)),
-    stints: () => cars.all().flatMap(stintsOf),
-    /** As `pitStops`, with `inAt`, `outAt`, `oldCompound` and the `compound` of any new set. */
-    pitVisits,
-    pitStops: () => pitVisits().map(({inAt, outAt, compound, oldCompound, ...stop}) => stop),
+    stints: () => cars.all().flatMap(car => stintsOf(car, state)),
+    pitStops: () => cars.all().flatMap(pitStopsOf),
     telemetrySpan: () => spanOfLaps(lapsByCar(), course.startT()),
     takeTelemetry: lengthM =>
       telemetry.take(lapsByCar(), {

@@ -56,12 +56,16 @@ for (const [name, type] of [
     const assertRightFrom = (records, cut) => {
       const laps = new Map(records.laps().map(lap => [keyOf(lap), lap]));
       for (const [key, lap] of laps) {
+        if (lap.timeEstimated) {
+          assert.ok(Math.abs(lap.timeMs - wholeLaps.get(key).timeMs) < 500, key);
+          continue;
+        }
         for (const field of TIMES.filter(each => lap[each] && wholeLaps.get(key)[each])) {
           assert.equal(lap[field], wholeLaps.get(key)[field], `${key} ${field}`);
         }
       }
-      for (const [key, {timeMs, endedAt}] of wholeLaps) {
-        if (timeMs && endedAt - timeMs > messages[cut].time) {
+      for (const [key, {timeMs, timeEstimated, endedAt}] of wholeLaps) {
+        if (timeMs && !timeEstimated && endedAt - timeMs > messages[cut].time) {
           assert.equal(laps.get(key)?.timeMs, timeMs, key);
         }
       }

@@ -37,25 +37,23 @@ export const lapsOf = (car, {type, control}, settledAt) => {
   return laps.map(lap => ({...lap, deleted: deleted.has(lap)}));
 };
 
-/** A car's stints over the laps that it has done. */
-export const stintsOf = car => {
+/** A car's stints. Until the session is over, they include a set that is on its out-lap. */
+export const stintsOf = (car, {course}) => {
   const {laps, stints} = car.sheet.read();
   const lastLap = laps.at(-1)?.lap ?? 0;
+  const isFitted = set => lastLap > 0 && !set.isPending && !course.isOver();
   return stints
-    .filter(({fromLap}) => fromLap <= lastLap)
-    .map(({compound, fromLap, startAge}, index, driven) => {
-      const toLap = index + 1 < driven.length ? driven[index + 1].fromLap - 1 : lastLap;
+    .filter(set => set.fromLap <= lastLap || isFitted(set))
+    .map(({compound, fromLap, startAge}, index, sets) => {
+      const toLap = Math.max(
+        fromLap,
+        index + 1 < sets.length ? sets[index + 1].fromLap - 1 : lastLap,
+      );
       return {number: car.number, compound, fromLap, toLap, startAge};
     });
 };
 
-/** A car's stops, with when it entered and left the lane and the tyres before and after. */
-export const pitVisitsOf = car => {
-  const {stops, stints} = car.sheet.read();
-  return stops.map(stop => ({
-    number: car.number,
-    ...stop,
-    oldCompound: stints.findLast(({fromLap}) => fromLap <= stop.lap)?.compound ?? null,
-    compound: stints.find(({fromLap}) => fromLap === stop.lap + 1)?.compound ?? null,
-  }));
-};
+export const pitStopsOf = ({number, sheet}) =>
+  sheet
+    .read()
+    .stops.map(({lap, durationMs, stationaryMs}) => ({number, lap, durationMs, stationaryMs}));

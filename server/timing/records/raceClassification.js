@@ -38,7 +38,7 @@ const drivenTime = winner => {
  */
 const winningTime = (winner, {course, session}) => {
   if (beganInPit(winner) || winner.finishedAt === null || session.wasCutShort) return null;
-  const [startT, finishT] = [course.startT(), course.finishT()];
+  const [startT, finishT] = [course.signalT(), course.finishT()];
   const signalledMs = startT && finishT && Math.round(finishT - startT - SIGNAL_DELAY_MS);
   const drivenMs = drivenTime(winner);
   return !drivenMs || Math.abs(signalledMs - drivenMs) < AGREES_WITHIN_MS ? signalledMs : drivenMs;

@@ -28,6 +28,7 @@ for (const [name, type, lengthM, driftM] of [
   describe(`telemetry of ${name}, taken as it runs`, needs('data'), () => {
     const telemetry = new Map();
     let laps;
+    const isTimed = lap => lap.timeMs && !lap.timeEstimated;
 
     before(async () => {
       const records = recordsOf(type);
@@ -63,7 +64,7 @@ for (const [name, type, lengthM, driftM] of [
     });
 
     test('a timed lap runs from line to line in its official time', () => {
-      for (const lap of laps.filter(({timeMs}) => timeMs)) {
+      for (const lap of laps.filter(isTimed)) {
         const samples = telemetry.get(keyOf(lap));
         const ends = [samples[0], samples.at(-1)].flatMap(each => [each.distanceM, each.timeMs]);
         assert.deepEqual(ends, [0, 0, lengthM, lap.timeMs]);
@@ -71,7 +72,7 @@ for (const [name, type, lengthM, driftM] of [
     });
 
     test('a lap from the garage begins at the pit exit', () => {
-      const outLaps = laps.filter(({pitOut, timeMs}) => pitOut && !timeMs);
+      const outLaps = laps.filter(lap => lap.pitOut && !isTimed(lap));
       const starts = outLaps.map(lap => telemetry.get(keyOf(lap))[0].distanceM);
       assert.ok(
         starts.length > 0 && starts.every(metres => metres > 250 && metres < 550),
@@ -88,7 +89,7 @@ for (const [name, type, lengthM, driftM] of [
 
     test('laps agree on where the sector lines are', context => {
       const ends = laps
-        .filter(lap => lap.timeMs && !lap.pitIn && !lap.pitOut)
+        .filter(lap => isTimed(lap) && !lap.pitIn && !lap.pitOut)
         .map(lap =>
           [lap.s1Ms, lap.s1Ms + lap.s2Ms].map(splitMs =>
             interpolate(telemetry.get(keyOf(lap)), 'timeMs', splitMs, 'distanceM'),

@@ -27,13 +27,17 @@ export const createCourse = () => {
   const statuses = createHistory();
   const flags = createHistory();
   const leaderLaps = createHistory();
+  const signalledStarts = new Set();
   let finalised = false;
   let startT = null;
   let isOver = false;
 
   const noteStatus = (t, status, {isChange = true} = {}) => {
     // Whatever else is unknown, nothing was running before the first start that was seen.
-    if (isChange && status === 'Started') statuses.note(0, 'Inactive');
+    if (isChange && status === 'Started') {
+      statuses.note(0, 'Inactive');
+      signalledStarts.add(t);
+    }
     statuses.note(t, textOf(status));
     finalised ||= status === 'Finalised';
   };
@@ -82,6 +86,8 @@ export const createCourse = () => {
   return {
     push,
     startT: () => startT,
+    /** As `startT`, but null where a snapshot only showed that it had started by then. */
+    signalT: () => (signalledStarts.has(startT) ? startT : null),
     isBeforeStart,
     isOver: () => isOver,
     isFinal: () => finalised && isOver,

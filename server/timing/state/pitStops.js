@@ -8,17 +8,20 @@ const BACK_ON_TRACK = /USE (THE )?START\/FINISH STRAIGHT|SAFETY CAR DEPLOYED/;
 const visitsOf = (laps, reports) => {
   const seen = laps
     .filter(({visit}) => visit?.inAt && visit.outAt)
-    .map(({lap, visit: {inAt, outAt}}) => {
-      return {lap, inAt, outAt, durationMs: Math.round(outAt - inAt), stationaryMs: null};
-    });
+    .map(({lap, visit: {inAt, outAt}}) => ({
+      lap,
+      inAt,
+      durationMs: Math.round(outAt - inAt),
+      stationaryMs: null,
+    }));
   const visits = new Map(seen.map(visit => [visit.lap, visit]));
   for (const {at, durationMs, stationaryMs, ...report} of reports) {
     // A report can come minutes late and without its lap.
     const isSame = visit => visit.inAt < at && Math.abs(visit.durationMs - durationMs) < SLACK_MS;
     const lap = visits.has(report.lap) ? report.lap : (seen.findLast(isSame)?.lap ?? report.lap);
     if (!lap || !durationMs) continue;
-    const {inAt, outAt} = visits.get(lap) ?? {inAt: at - durationMs, outAt: at};
-    visits.set(lap, {lap, inAt, outAt, durationMs, stationaryMs});
+    const inAt = visits.get(lap)?.inAt ?? at - durationMs;
+    visits.set(lap, {lap, inAt, durationMs, stationaryMs});
   }
   return [...visits.values()].sort((a, b) => a.lap - b.lap);
 };

@@ -37,7 +37,7 @@ export const createSheet = (car, {type, topics, course, control, session, report
 
     /** `{laps, bests, stints, stops, stopCount}`. The count includes stops that were not seen. */
     read: () => {
-      const laps = lapList(session.parts.first, course.startT(), course.isOver());
+      const laps = lapList(session.parts.first, course.signalT(), course.isOver());
       if (kept?.laps !== laps) kept = workOut(laps);
       return kept;
     },

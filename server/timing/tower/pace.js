@@ -32,7 +32,10 @@ const briskDurations = warmUps => {
   const brisk = warmUps.map(times => quantile(times, BRISK_SHARE));
   const usualMs = median(brisk.filter(isRun)) ?? 1;
   const gridFrom = brisk.length - GRID_MINI_SECTORS;
-  return brisk.map((ms = usualMs, index) => (index < gridFrom ? ms : Math.min(ms, usualMs)));
+  // The front of a grid may lie past the line, in the first mini-sector.
+  return brisk.map((ms = usualMs, index) =>
+    index > 0 && index < gridFrom ? ms : Math.min(ms, usualMs),
+  );
 };
 
 /** How long each mini-sector takes at speed, from the quickest laps so far. */
