@@ -29,6 +29,10 @@ export const pointAt = (track, place, path) => {
   return alongPoints(track.outline, lapShare(place) * track.outline.length);
 };
 
+/** Until a session has shown where they are, a track's sectors are even thirds. */
+export const hasSectors = ({sectorBounds}) =>
+  sectorBounds.some((bound, index) => Math.abs(bound - (index + 1) / 3) > 0.0005);
+
 const distance = (a, b) => Math.hypot(b.x - a.x, b.y - a.y);
 
 /** The length of a line through the points; a closed one returns to its first point. */
@@ -91,3 +95,22 @@ export const svgPathOf = (points, fit, {closed = false} = {}) =>
       return `${index ? 'L' : 'M'}${x.toFixed(1)} ${y.toFixed(1)}`;
     })
     .join('') + (closed ? 'Z' : '');
+
+/** By the sign of the loop's area, with y pointing up. A figure of eight goes by its larger half. */
+export const runsClockwise = points =>
+  points.reduce((area, point, index) => {
+    const before = points.at(index - 1);
+    return area + before.x * point.y - point.x * before.y;
+  }, 0) < 0;
+
+const LANE = {steps: 28, taperSteps: 4, besideM: 26};
+
+/** The points of a made-up pit lane on one `side` of the track, from share `entry` to `exit`. */
+export const laneBeside = ({outline}, {entry, exit, side}) =>
+  Array.from({length: LANE.steps + 1}, (_, step) => {
+    const place = entry + (lapShare(exit - entry) * step) / LANE.steps;
+    const [point, next] = [place, place + 1 / outline.length].map(at => pointAt({outline}, at));
+    const taper = Math.min(step, LANE.steps - step, LANE.taperSteps) / LANE.taperSteps;
+    const left = ((side === 'left' ? 1 : -1) * LANE.besideM * taper) / distance(point, next);
+    return {x: point.x - (next.y - point.y) * left, y: point.y + (next.x - point.x) * left};
+  });

@@ -20,7 +20,7 @@ export const Track = z.object({
     .describe('Metres, y up, evenly spaced from the timing line in the direction of travel'),
   lengthM: z.number(),
   source: z.enum(['learned', 'f1db', 'schematic']),
-  sectorBounds: z.array(Share).length(3).describe('Where each sector ends; the last is 1'),
+  sectorBounds: z.array(Share).length(3).describe('Where each sector ends; thirds while unknown'),
   miniSectorCount: z.int().describe('0 until a session has run there'),
   miniSectorEnds: z.array(Share).nullable().describe('Null until learned from positions'),
   pitLane: z
@@ -30,6 +30,7 @@ export const Track = z.object({
       timedFrom: Share.optional().describe('Where timing says that a car is in the pits'),
       timedTo: Share.optional().describe('Where timing says that it has left'),
       points: z.array(Point),
+      estimated: z.boolean().optional().describe('A usual lane, until positions show the real one'),
     })
     .nullable()
     .describe('Points at even steps of lap share, from entry to exit'),

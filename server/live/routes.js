@@ -7,7 +7,7 @@ import {Moment} from '../../core/schemas/moments.js';
 import {pointAt} from '../../core/track.js';
 import {notFound, Refusal} from '../errors.js';
 import {LIMITS} from '../limits.js';
-import {layoutTrack, sessionEntries, sessionExists} from '../season/recordings.js';
+import {sessionEntries, sessionExists, timelineTrack} from '../season/recordings.js';
 import {readFrames, readStart, readTimeline} from './timelines.js';
 
 const BYTES = 'application/octet-stream';
@@ -54,7 +54,7 @@ const describeTimeline = async (db, id) => {
 
 const trackOf = async (db, id) => {
   const [row] = await db.query('select track, layout_id from timelines where id = $1', [id]);
-  return required(row, id).track ?? (await layoutTrack(db, row.layoutId));
+  return timelineTrack(db, required(row, id));
 };
 
 const frameNamer = async (db, id) => {

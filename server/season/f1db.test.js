@@ -6,10 +6,9 @@ import {after, before, describe, test} from 'node:test';
 import yaml from 'js-yaml';
 import {pointsFor} from '../../core/points.js';
 import {Circuit, Result, SeasonDetail, Standing} from '../../core/schemas/season.js';
-import {lineLength} from '../../core/track.js';
+import {lineLength, runsClockwise} from '../../core/track.js';
 import {DATA, needs, ROOT} from '../../test/support/needs.js';
 import {assertHas, columnsOf, startSeasonBackend} from '../../test/support/season.js';
-import {runsClockwise} from './outline.js';
 
 const F1DB = join(DATA, 'f1db');
 const YEARS = [2023, 2024, 2025, 2026];

@@ -12,10 +12,3 @@ export const nearestShare = (points, {x, y}) => {
   const distances = points.map(point => Math.hypot(point.x - x, point.y - y));
   return distances.indexOf(Math.min(...distances)) / points.length;
 };
-
-/** By the sign of the loop's area, with y pointing up. A figure of eight goes by its larger half. */
-export const runsClockwise = points =>
-  points.reduce((area, point, index) => {
-    const before = points.at(index - 1);
-    return area + before.x * point.y - point.x * before.y;
-  }, 0) < 0;

@@ -13,7 +13,8 @@ import {layoutTrack, saveLearnedTrack} from './tracks.js';
 
 export {sessionCars, sessionEntries} from './entries.js';
 export {officialPitStops} from './pitStops.js';
-export {layoutTrack, sessionTypeOf};
+export {timelineTrack} from './tracks.js';
+export {sessionTypeOf};
 
 export const sessionExists = async (db, id) => (await findSessionRow(db, id)) !== null;
 

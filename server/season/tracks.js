@@ -1,37 +1,56 @@
+import {runsClockwise} from '../../core/track.js';
 import {notFound} from '../errors.js';
-import {nearestShare, restartLoop, runsClockwise} from './outline.js';
+import {hasRealLane, isInFeedFrame, isOneLap, withPitLane} from '../timing/track/usable.js';
+import {nearestShare, restartLoop} from './outline.js';
 
 /** A dataset's outline with the operator's `startPoint` and `clockwise`, or null. */
 export const findLayout = async (db, layoutId) =>
   (await db.query('select * from layouts where id = $1', [layoutId]))[0] ?? null;
 
-/** What the fullest recording on a layout showed of it; among equals, the newest. */
-const bestLearned = async (db, layoutId) => {
-  const [learned] = await db.query(
+/** What the recordings on a layout showed of it, newest first. */
+const allLearned = (db, layoutId) =>
+  db.query(
     `select l.track, l.mini_sector_count
      from learned_tracks l join sessions s on s.id = l.session_id join events e on e.id = s.event_id
      where e.layout_id = $1
-     order by l.track is null, l.track->>'miniSectorEnds' is null, l.track->>'pitLane' is null,
-       e.race_date desc, s.feed_start desc nulls last, s.id
-     limit 1`,
+     order by e.race_date desc, s.feed_start desc nulls last, s.id`,
     [layoutId],
   );
-  return learned ?? {track: null, miniSectorCount: 0};
+
+const fullnessOf = track => 2 * Boolean(track.miniSectorEnds) + hasRealLane(track);
+
+const drawingOf = ({track, startPoint, clockwise}, learned) => ({
+  ...track,
+  miniSectorCount: track.miniSectorCount || (learned[0]?.miniSectorCount ?? 0),
+  outline: restartLoop(track.outline, {
+    startShare: startPoint ? nearestShare(track.outline, startPoint) : 0,
+    reversed: clockwise === !runsClockwise(track.outline),
+  }),
+});
+
+/**
+ * A layout's Track: the fullest that was learned from positions, or else the dataset's, or null.
+ * What is stored is checked as it is read, since an earlier release may have learned it wrongly.
+ */
+export const layoutTrack = async (db, layoutId) => {
+  const layout = await findLayout(db, layoutId);
+  const learned = await allLearned(db, layoutId);
+  const fullest = learned
+    .flatMap(({track}) => track ?? [])
+    .sort((a, b) => fullnessOf(b) - fullnessOf(a))
+    .find(track => isOneLap(track, layout?.track.lengthM));
+  return withPitLane(fullest ?? (layout && drawingOf(layout, learned)));
 };
 
-/** A layout's Track: learned from positions if it ever was, or else the dataset's, or null. */
-export const layoutTrack = async (db, layoutId) => {
-  const learned = await bestLearned(db, layoutId);
-  if (learned.track) return learned.track;
-  const layout = await findLayout(db, layoutId);
-  if (!layout) return null;
-  const miniSectorCount = layout.track.miniSectorCount || learned.miniSectorCount;
-  const track = {...layout.track, miniSectorCount};
-  const outline = restartLoop(track.outline, {
-    startShare: layout.startPoint ? nearestShare(track.outline, layout.startPoint) : 0,
-    reversed: layout.clockwise === !runsClockwise(track.outline),
-  });
-  return {...track, outline};
+/**
+ * The Track to draw a timeline's frames on. Its own `track`, if any, was either learned from its
+ * positions or is the dataset's drawing with the sectors that its timing suggests.
+ */
+export const timelineTrack = async (db, {track, layoutId}) => {
+  if (isInFeedFrame(track) && isOneLap(track)) return withPitLane(track);
+  const shared = await layoutTrack(db, layoutId);
+  if (track?.source !== 'f1db' || isInFeedFrame(shared)) return shared;
+  return withPitLane({...(shared ?? track), sectorBounds: track.sectorBounds});
 };
 
 /** Keeps what a session showed of its layout, and says whether that was new. */

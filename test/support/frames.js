@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import {pointAt} from '../../core/track.js';
 import {createEngine, learnTrack} from '../../server/timing/engine.js';
+import {withPitLane} from '../../server/timing/track/usable.js';
 import {recordedMessages} from './records.js';
 
 /** Runs the engine to the end. `lags` holds its lag as each frame came out. */
@@ -20,7 +21,8 @@ export const play = ({type, track = null, messages}) => {
   }
   engine.finish();
   take();
-  return {frames, lags, learned: engine.learnedTrack(), track: engine.learnedTrack() ?? track};
+  const learned = engine.learnedTrack();
+  return {frames, lags, learned, track: withPitLane(learned ?? track)};
 };
 
 /** A real recording, played as an import plays it. */

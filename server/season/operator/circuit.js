@@ -1,8 +1,8 @@
 /* The operator's start line and direction for F1DB's outline of a layout. */
-import {pointAt} from '../../../core/track.js';
+import {pointAt, runsClockwise} from '../../../core/track.js';
 import {markChanged} from '../../db/meta.js';
 import {notFound} from '../../errors.js';
-import {nearestShare, runsClockwise} from '../outline.js';
+import {nearestShare} from '../outline.js';
 import {findLayout, layoutTrack} from '../tracks.js';
 
 /** The layout with that id, or that of an event, or a circuit's latest. */
@@ -45,7 +45,7 @@ export const setCircuit = async (tx, {id, start, direction, reset}) => {
   await tx.query(
     `update timelines
      set revision = nextval('timeline_revisions'), track_revision = nextval('timeline_revisions')
-     where layout_id = $1 and track is null`,
+     where layout_id = $1 and track->>'source' is distinct from 'learned'`,
     [layout.id],
   );
   await markChanged(tx);

@@ -1,5 +1,4 @@
-import {fitToBox, pointAt, svgPathOf, toScreen} from '../../../core/track.js';
-import {runsClockwise} from '../outline.js';
+import {fitToBox, pointAt, runsClockwise, svgPathOf, toScreen} from '../../../core/track.js';
 
 const BOX = {width: 900, height: 900, padding: 40};
 const MARKS = Array.from({length: 50}, (_, index) => index * 2);

@@ -92,8 +92,9 @@ const takeSpot = (dot, spot, t) => {
  */
 export const moveDot = (dot, row, {spot, laps}, scene) => {
   const moved = takeSpot(dot, spot, scene.t);
-  const isPresent = spot !== null && row.state !== 'retired' && row.state !== 'notStarted';
-  if (spot) row.path = spot.path;
+  const isOut = row.state === 'retired' || row.state === 'notStarted' || row.path === 'garage';
+  const isPresent = spot !== null && !isOut;
+  if (spot && row.path !== 'garage') row.path = spot.path;
   if (isPresent && awaitsStart(dot, row, scene)) dot.movedAt = scene.t;
 
   if (isPresent && scene.t - dot.movedAt <= patienceMs(dot, row, scene)) {

@@ -1,6 +1,8 @@
-import {isInFeedFrame} from '../track/learner.js';
+import {sum} from '../maths.js';
+import {isInFeedFrame, withPitLane} from '../track/usable.js';
 import {createDot, moveDot} from './dot.js';
 import {createEstimator} from './estimated.js';
+import {followSafetyCar} from './safetyCar.js';
 import {createSpotter, spotOf, timedPlaceOf} from './spotter.js';
 
 const FRESH_MARK_MS = 2000;
@@ -15,17 +17,19 @@ const topStepOf = ({lapMs}) =>
 /** Gives the cars of each frame their places. */
 export const createPlacer = ({session, field, positions, learner}) => {
   const followed = [];
-  let track = learner.track();
+  const safetyCarPlaceIn = followSafetyCar();
+  let known = learner.track();
+  let track = withPitLane(known);
   let estimator = createEstimator(track, field);
   let isMeasuring = null;
   let estimated = null;
   let framesAtOdds = 0;
 
   /** Returns 1 if the car has a dot from its position, -1 if from timing, and 0 if it has none. */
-  const placeRow = (row, scene) => {
+  const placeRow = (row, rank, scene) => {
     followed[row.number] ??= {spotter: createSpotter(field.cars.get(row.number)), dot: createDot()};
     const {spotter, dot} = followed[row.number];
-    const spot = spotOf(spotter, row.path === 'pit', scene);
+    const spot = spotOf(spotter, {row, rank}, scene);
     const timed = timedPlaceOf(spotter, scene);
     const isFresh = timed && (!dot.isShown || scene.t - timed.at < FRESH_MARK_MS);
     moveDot(dot, row, {spot, laps: isFresh ? timed.laps : null}, scene);
@@ -37,8 +41,10 @@ export const createPlacer = ({session, field, positions, learner}) => {
 
   /** All that is the same for every car of a frame. */
   const sceneOf = ({t, phase}) => {
-    if (learner.track() !== track) {
-      track = learner.track();
+    if (!isInFeedFrame(track)) learner.guessSectors(estimator.guessedEnds());
+    if (isInFeedFrame(learner.track()) && learner.track() !== known) {
+      known = learner.track();
+      track = withPitLane(known);
       estimator = createEstimator(track, field);
     }
     estimator.refresh();
@@ -52,8 +58,8 @@ export const createPlacer = ({session, field, positions, learner}) => {
 
     place: frame => {
       const scene = sceneOf(frame);
-      let balance = 0;
-      for (const row of frame.cars) balance += placeRow(row, scene);
+      const balance = sum(frame.cars.map((row, rank) => placeRow(row, rank, scene)));
+      frame.safetyCarPlace = safetyCarPlaceIn(frame, scene);
       isMeasuring = balance >= 0 && canMeasureAt(frame.t);
       framesAtOdds = estimated === isMeasuring ? (framesAtOdds + 1) % STEADY_FRAMES : 0;
       if (framesAtOdds === 0) estimated = !isMeasuring;

@@ -85,14 +85,14 @@ test('beside another straight a dot keeps to its own, though the other is nearer
   assertOnPlace(run, [5, 470], 40);
 });
 
-test('L6: a lap count that ticks before or after the position passes the line makes no jump', () => {
+test('a lap count that ticks before or after the position passes the line makes no jump', () => {
   for (const skew of [-1, 1]) {
     const timed = CARS.map(car => ({...car, start: car.start + skew}));
     assertOnPlace(watched('Race', [raced(timed), positionsOn(RING)], learnedOn(RING)), [5, 470], 2);
   }
 });
 
-test('L10: positions of 0,0,0 leave a dot on its way round, placed by timing', () => {
+test('positions of 0,0,0 leave a dot on its way round, placed by timing', () => {
   const lost = (point, seconds, car) =>
     car.number === 2 && seconds > 200 && seconds < 300 ? null : point;
   const run = watched('Race', [raced(CARS), positionsOn(RING, lost)], learnedOn(RING));
@@ -102,7 +102,7 @@ test('L10: positions of 0,0,0 leave a dot on its way round, placed by timing', (
   assertOnPlace(run, [310, 470], 2);
 });
 
-test('L10: no outline is learned from laps with positions of 0,0,0', () => {
+test('no outline is learned from laps with positions of 0,0,0', () => {
   const lost = (point, seconds) => (seconds % 30 < 0.5 ? null : point);
   const run = watched('Race', [raced(CARS), positionsOn(RING, lost)]);
   assert.equal(run.learned, null);
@@ -118,7 +118,7 @@ test('without positions, cars move between learned ends, 10 s behind', () => {
 });
 
 test("with nothing learned, the ends come from the session's own times", () => {
-  const drawn = {...RING, source: 'f1db', miniSectorEnds: null, pitLane: null};
+  const drawn = {...learnedOn(RING), source: 'f1db', miniSectorEnds: null};
   assertOnPlace(watched('Race', raced(CARS), drawn), [200, 470], 3);
   assertOnPlace(watched('Race', raced(fieldOf({unset: [0]})), drawn), [260, 470], 3);
 });

@@ -1,7 +1,7 @@
 /* Finds one car's spot each second: from its position where that is sound, and else from timing. */
 import {shareBetween} from '../maths.js';
-import {isInFeedFrame} from '../track/learner.js';
 import {distanceBetween} from '../track/trail.js';
+import {isInFeedFrame} from '../track/usable.js';
 import {measuredSpot} from './measured.js';
 
 const FRAME_MS = 1000;
@@ -16,6 +16,8 @@ export const createSpotter = ({number, marks}) => ({
   ahead: marks,
   from: null,
   since: -Infinity,
+  waitedAt: null,
+  droveInAt: null,
   fix: null,
   inPit: false,
   measured: null,
@@ -23,16 +25,20 @@ export const createSpotter = ({number, marks}) => ({
   isAstray: false,
 });
 
-const passMarks = (spotter, {t, lightsOutAt}) => {
+const passMarks = (spotter, rank, {t, lightsOutAt}) => {
   const {ahead} = spotter;
   while (ahead.length > 0 && ahead[0].at <= t) {
+    const before = spotter.from;
     spotter.from = ahead.shift();
     spotter.since = spotter.from.at;
+    spotter.waitedAt = null;
+    if (!spotter.from.inPit) spotter.droveInAt = null;
+    else if (before?.inPit === false) spotter.droveInAt = spotter.from.at;
     if (spotter.from.kind === 'crossing') spotter.stuckCrossings++;
   }
   // A feed joined on the grid has no mark for a car until it has set off.
   if (ahead.length > 0 && t >= (lightsOutAt ?? Infinity)) {
-    spotter.from ??= {at: lightsOutAt, kind: 'line', inPit: false, laps: 0};
+    spotter.from ??= {at: lightsOutAt, kind: 'grid', rank, inPit: false, laps: 0};
   }
   // A dot that waits for its next mark sets off when that is known, and never before lights out.
   if (ahead.length === 0) spotter.since = t;
@@ -66,14 +72,17 @@ const runsAhead = ({from, measured}, {t, estimator}) => {
   return shareBetween(estimator.shareOf(from), measured.share) > ASTRAY;
 };
 
-/** Null if nothing says where the car is. Call it once for each frame, in order. */
-export const spotOf = (spotter, inPit, scene) => {
-  passMarks(spotter, scene);
-  measure(spotter, inPit, scene);
+/**
+ * Null if nothing says where the car is. `car` is its `row` and its `rank` in the frame, from 0.
+ * Call it once for each frame, in order.
+ */
+export const spotOf = (spotter, car, scene) => {
+  passMarks(spotter, car.rank, scene);
+  measure(spotter, car.row.path !== 'track', scene);
   spotter.isAstray =
     scene.phase === 'notStarted' && (spotter.isAstray || runsAhead(spotter, scene));
   const isSound = spotter.measured && !spotter.isAstray && spotter.stuckCrossings < STUCK_CROSSINGS;
-  return isSound ? spotter.measured : scene.estimator.spotAt(scene.t, spotter);
+  return isSound ? spotter.measured : scene.estimator.spotOf(spotter, car, scene);
 };
 
 /** Roughly the place that timing gives a car in a race, as `{laps, at}`; laps may be null. */

@@ -1,18 +1,22 @@
-import {createEndSamples, sectorsOf} from './ends.js';
-import {fitLap, isCleanLap, outlineOf} from './outline.js';
-import {pitLaneOf} from './pitLane.js';
+import {hasSectors} from '../../../core/track.js';
+import {createEndSamples, roundShare, sectorsOf} from './ends.js';
+import {fitLap, isCleanLap, isNearLength, outlineOf} from './outline.js';
+import {isSameLane, pitLaneOf} from './pitLane.js';
 import {createRuns} from './runs.js';
+import {hasRealLane, isInFeedFrame} from './usable.js';
 
 const LAPS_FOR_OUTLINE = 3;
+// More than a field's worth: to go against the known length, or against laps that fitted.
+const LAPS_TO_OVERRULE = 30;
 // Phones fetch the track again when it changes, so the ends are settled only a few times.
 const LAPS_FOR_ENDS = [3, 20, 60];
 const ENDS_MOVED_M = 5;
+const GUESS_MOVED_M = 40;
 const KEPT_PIT_PASSES = 3;
-const BEFORE_PIT_ENTRY = -0.12;
+// A known lane gives way to this many passes in a row that agree on another.
+const PASSES_TO_OVERRULE = 3;
+const AROUND_PIT_LANE = 0.15;
 const POSITIONS_GONE_MS = 10_000;
-
-/** F1DB's drawings are not in the frame of the feed's positions. */
-export const isInFeedFrame = track => Boolean(track) && track.source !== 'f1db';
 
 /** Learns the track from positions, or checks and refines the one that is known. */
 export const createLearner = ({track: known, positions, layout}) => {
@@ -24,12 +28,11 @@ export const createLearner = ({track: known, positions, layout}) => {
   let lapCount = 0;
   let strayLaps = [];
   let pitPasses = [];
+  let strayLanes = [];
 
-  const haveMoved = ends =>
-    ends.length !== track.miniSectorEnds?.length ||
-    ends.some(
-      (end, index) => Math.abs(end - track.miniSectorEnds[index]) * track.lengthM > ENDS_MOVED_M,
-    );
+  const differ = (shares, others, metres) =>
+    shares.length !== others?.length ||
+    shares.some((share, index) => Math.abs(share - others[index]) * track.lengthM > metres);
 
   const restartEnds = () => {
     endSamples = createEndSamples(layout.count);
@@ -43,22 +46,34 @@ export const createLearner = ({track: known, positions, layout}) => {
     if (++lapCount < lapsWanted[0]) return;
     const ends = endSamples.ends(track.miniSectorEnds);
     if (ends || lapCount >= LAPS_FOR_ENDS.at(-1)) lapsWanted.shift();
-    if (ends && haveMoved(ends)) track = {...track, ...sectorsOf(ends, layout)};
+    if (ends && differ(ends, track.miniSectorEnds, ENDS_MOVED_M)) {
+      track = {...track, ...sectorsOf(ends, layout)};
+    }
   };
 
-  const learnPitLane = () => {
-    // A pass waits until a lap has shown that the outline fits.
-    while (lapCount > 0 && !track.pitLane && pitPasses.length > 0) {
-      const pass = pitPasses.shift();
-      const place = track.miniSectorEnds?.[pass.miniSector];
-      const pitLane = pitLaneOf(track, {...pass, place: place ?? BEFORE_PIT_ENTRY});
-      if (pitLane) track = {...track, pitLane};
+  const useLane = pitLane => {
+    const isKnown = hasRealLane(track);
+    const agreeing = strayLanes.filter(other => isSameLane(other, pitLane));
+    strayLanes = isKnown && !isSameLane(track.pitLane, pitLane) ? [...agreeing, pitLane] : [];
+    if (!isKnown || strayLanes.length === PASSES_TO_OVERRULE) track = {...track, pitLane};
+  };
+
+  // A pass waits until a lap has shown that the outline fits.
+  const usePitPasses = () => {
+    for (const pass of lapCount > 0 ? pitPasses.splice(0) : []) {
+      const start = track.miniSectorEnds?.[pass.firstMiniSector] ?? -AROUND_PIT_LANE;
+      const end = track.miniSectorEnds?.[pass.lastMiniSector] ?? AROUND_PIT_LANE;
+      const pitLane = pitLaneOf(track, {...pass, start, end});
+      if (pitLane) useLane(pitLane);
     }
   };
 
   const learnOutline = () => {
-    const shape = outlineOf(strayLaps.map(lap => lap.trail));
+    const laps = strayLaps.slice(-LAPS_FOR_OUTLINE);
+    const shape = outlineOf(laps.map(lap => lap.trail));
     if (!shape) return;
+    const isExpected = !track || (lapCount === 0 && isNearLength(shape.lengthM, track.lengthM));
+    if (!isExpected && strayLaps.length < LAPS_TO_OVERRULE) return;
     track = {
       ...shape,
       source: 'learned',
@@ -67,8 +82,9 @@ export const createLearner = ({track: known, positions, layout}) => {
       miniSectorEnds: null,
       pitLane: null,
     };
+    strayLaps = [];
     restartEnds();
-    strayLaps.splice(0).forEach(useLap);
+    laps.forEach(useLap);
   };
 
   /** Returns false if the lap was not run on the track as it is known. */
@@ -82,17 +98,16 @@ export const createLearner = ({track: known, positions, layout}) => {
     const run = lapsWanted.length > 0 && positions.trailOf(number, from, to);
     if (!run || run.hasGaps || !isCleanLap(run.trail)) return;
     const lap = {trail: run.trail, crossings};
-    strayLaps = useLap(lap) ? [] : [...strayLaps, lap].slice(-LAPS_FOR_OUTLINE);
-    if (strayLaps.length === LAPS_FOR_OUTLINE) learnOutline();
-    learnPitLane();
+    strayLaps = useLap(lap) ? [] : [...strayLaps, lap].slice(-LAPS_TO_OVERRULE);
+    if (strayLaps.length >= LAPS_FOR_OUTLINE) learnOutline();
+    usePitPasses();
   };
 
   // A car in its garage may have no fix, so gaps are no fault here.
   const onPitPass = (number, pass) => {
-    const isKnown = lapCount > 0 && track.pitLane;
-    const run = !isKnown && positions.trailOf(number, pass.from, pass.to);
+    const run = positions.trailOf(number, pass.from, pass.to);
     if (run) pitPasses = [...pitPasses, {...pass, trail: run.trail}].slice(-KEPT_PIT_PASSES);
-    learnPitLane();
+    usePitPasses();
   };
 
   const runsOf = number => {
@@ -110,6 +125,15 @@ export const createLearner = ({track: known, positions, layout}) => {
     track: () => track,
     /** True once laps have shown that the track fits, and where its mini-sectors end. */
     isConfirmed: () => lapsWanted.length < LAPS_FOR_ENDS.length,
+
+    /** A drawing has no sectors. Until positions show them, guessed `ends` (or null) do. */
+    guessSectors: ends => {
+      if (!ends || !track || isInFeedFrame(track)) return;
+      const sectorBounds = sectorsOf(ends, layout).sectorBounds.map(roundShare);
+      if (!hasSectors(track) || differ(sectorBounds, track.sectorBounds, GUESS_MOVED_M)) {
+        track = {...track, sectorBounds};
+      }
+    },
 
     /** Takes a car's timing mark, which waits until the positions reach its time. */
     add: (number, mark) => {

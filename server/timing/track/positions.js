@@ -10,7 +10,10 @@ const CLOCK_RESET_MS = 30_000;
 const KEPT_SAMPLES = 4096;
 const TRAIL_STEP_M = 3;
 
-/** The recent positions of `cars`, in metres. They lie in rings of fixed size, and make no garbage. */
+/** The safety and medical cars. Which is which differs from race to race. */
+export const COURSE_CARS = [241, 242, 243];
+
+/** The recent positions of `cars` and course cars, in metres, in rings that make no garbage. */
 export const createPositions = cars => {
   const times = new Float64Array(KEPT_SAMPLES);
   const rings = [];
@@ -19,19 +22,21 @@ export const createPositions = cars => {
 
   const newestAt = () => (count > 0 ? timeOf(count - 1) : -Infinity);
 
+  const keep = (number, slot, entry) => {
+    const ring = (rings[number] ??= new Float32Array(2 * KEPT_SAMPLES).fill(NaN));
+    const hasFix = isFix(entry);
+    ring[2 * slot] = hasFix ? entry.X / UNITS_PER_METRE : NaN;
+    ring[2 * slot + 1] = hasFix ? entry.Y / UNITS_PER_METRE : NaN;
+  };
+
   const addSample = (t, entries) => {
     // An older sample is a repeat, unless the feed's clock was put back.
     if (t < newestAt() - CLOCK_RESET_MS) count = 0;
     if (t <= newestAt()) return;
     const slot = count++ % KEPT_SAMPLES;
     times[slot] = t;
-    for (const number of cars.keys()) {
-      const ring = (rings[number] ??= new Float32Array(2 * KEPT_SAMPLES).fill(NaN));
-      const entry = entries?.[number];
-      const hasFix = isFix(entry);
-      ring[2 * slot] = hasFix ? entry.X / UNITS_PER_METRE : NaN;
-      ring[2 * slot + 1] = hasFix ? entry.Y / UNITS_PER_METRE : NaN;
-    }
+    for (const number of cars.keys()) keep(number, slot, entries?.[number]);
+    for (const number of COURSE_CARS) keep(number, slot, entries?.[number]);
   };
 
   /** The sample that begins the step holding t, or -1. */

@@ -14,14 +14,18 @@ export const createRuns = ({onLap, onPitPass}) => {
 
   const enterPits = ({at}) => {
     const [first] = approach;
-    pass = first ? {from: first.at, miniSector: first.miniSector, inAt: at, crossings: 0} : null;
+    pass = first
+      ? {from: first.at, firstMiniSector: first.miniSector, inAt: at, crossings: 0}
+      : null;
     lap = null;
     approach = [];
   };
 
   const cross = mark => {
     if (approach.push(mark) > CROSSINGS_BEFORE_ENTRY) approach.shift();
-    if (pass?.outAt && ++pass.crossings === CROSSINGS_AFTER_EXIT) onPitPass({...pass, to: mark.at});
+    if (pass?.outAt && ++pass.crossings === CROSSINGS_AFTER_EXIT) {
+      onPitPass({...pass, to: mark.at, lastMiniSector: mark.miniSector});
+    }
     if (mark.kind === 'crossing') return lap?.crossings.push(mark);
     if (lap) onLap({...lap, to: mark.at});
     lap = {from: mark.at, crossings: []};

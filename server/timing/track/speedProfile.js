@@ -1,22 +1,42 @@
 /*
  * How fast a car would go at each point of an outline, from its corners alone. That turns a share
- * of the lap's time into a share of its length. The figures are round ones for an F1 car, in metres
- * and seconds; only their proportions matter.
+ * of the lap's time into a share of its length. The figures are in metres and seconds;
+ * docs/live-accuracy.md says which laps they were fitted on.
  */
 import {lapShare, resampleLoop} from '../../../core/track.js';
-import {lastWhere} from '../maths.js';
+import {clamp, lastWhere, sum} from '../maths.js';
 
 const STEP_M = 8;
-// A racing line rounds corners off, so a bend is measured over 40 m either way.
-const BEND_STEPS = 5;
 const TOP_SPEED = 90;
-const CORNER_GRIP = 20;
-const BRAKING_GRIP = 15;
-const TRACTION = 11;
-// Grip from the wings, and drag, for each unit of speed squared.
-const DOWNFORCE = 0.0035;
-const POWER_PER_KG = 800;
-const DRAG = POWER_PER_KG / TOP_SPEED ** 3;
+
+/*
+ * A racing line rounds corners off, so a bend is measured over `bendSteps` either way and averaged
+ * over `smoothSteps`. `downforce` is the grip from the wings for each unit of speed squared, and
+ * `power` is for each kilogram. One car is best at where the time goes over a lap, and the other at
+ * how a car slows and speeds up within a corner.
+ */
+const OVER_A_LAP = {
+  bendSteps: 3,
+  smoothSteps: 4,
+  cornering: 11,
+  braking: 14.5,
+  traction: 13,
+  downforce: 0.0093,
+  power: 850,
+};
+const WITHIN_A_CORNER = {
+  bendSteps: 5,
+  smoothSteps: 0,
+  cornering: 20,
+  braking: 15,
+  traction: 11,
+  downforce: 0.0035,
+  power: 800,
+};
+
+// All grip is scaled within these limits until the lap takes as long as the real one.
+const GRIP_SCALES = [0.5, 1.4];
+const SCALING_ROUNDS = 4;
 
 /** One over the radius of the circle through three points. */
 const curvatureOf = (a, b, c) => {
@@ -29,15 +49,17 @@ const curvatureOf = (a, b, c) => {
   return (2 * area) / (sides[0] * sides[1] * sides[2] || 1);
 };
 
-const cornerSpeeds = points =>
-  points.map((point, index) => {
-    const after = points[(index + BEND_STEPS) % points.length];
-    const unaided = curvatureOf(points.at(index - BEND_STEPS), point, after) - DOWNFORCE;
-    return unaided > 0 ? Math.min(TOP_SPEED, Math.sqrt(CORNER_GRIP / unaided)) : TOP_SPEED;
-  });
-
-const accelerationAt = speed => Math.min(TRACTION, POWER_PER_KG / speed) - DRAG * speed ** 2;
-const brakingAt = speed => BRAKING_GRIP + DOWNFORCE * speed ** 2;
+const bendsOf = ({outline, lengthM}, {bendSteps, smoothSteps}) => {
+  const points = resampleLoop(outline, Math.max(4 * bendSteps, Math.round(lengthM / STEP_M)));
+  const around = (values, index) => values.at(index % values.length);
+  const bends = points.map((point, index) =>
+    curvatureOf(around(points, index - bendSteps), point, around(points, index + bendSteps)),
+  );
+  const steps = Array.from({length: 2 * smoothSteps + 1}, (_, index) => index - smoothSteps);
+  return bends.map(
+    (_, index) => sum(steps.map(step => around(bends, index + step))) / steps.length,
+  );
+};
 
 /** Lowers each speed to what can be reached from the one before. Twice round closes the loop. */
 const limitGain = (speeds, gainAt) => {
@@ -49,16 +71,31 @@ const limitGain = (speeds, gainAt) => {
   return speeds;
 };
 
-/** Metres a second at even steps round the track, from its first point. */
-const speedsOf = ({outline, lengthM}) => {
-  const points = resampleLoop(outline, Math.max(4 * BEND_STEPS, Math.round(lengthM / STEP_M)));
-  const driven = limitGain(cornerSpeeds(points), accelerationAt);
-  return limitGain(driven.reverse(), brakingAt).reverse();
+/** Metres a second at each bend, for a car with `grip` times its usual. */
+const speedsAt = (bends, car, grip = 1) => {
+  const cornering = bend => {
+    const unaided = bend / grip - car.downforce;
+    return unaided > 0 ? Math.min(TOP_SPEED, Math.sqrt(car.cornering / unaided)) : TOP_SPEED;
+  };
+  const drag = speed => (car.power * speed ** 2) / TOP_SPEED ** 3;
+  const accelerating = speed => Math.min(grip * car.traction, car.power / speed) - drag(speed);
+  const braking = speed => grip * (car.braking + car.downforce * speed ** 2);
+  return limitGain(limitGain(bends.map(cornering), accelerating).reverse(), braking).reverse();
 };
 
-/** Converts between shares of the lap's length and of its time. With no track they are the same. */
-export const createSpeedProfile = track => {
-  const speeds = track ? speedsOf(track) : [1];
+/** Thin air, rain and fuel slow the corners far more than the straights, and show in the lap time. */
+const speedsFor = (track, lapMs) => {
+  const bends = bendsOf(track, OVER_A_LAP);
+  let grip = 1;
+  for (let round = 0; lapMs && round < SCALING_ROUNDS; round++) {
+    const modelMs = 1000 * sum(speedsAt(bends, OVER_A_LAP, grip).map(speed => STEP_M / speed));
+    grip = clamp(grip * (modelMs / lapMs) ** 1.5, ...GRIP_SCALES);
+  }
+  return speedsAt(bends, OVER_A_LAP, grip);
+};
+
+/** Converts between shares of the lap's length and of its time. */
+const profileOf = speeds => {
   const elapsed = [0];
   for (const speed of speeds) elapsed.push(elapsed.at(-1) + 1 / speed);
   const times = elapsed.map(time => time / elapsed.at(-1));
@@ -77,3 +114,10 @@ export const createSpeedProfile = track => {
 
   return {timeAt, shareAt};
 };
+
+/** For a whole lap, which takes `lapMs` if that is known. With no track, the speed is even. */
+export const lapProfileOf = (track, lapMs) => profileOf(track ? speedsFor(track, lapMs) : [1]);
+
+/** For the way between two known spots near each other. */
+export const cornerProfileOf = track =>
+  profileOf(track ? speedsAt(bendsOf(track, WITHIN_A_CORNER), WITHIN_A_CORNER) : [1]);
