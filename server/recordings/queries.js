@@ -32,8 +32,16 @@ export const readLaps = async (db, sessionId) => {
 
 export const readStints = (db, sessionId) => readByDriver(db, sessionId, 'stints');
 
-export const readPitStops = async (db, sessionId) =>
-  (await officialPitStops(db, sessionId)) ?? readByDriver(db, sessionId, 'pitStops');
+/** The official stops where there are any. Only the feed knows how long a car stood. */
+export const readPitStops = async (db, sessionId) => {
+  const official = await officialPitStops(db, sessionId);
+  const recorded = await readByDriver(db, sessionId, 'pitStops');
+  const isSame = stop => other => other.driverId === stop.driverId && other.lap === stop.lap;
+  return (official ?? recorded).map(stop => ({
+    ...stop,
+    stationaryMs: recorded.find(isSame(stop))?.stationaryMs ?? null,
+  }));
+};
 
 export const readTelemetry = async (db, sessionId, driverId, lap) => {
   const entries = await entriesOf(db, sessionId);

@@ -2,8 +2,9 @@ import {sum} from '../maths.js';
 import {colourOf} from './segments.js';
 
 // The slowest car on a fast lap is about 4% off the best; a lap to warm tyres is over 10% off.
-const FAST_WITHIN = 1.06;
-const SLACK_MS = 400;
+const SETS_OUT = {within: 1.06, slackMs: 400, crossingsDue: 1};
+// A feed may be late with a crossing, or lose one.
+const KEEPS_UP = {within: 1.06, slackMs: 700, crossingsDue: 2};
 const OVERDUE_MS = 1500;
 
 /** The colours of the lap that a car is on. They stay up from the line to the next crossing. */
@@ -17,17 +18,26 @@ export const coloursOf = (car, {count}) => {
   return colours;
 };
 
-/** Whether a lap begun at speed is keeping up with the pace, which `bestLapMs` scales in rain. */
-export const isOnFastLap = (car, t, {pace, bestLapMs}) => {
-  const {way} = car;
+/**
+ * Whether a lap begun at speed is keeping up with the pace, which `bestLapMs` scales in rain. It takes
+ * more to end a fast lap than to show one, and it ends for good. Call it once for each second.
+ */
+export const followFastLap = (car, t, {pace, bestLapMs, flagAt}) => {
+  const {way, facts} = car;
   const done = way.miniSector + 1;
   // Any lap after a fast one is quick for its first mini-sector.
-  if (car.facts.inPit || done < 2 || !(done < pace.durations?.length)) return false;
+  if (facts.inPit || done < 2 || !(done < pace.durations?.length)) return false;
   const startedAt = way.timeAt(way.passed - done);
-  if (!(startedAt > car.facts.pitAt)) return false;
+  if (!(startedAt > facts.pitAt) || startedAt > flagAt) return false;
+  const before = car.fastLap?.startedAt === startedAt ? car.fastLap : null;
+  if (before?.isOver) return false;
+
+  const {within, slackMs, crossingsDue} = before ? KEEPS_UP : SETS_OUT;
   const slowing = Math.max(1, bestLapMs / pace.lapMs);
-  const allowedMs = upTo => sum(pace.durations.slice(0, upTo)) * slowing * FAST_WITHIN + SLACK_MS;
-  return (
-    way.passedAt - startedAt <= allowedMs(done) && t - startedAt <= allowedMs(done + 1) + OVERDUE_MS
-  );
+  const allowedMs = upTo => sum(pace.durations.slice(0, upTo)) * slowing * within + slackMs;
+  const isFast =
+    way.passedAt - startedAt <= allowedMs(done) &&
+    t - startedAt <= allowedMs(done + crossingsDue) + OVERDUE_MS;
+  if (isFast || before) car.fastLap = {startedAt, isOver: !isFast};
+  return isFast;
 };

@@ -1,26 +1,11 @@
-import {hasTakenFlag} from '../state/timingLine.js';
 import {countOf} from '../values.js';
+import {hasLapsToFinish} from './lastLaps.js';
 import {rowsAt} from './rows.js';
 
-// No lap that matters is still going this long after the flag.
-const LAST_LAPS_WITHIN_MS = 150_000;
-// A crossing just before the flag may be reported just after it.
-const JITTER_MS = 500;
-
-const isOnLastLap = ({state, facts}, flagAt) =>
-  state === 'running' &&
-  !facts.inPit &&
-  facts.laps !== null &&
-  facts.lineAt < flagAt + JITTER_MS &&
-  !hasTakenFlag(facts.line);
-
-/** A part of qualifying runs on after its flag, until the laps begun in time are done. */
-const phaseAt = (t, {session, cars, state}) => {
+const phaseAt = (t, field) => {
+  const {session} = field;
   if (session.isSuspended()) return 'suspended';
-  if (session.phase !== 'break' || session.flag === 'red') return session.phase;
-  const flagAt = state.course.finishT();
-  const mayRunOn = state.course.statusAt(t) === 'Finished' && t - flagAt < LAST_LAPS_WITHIN_MS;
-  return mayRunOn && [...cars.values()].some(car => isOnLastLap(car, flagAt)) ? 'running' : 'break';
+  return session.phase === 'break' && hasLapsToFinish(t, field) ? 'running' : session.phase;
 };
 
 const raceLapOf = (leader, {session, topics}) => {

@@ -1,7 +1,9 @@
 import {inTimingOrder} from '../state/order.js';
-import {coloursOf, isOnFastLap} from './fastLap.js';
+import {coloursOf, followFastLap} from './fastLap.js';
 import {addBestLapGaps, addRaceGaps} from './gaps.js';
+import {headingOf} from './heading.js';
 import {withOvertakes} from './order.js';
+import {lastStartOf} from './lastLaps.js';
 import {bestOf, lastLapMsOf, sectorsOf} from './shownLaps.js';
 import {followState, startRankOf} from './states.js';
 
@@ -65,9 +67,10 @@ const bestLapRows = (cars, t, field) => {
     rows,
   );
   if (session.isSuspended()) return rows;
-  const par = {pace: field.pace, bestLapMs: rows[0]?.bestLapMs};
+  const par = {pace: field.pace, bestLapMs: rows[0]?.bestLapMs, flagAt: lastStartOf(field.state)};
   rows.forEach((row, index) => {
-    row.onFastLap = isOnFastLap(cars[index], t, par);
+    row.onFastLap = followFastLap(cars[index], t, par);
+    if (row.onFastLap) row.heading = headingOf(cars[index], cars, field);
   });
   return rows;
 };
