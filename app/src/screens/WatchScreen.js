@@ -1,35 +1,50 @@
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFocusEffect} from '@react-navigation/native';
-import {isRace} from '../../../core/sessions';
 import {EmptyState} from '../components/EmptyState';
-import {PlaybackBar} from '../components/live/playback/PlaybackBar';
-import {Scrubber} from '../components/live/playback/Scrubber';
+import {HiddenGrid} from '../components/horizon/HiddenGrid';
+import {WatchControls} from '../components/live/playback/WatchControls';
 import {SessionView} from '../components/live/SessionView';
-import {SpeedButton} from '../components/live/playback/SpeedButton';
 import {Waiting} from '../components/live/Waiting';
 import {Page} from '../components/Page';
 import {PageHeader} from '../components/PageHeader';
 import {QueryView} from '../components/QueryView';
 import {Player, usePlayback} from '../hooks/usePlayback';
+import {useSession} from '../hooks/useSession';
 import {useStayAwake} from '../hooks/useStayAwake';
 import {useStoredTimeline} from '../hooks/useStoredTimeline';
 import {watchPlayer} from '../services/live/watchPlayer';
 
 export const WatchScreen = ({route}) => {
-  const query = useStoredTimeline(route.params.sessionId);
+  const {t} = useTranslation();
+  const {sessionId} = route.params;
+  const {session} = useSession(sessionId);
+  return (
+    <Page tone="dark" wide>
+      {session?.gridLock ? (
+        <>
+          <PageHeader back title={t('live.replay')} />
+          <HiddenGrid qualifyingId={session.gridLock} />
+        </>
+      ) : (
+        <Playing key={sessionId} sessionId={sessionId} growing={session?.state === 'live'} />
+      )}
+    </Page>
+  );
+};
+
+const Playing = ({sessionId, growing}) => {
+  const query = useStoredTimeline(sessionId, growing);
   useFocusEffect(watchPlayer.hold);
   useEffect(() => watchPlayer.close, []);
   useEffect(() => {
-    if (query.data) watchPlayer.open(query.data);
-  }, [query.data]);
+    if (query.data) watchPlayer.open(query.data, growing);
+  }, [query.data, growing]);
 
   return (
-    <Page tone="dark" wide>
-      <Player value={watchPlayer}>
-        <Recording query={query} />
-      </Player>
-    </Page>
+    <Player value={watchPlayer}>
+      <Recording query={query} />
+    </Player>
   );
 };
 
@@ -37,15 +52,12 @@ const Recording = ({query}) => {
   const {t} = useTranslation();
   const playback = usePlayback();
   useStayAwake(playback);
-  const {status, timeline, frame, paused, speed} = playback;
+  const {status, frame} = playback;
 
   if (frame) {
     return (
       <SessionView playback={playback} back>
-        <Scrubber />
-        <PlaybackBar paused={paused} race={isRace(timeline.type)}>
-          <SpeedButton speed={speed} />
-        </PlaybackBar>
+        <WatchControls />
       </SessionView>
     );
   }

@@ -23,8 +23,11 @@ const NOTHING_SHOWN = {
   replaying: null,
   // On Live, `{fromT, toT}` of what went by while the fan was away.
   missed: null,
-  // On Watch, `{fromT, toT, flags}` of what the scrubber may show.
+  // On Watch, `{fromT, toT, flags, blind}` of what the scrubber may show.
   span: null,
+  inHighlights: false,
+  // On Watch, whether the playhead has all but reached the present of a running session.
+  caughtUp: false,
 };
 
 const NEITHER_PLAYS = {live: NOTHING_SHOWN, watch: NOTHING_SHOWN};

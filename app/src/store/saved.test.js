@@ -13,6 +13,7 @@ const VERSION_1 = {
   tvDelayS: 35,
   installId: INSTALL_ID,
 };
+const OPENED = {...VERSION_1, spoilerFree: false};
 
 const startWith = async text => {
   storage.set('settings', text);
@@ -26,12 +27,12 @@ beforeEach(() => {
 });
 
 test('settings in format 1 open whole', async () => {
-  expect((await startWith(savedAs(VERSION_1))).getState().settings).toEqual(VERSION_1);
+  expect((await startWith(savedAs(VERSION_1))).getState().settings).toEqual(OPENED);
 });
 
 test('a damaged value resets that value alone', async () => {
   const store = await startWith(savedAs({...VERSION_1, tvDelayS: 999, locale: {no: 1}}));
-  expect(store.getState().settings).toEqual({...VERSION_1, tvDelayS: 0, locale: null});
+  expect(store.getState().settings).toEqual({...OPENED, tvDelayS: 0, locale: null});
 });
 
 test.each(['{"version":1,"val', 'null', '[]'])(

@@ -1,9 +1,9 @@
 import {StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
-import {useNavigation} from '@react-navigation/native';
 import {useCalendar} from '../../hooks/useCalendar';
 import {useCircuit} from '../../hooks/useCircuit';
 import {useNextSession} from '../../hooks/useNextSession';
+import {useWatchLink} from '../../hooks/useWatchLink';
 import {formatDate} from '../../i18n/dates';
 import {eventName, sessionName, sessionTitle} from '../../i18n/names';
 import {radii, space, usePalette} from '../../theme';
@@ -54,7 +54,7 @@ export const OffAir = ({status, onTvDelay}) => {
 
 const WatchLatest = () => {
   const {t} = useTranslation();
-  const navigation = useNavigation();
+  const watch = useWatchLink();
   const latest = useCalendar().sessions.findLast(
     ({recorded, state}) => recorded && (state === 'finished' || state === 'held'),
   );
@@ -66,7 +66,7 @@ const WatchLatest = () => {
         kind="secondary"
         icon="play"
         label={t('watch.latest')}
-        onPress={() => navigation.navigate('Watch', {sessionId: latest.id})}
+        onPress={() => watch(latest.id)}
       />
       <AppText variant="meta" colour="muted">
         {sessionTitle(latest)}

@@ -1,36 +1,33 @@
+import {highlightsOf} from '../../../../core/highlights';
 import {placeReached} from '../../store/watched';
-import {trueNow} from '../clock';
-import {currentHorizon} from '../horizon';
-import {LONGEST_STEP_MS, secondOf} from './frameBuffer';
+import {LONGEST_STEP_MS} from './frameBuffer';
 import {createPlayhead} from './playhead';
 import {createProgress} from './progress';
 import {beginReplay} from './replay';
 import {createRunner} from './runner';
+import {openingT, playableSpan, shownSpan} from './watchSpan';
 
-// Enough to see the grid before the lights go out.
-const LEAD_IN_MS = 3000;
 const RESERVE_MS = 15_000;
+// A running session's timeline is fetched now and then, so its end is never quite the present.
+const CAUGHT_UP_MS = 30_000;
 
 const progress = createProgress(placeReached);
+// `{timeline, track}`, whole, and whether the session is still adding to it.
 let header = null;
+let growing = false;
 let playhead = null;
+let upcoming = null;
+let furthestT = -Infinity;
 let speed = 1;
 let paused = false;
+// A moment being played again, and the clips that the playhead keeps to during the highlights.
 let replay = null;
+let highlights = null;
 
-/** The part worth watching: the feed begins up to an hour early, and the TV may be short of its end. */
-const span = () => {
-  const {fromT, startT, toT} = header.timeline;
-  const {delayMs} = currentHorizon();
-  const endT = delayMs > 0 ? Math.min(toT, secondOf(trueNow() - delayMs)) : toT;
-  return {
-    fromT: Math.min(endT, Math.max(fromT, secondOf(startT ?? fromT) - LEAD_IN_MS)),
-    toT: endT,
-  };
-};
-
+const span = () => playableSpan(header.timeline);
 const runFrom = (t, rate) => playhead.runFrom(t, rate, span());
-const isAtEnd = () => playhead.position() >= header.timeline.toT;
+const isEnd = t => !growing && t >= header.timeline.toT;
+const playheadFor = id => createPlayhead(id, runner.refresh, RESERVE_MS);
 
 const leaveReplay = () => {
   runFrom(replay.backT(), 0);
@@ -38,23 +35,37 @@ const leaveReplay = () => {
   replay = null;
 };
 
+/** Moves on to the next clip between two. After the last comes the end, with the final order. */
+const keepToHighlights = () => {
+  const t = playhead.position();
+  const clip = highlights.find(({toT}) => t < Math.min(toT, span().toT));
+  if (!clip) highlights = null;
+  if (!clip || t < clip.fromT) runFrom(clip?.fromT ?? Infinity, 0);
+};
+
 const step = () => {
   if (!playhead) return {};
   if (replay && playhead.position() >= Math.min(replay.toT, span().toT)) leaveReplay();
-  paused ||= isAtEnd();
-  const shown = runFrom(playhead.onward(), paused ? 0 : replay ? 1 : speed);
-  const isStuck = playhead.position() < span().toT && playhead.starvedMs() > LONGEST_STEP_MS;
-  const isLastFrame = shown.frame?.t === header.timeline.toT;
-  if (shown.frame && !replay) progress.note(header.timeline, shown.frame, isLastFrame);
+  if (highlights && !replay) keepToHighlights();
+  paused ||= isEnd(playhead.position());
+  const rate = replay ? 1 : speed;
+  const {frame, motion} = runFrom(playhead.onward(), paused ? 0 : rate);
+  const leftMs = span().toT - motion.t;
+  furthestT = Math.max(furthestT, motion.t);
+  if (frame && !replay && !highlights) progress.note(header.timeline, frame, isEnd(frame.t));
+
   return {
     ...header,
-    ...shown,
-    status: isStuck ? 'reconnecting' : 'playing',
+    frame,
+    motion,
+    status: leftMs > 0 && playhead.starvedMs() > LONGEST_STEP_MS ? 'reconnecting' : 'playing',
     speed,
     paused,
-    atEnd: isLastFrame || shown.frame?.phase === 'final',
+    atEnd: Boolean(frame) && (isEnd(frame.t) || frame.phase === 'final'),
+    caughtUp: growing && leftMs < CAUGHT_UP_MS,
     replaying: replay?.moment ?? null,
-    span: {...span(), flags: header.timeline.flags},
+    inHighlights: highlights !== null,
+    span: shownSpan(header.timeline, furthestT),
   };
 };
 
@@ -73,23 +84,58 @@ const seek = t => {
   runner.refresh();
 };
 
-/** Plays a stored session. */
+/** Plays on from `t` as the TV would: at its speed, and leaving nothing out. */
+const playFrom = (t, clips = null) => {
+  [speed, paused, highlights] = [1, false, clips];
+  seek(t);
+};
+
+const hasMoment = (kind, part) => moment => moment.kind === kind && moment.part === part;
+
+/** Plays a stored session, or one that is still being stored. */
 export const watchPlayer = {
   source: 'watch',
   hold: runner.hold,
   buffer: () => playhead.buffer,
   seek,
+  playFrom,
   rewind: ms => seek(playhead.position() - ms),
+  skip: ms => seek(playhead.position() + ms),
+  playFromStart: () => playFrom(header.timeline.startT ?? -Infinity),
+
+  /** A part of qualifying that has not begun leaves the playhead where it is. */
+  playPart: part => {
+    const begun = header.timeline.moments.find(hasMoment('partStart', part));
+    if (begun) playFrom(begun.t);
+    else if (part === 1) watchPlayer.playFromStart();
+  },
+
+  playHighlights: favourites => {
+    const clips = highlightsOf(header.timeline.moments, favourites);
+    playFrom(-Infinity, clips.length > 0 ? clips : null);
+  },
+
+  stopHighlights: () => {
+    highlights = null;
+    runner.refresh();
+  },
+
+  /** Sends for a session's first frames while its timeline loads, if `known` says where they are. */
+  prepare: (sessionId, known) => {
+    const t = openingT(sessionId, known);
+    upcoming = {sessionId, playhead: playheadFor(sessionId)};
+    if (t !== null) upcoming.playhead.prepare(t, Infinity);
+  },
 
   /** Starts on a `{timeline, track}` from `loadTimeline`, or goes on with a newer copy of it. */
-  open: loaded => {
-    const isOpen = playhead && header.timeline.id === loaded.timeline.id;
-    header = loaded;
+  open: (loaded, isGrowing) => {
+    const {id, fromT} = loaded.timeline;
+    const isOpen = playhead && header.timeline.id === id;
+    [header, growing] = [loaded, isGrowing];
     if (isOpen) return;
-    playhead = createPlayhead(header.timeline.id, runner.refresh, RESERVE_MS);
-    speed = 1;
-    paused = false;
-    seek(header.timeline.fromT);
+    playhead = upcoming?.sessionId === id ? upcoming.playhead : playheadFor(id);
+    [upcoming, furthestT] = [null, -Infinity];
+    playFrom(openingT(id, loaded.timeline) ?? fromT);
   },
 
   pause: () => {
@@ -99,7 +145,7 @@ export const watchPlayer = {
 
   play: () => {
     paused = false;
-    if (isAtEnd()) seek(header.timeline.fromT);
+    if (isEnd(playhead.position())) seek(-Infinity);
     else runner.refresh();
   },
 

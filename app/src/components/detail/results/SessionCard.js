@@ -3,12 +3,12 @@ import {useTranslation} from 'react-i18next';
 import {useNavigation} from '@react-navigation/native';
 import {useCircuit} from '../../../hooks/useCircuit';
 import {usePlayer} from '../../../hooks/usePlayback';
-import {useWatchLink} from '../../../hooks/useWatchLink';
 import {formatDate} from '../../../i18n/dates';
 import {radii, space, usePalette} from '../../../theme';
 import {startOf} from '../../../utils/calendar';
 import {AppText} from '../../AppText';
 import {Countdown} from '../../Countdown';
+import {WatchButton} from '../../horizon/WatchButton';
 import {PillButton} from '../../PillButton';
 import {TrackOutline} from '../../TrackOutline';
 import {useSessionScope} from '../SessionScope';
@@ -21,7 +21,6 @@ export const SessionCard = () => {
   const {data: circuit} = useCircuit(event);
   const {state, startUtc, recorded} = session;
   const follow = () => navigation.navigate('Tabs', {screen: 'LiveTab'}, {pop: true});
-  const watch = useWatchLink();
   const isInWatch = usePlayer()?.source === 'watch';
 
   return (
@@ -44,12 +43,10 @@ export const SessionCard = () => {
             />
           )}
           {(state === 'finished' || state === 'live') && recorded && !isInWatch && (
-            <PillButton
-              compact
+            <WatchButton
+              session={session}
               kind="secondary"
-              icon="play"
-              label={state === 'live' ? t('watch.fromStart') : t('detail.watch')}
-              onPress={() => watch(session.id)}
+              label={t('detail.watch')}
               style={styles.action}
             />
           )}

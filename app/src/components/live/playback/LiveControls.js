@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {isRace} from '../../../../../core/sessions';
 import {usePlayback} from '../../../hooks/usePlayback';
 import {livePlayer} from '../../../services/live/livePlayer';
-import {PillButton} from '../../PillButton';
+import {BarButton} from './BarButton';
 import {PlaybackBar} from './PlaybackBar';
 import {TvDelayButton} from './TvDelay';
 
@@ -14,9 +14,9 @@ export const LiveControls = ({onTvDelay}) => {
   return (
     <PlaybackBar paused={paused} race={isRace(timeline.type)}>
       {behind ? (
-        <PillButton compact label={t('live.backToLive')} onPress={livePlayer.backToLive} />
+        <BarButton main icon="live" label={t('live.backToLive')} onPress={livePlayer.backToLive} />
       ) : (
-        <TvDelayButton onPress={onTvDelay} />
+        <TvDelayButton as={BarButton} onPress={onTvDelay} />
       )}
     </PlaybackBar>
   );

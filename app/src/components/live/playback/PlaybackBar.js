@@ -15,7 +15,7 @@ export const PlaybackBar = ({paused, race, children}) => (
   <View style={styles.bar}>
     <PauseButton paused={paused} />
     <RewindButton />
-    <View style={styles.middle}>{children}</View>
+    {children}
     {race && <StandingsButton />}
   </View>
 );
@@ -63,5 +63,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.s,
     paddingVertical: space.xs,
   },
-  middle: {flex: 1},
 });

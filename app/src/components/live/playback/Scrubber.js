@@ -24,7 +24,7 @@ const selectSecond = state =>
 /** The place in a stored session, over marks for its flags. */
 export const Scrubber = memo(() => {
   const {t} = useTranslation();
-  const {fromT, toT, flags} = useSelector(selectSpan) ?? NO_SPAN;
+  const {fromT, toT, flags, blind} = useSelector(selectSpan) ?? NO_SPAN;
   const elapsedS = Math.max(0, useSelector(selectSecond) - fromT / SECOND_MS);
   const seek = seconds => watchPlayer.seek(fromT + Math.round(seconds) * SECOND_MS);
   const [shownS, sliding] = useSliding(elapsedS, seek);
@@ -38,11 +38,14 @@ export const Scrubber = memo(() => {
         text={elapsed}
         value={shownS}
         most={Math.max(1, Math.floor((toT - fromT) / SECOND_MS))}
+        style={styles.slider}
         {...sliding}
       />
       <View aria-hidden style={styles.times}>
         <TowerText>{elapsed}</TowerText>
-        <TowerText colour="muted">{formatClock(toT - fromT)}</TowerText>
+        <TowerText colour="muted">
+          {blind ? t('watch.lengthHidden') : formatClock(toT - fromT)}
+        </TowerText>
       </View>
     </View>
   );
@@ -76,14 +79,19 @@ const FlagMarks = memo(({flags, fromT, toT}) => {
 });
 
 const styles = StyleSheet.create({
-  scrubber: {marginHorizontal: space.s},
-  marks: {position: 'absolute', top: 7, height: 8, left: THUMB_INSET, right: THUMB_INSET},
+  scrubber: {flex: 1},
+  // Raised, to leave room for the times within the row.
+  slider: {marginTop: -6, marginBottom: 6},
+  marks: {position: 'absolute', top: 1, height: 8, left: THUMB_INSET, right: THUMB_INSET},
   mark: {position: 'absolute', bottom: 0, height: 8, minWidth: 2, borderRadius: 1},
   slight: {height: 4},
   times: {
     flexDirection: 'row',
     justifyContent: 'space-between',
-    marginTop: -10,
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: -2,
     paddingHorizontal: space.xs,
     pointerEvents: 'none',
   },

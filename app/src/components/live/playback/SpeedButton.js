@@ -1,4 +1,5 @@
 import {memo, useState} from 'react';
+import {StyleSheet} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import {watchPlayer} from '../../../services/live/watchPlayer';
 import {spoken} from '../../../utils/phrases';
@@ -16,10 +17,10 @@ export const SpeedButton = memo(({speed}) => {
       <PillButton
         compact
         kind="secondary"
-        icon="stopwatch"
         label={nameOf(speed)}
         aria-label={spoken(t('watch.speed'), nameOf(speed))}
         onPress={() => setOpen(true)}
+        style={styles.button}
       />
       <PickerSheet
         visible={open}
@@ -32,3 +33,5 @@ export const SpeedButton = memo(({speed}) => {
     </>
   );
 });
+
+const styles = StyleSheet.create({button: {paddingHorizontal: 6}});

@@ -12,15 +12,15 @@ import {Sheet} from '../../Sheet';
 import {TvMatch} from './TvMatch';
 import {useSliding, ValueSlider} from './ValueSlider';
 
-/** Shows the TV delay, if there is one. */
-export const TvDelayButton = memo(({onPress}) => {
+const SecondaryPill = props => <PillButton compact kind="secondary" {...props} />;
+
+/** Shows the TV delay, if there is one. `as` is the kind of button. */
+export const TvDelayButton = memo(({as: Button = SecondaryPill, onPress}) => {
   const {t} = useTranslation();
   const {tvDelayS} = useSelector(selectSettings);
   const seconds = t('tvDelay.seconds', {seconds: tvDelayS});
   return (
-    <PillButton
-      compact
-      kind="secondary"
+    <Button
       icon="tv"
       label={tvDelayS > 0 ? seconds : t('tvDelay.title')}
       aria-label={spoken(t('tvDelay.title'), seconds)}

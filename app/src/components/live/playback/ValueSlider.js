@@ -26,7 +26,7 @@ export const useSliding = (value, onChange) => {
 };
 
 /** A slider from 0 to `most`. `text` is its value as a screen reader says it. */
-export const ValueSlider = ({label, text, value, most, ...rest}) => {
+export const ValueSlider = ({label, text, value, most, style, ...rest}) => {
   const palette = usePalette();
   return (
     <Slider
@@ -45,7 +45,7 @@ export const ValueSlider = ({label, text, value, most, ...rest}) => {
       minimumTrackTintColor={palette.link}
       maximumTrackTintColor={palette.ghost}
       thumbTintColor={palette.text}
-      style={styles.slider}
+      style={[styles.slider, style]}
       {...rest}
     />
   );
