@@ -29,7 +29,7 @@ const placeOf = outing => outing.position ?? Infinity;
 /** It counts when both took part and at least one was classified. */
 const isAhead = (own, other) => tookPart(own) && tookPart(other) && placeOf(own) < placeOf(other);
 
-const pointsOf = ({sprint, race}) => (sprint?.points ?? 0) + (race?.points ?? 0);
+export const pointsOf = ({sprint, race}) => (sprint?.points ?? 0) + (race?.points ?? 0);
 
 /** `pairs` holds the two cars of each round that the same two drivers shared. */
 const duelOf = pairs => {

@@ -6,6 +6,7 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {Icon} from '../components/Icon';
 import {useShape} from '../hooks/useShape';
 import {DriverOfTheDayScreen} from '../screens/DriverOfTheDayScreen';
+import {EntrantSeasonScreen} from '../screens/EntrantSeasonScreen';
 import {HomeScreen} from '../screens/HomeScreen';
 import {LiveScreen} from '../screens/LiveScreen';
 import {MoreScreen} from '../screens/MoreScreen';
@@ -22,6 +23,7 @@ const BAR_HEIGHT = 54;
 // Reached from more than one tab, and opened within whichever the fan is in.
 const SHARED_SCREENS = {
   Standings: StandingsScreen,
+  EntrantSeason: EntrantSeasonScreen,
   DriverOfTheDay: DriverOfTheDayScreen,
   Settings: SettingsScreen,
 };

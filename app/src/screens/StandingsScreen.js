@@ -1,6 +1,7 @@
 import {StyleSheet} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import {NoSeason, SeasonPicker} from '../components/agenda/SeasonPicker';
+import {Column} from '../components/Column';
 import {Page} from '../components/Page';
 import {PageHeader} from '../components/PageHeader';
 import {PageScroll} from '../components/PageScroll';
@@ -20,23 +21,25 @@ export const StandingsScreen = ({navigation, route: {params = {}}}) => {
 
   return (
     <Page>
-      <PageHeader back title={t('more.standings')}>
-        <SeasonPicker
-          years={years}
-          year={year}
-          onChange={value => navigation.setParams({year: value})}
+      <Column>
+        <PageHeader back title={t('more.standings')}>
+          <SeasonPicker
+            years={years}
+            year={year}
+            onChange={value => navigation.setParams({year: value})}
+          />
+        </PageHeader>
+        <WordTabs
+          options={kinds}
+          value={kind}
+          onChange={value => navigation.setParams({kind: value})}
         />
-      </PageHeader>
-      <WordTabs
-        options={kinds}
-        value={kind}
-        onChange={value => navigation.setParams({kind: value})}
-      />
-      <PageScroll key={year} contentContainerStyle={styles.body}>
-        <QueryView query={query} ageless>
-          {() => (season ? <Championship season={season} kind={kind} /> : <NoSeason />)}
-        </QueryView>
-      </PageScroll>
+        <PageScroll key={year} contentContainerStyle={styles.body}>
+          <QueryView query={query} ageless>
+            {() => (season ? <Championship season={season} kind={kind} /> : <NoSeason />)}
+          </QueryView>
+        </PageScroll>
+      </Column>
     </Page>
   );
 };

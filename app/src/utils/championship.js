@@ -10,19 +10,37 @@ export const scoredEvents = (season, standings) => {
   return season.events.filter(event => scored.has(event.id));
 };
 
-const teamFinder = (teams, favTeamId) => id => {
-  const {name = id, colour} = teams.find(team => team.id === id) ?? {};
-  return {id, name, code: name, teamId: id, colour, favourite: id === favTeamId};
+/** `{driver(id, teamId?), team(id)}`, which give an entrant's names and colour in a season. */
+export const finderOf = ({drivers, teams}, {favDriverId, favTeamId}) => {
+  const latestOf = entrantFinder({drivers, teams, favDriverId});
+  const team = id => {
+    const {name = id, colour} = teams.find(each => each.id === id) ?? {};
+    return {id, name, code: name, shortName: name, teamId: id, colour, favourite: id === favTeamId};
+  };
+  const driver = (id, teamId) => {
+    const latest = latestOf(id);
+    const shortName = drivers.find(each => each.id === id)?.lastName ?? latest.name;
+    if (!teamId) return {...latest, shortName};
+    return {...latest, shortName, teamId, teamName: team(teamId).name, colour: team(teamId).colour};
+  };
+  return {driver, team};
 };
 
-/** One table, each row with its entrant's looks, its points `behind` and its `change` of place. */
-export const standingRows = ({drivers, teams}, standings, kind, {favDriverId, favTeamId}) => {
-  const entrantOf =
-    kind === 'team' ? teamFinder(teams, favTeamId) : entrantFinder({drivers, teams, favDriverId});
+/**
+ * One table, each row with its entrant's looks as of that round, its points `behind` and its `change`
+ * of place. A driver who sat out the latest round has the `lastRound` that he raced.
+ */
+export const standingRows = (season, standings, kind, settings) => {
+  const entrantOf = finderOf(season, settings)[kind];
   const table = standings.filter(row => row.kind === kind);
+  const lastRoundOf = ({lastEventId, history}) =>
+    lastEventId && lastEventId !== history.at(-1).eventId
+      ? season.events.find(event => event.id === lastEventId)?.round
+      : null;
   return table.map(row => ({
     ...row,
-    ...entrantOf(row.refId),
+    ...entrantOf(row.refId, row.teamId),
+    lastRound: lastRoundOf(row),
     // Shared drives once split points into sevenths, which subtract untidily.
     behind: Number((table[0].points - row.points).toFixed(2)),
     change: row.previousPosition && row.previousPosition - row.position,

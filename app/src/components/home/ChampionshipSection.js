@@ -55,12 +55,13 @@ export const ChampionshipSection = ({year}) => {
             <AppText variant="caps" colour="link">
               {t('home.championship', {year})}
             </AppText>
-            {leaders.map(({refId, position, points}) => (
+            {leaders.map(({refId, teamId, position, points}) => (
               <PodiumRow
                 key={refId}
                 season={season}
                 position={position}
                 driverId={refId}
+                teamId={teamId}
                 figure={t('home.points', {count: points})}
               />
             ))}
