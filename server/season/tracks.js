@@ -3,9 +3,15 @@ import {notFound} from '../errors.js';
 import {hasRealLane, isInFeedFrame, isOneLap, withPitLane} from '../timing/track/usable.js';
 import {nearestShare, restartLoop} from './outline.js';
 
-/** A dataset's outline with the operator's `startPoint` and `clockwise`, or null. */
-export const findLayout = async (db, layoutId) =>
-  (await db.query('select * from layouts where id = $1', [layoutId]))[0] ?? null;
+/** The operator's outline or else a dataset's, with `startPoint` and `clockwise` if set; or null. */
+export const findLayout = async (db, layoutId) => {
+  const [layout] = await db.query(
+    `select id, coalesce(own_track, track) as track, own_track, start_point, clockwise
+     from layouts where id = $1`,
+    [layoutId],
+  );
+  return layout ?? null;
+};
 
 /** What the recordings on a layout showed of it, newest first. */
 const allLearned = (db, layoutId) =>
