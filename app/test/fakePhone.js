@@ -18,6 +18,7 @@ const freshState = () => ({
   blockedChannels: [],
   channels: [],
   triggers: new Map(),
+  cancelledIds: [],
   shown: [],
   opened: [],
   launchedBy: null,
@@ -67,6 +68,15 @@ export const phone = {
     }
   },
 
+  /** As Android starts up: each listed trigger is armed again, and one that is past fires at once. */
+  rebootAndRearm: () => {
+    for (const trigger of phone.triggers.values()) {
+      trigger.armed = !trigger.exact || phone.exactAlarms;
+      trigger.timestamp = Math.max(trigger.timestamp, Date.now());
+    }
+    phone.fireDue();
+  },
+
   /** As on an Android phone whose maker blocks the boot broadcast: all listed, and none armed. */
   reboot: () => {
     for (const trigger of phone.triggers.values()) trigger.armed &&= phone.os === 'ios';
@@ -85,6 +95,23 @@ const settings = async () => ({
   ios: {},
 });
 
+/*
+ * Android answers a cancel once the alarm is off, and deletes the trigger's row on another thread.
+ * Here that thread is always late: it comes just after the next use of the table.
+ */
+const cancel = id => {
+  if (phone.os === 'ios') return phone.triggers.delete(id);
+  if (phone.triggers.has(id)) phone.triggers.get(id).armed = false;
+  return phone.cancelledIds.push(id);
+};
+const usingTable =
+  use =>
+  async (...args) => {
+    const result = use(...args);
+    phone.cancelledIds.splice(0).forEach(id => phone.triggers.delete(id));
+    return result;
+  };
+
 export const notifeeModule = {
   ANDROID_API_LEVEL: 35,
   addListener: () => {},
@@ -100,12 +127,12 @@ export const notifeeModule = {
   isChannelBlocked: async id => phone.blockedChannels.includes(id),
   getInitialNotification: async () => phone.launchedBy && {notification: phone.launchedBy},
   displayNotification: async notification => show(notification),
-  getTriggerNotificationIds: async () => [...phone.triggers.keys()],
-  cancelTriggerNotification: async id => phone.triggers.delete(id),
-  cancelAllNotificationsWithIds: async ids => ids.forEach(id => phone.triggers.delete(id)),
+  getTriggerNotificationIds: usingTable(() => [...phone.triggers.keys()]),
+  cancelTriggerNotification: async id => cancel(id),
+  cancelAllNotificationsWithIds: async ids => ids.forEach(cancel),
 
   // Neither a full table nor a missing permission for an exact alarm is reported.
-  createTriggerNotification: async (notification, {timestamp, alarmManager}) => {
+  createTriggerNotification: usingTable((notification, {timestamp, alarmManager}) => {
     phone.triggers.delete(notification.id);
     if (phone.triggers.size >= MOST_TRIGGERS[phone.os]) return;
     const exact = phone.os === 'android' && alarmManager.type >= FIRST_EXACT_ALARM_TYPE;
@@ -117,5 +144,5 @@ export const notifeeModule = {
       exact,
       armed,
     });
-  },
+  }),
 };

@@ -32,6 +32,19 @@ const notificationOf = ({id, channel, title, body, sessionId = ''}) => ({
 
 const mayBeExact = settings => settings.android.alarm !== AndroidNotificationSetting.DISABLED;
 
+const MOST_LOOKS = 20;
+
+/*
+ * On Android, Notifee answers before it has written or deleted a trigger's row, and those writes
+ * keep no order: a cancel could delete the row of the trigger that is set after it, whose alarm
+ * then shows nothing. So each change waits until the list shows it, which needs no timer.
+ */
+const untilListed = async (id, listed) => {
+  for (let looks = 0; looks < MOST_LOOKS; looks++) {
+    if ((await notifee.getTriggerNotificationIds()).includes(id) === listed) return;
+  }
+};
+
 let onTap = null;
 let waitingTap = null;
 
@@ -75,7 +88,10 @@ export const notifier = {
 
   /** Alerts that were set and have not fired. On Android, that does not prove them armed. */
   pendingIds: () => notifee.getTriggerNotificationIds(),
-  cancel: id => notifee.cancelTriggerNotification(id),
+  cancel: async id => {
+    await notifee.cancelTriggerNotification(id);
+    await untilListed(id, false);
+  },
   show: alert => notifee.displayNotification(notificationOf(alert)),
 
   /** Sets an alert for a time on the phone's clock, in place of any with its id. */
@@ -85,9 +101,14 @@ export const notifier = {
       ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE
       : AlarmType.SET_AND_ALLOW_WHILE_IDLE;
     // It also throws on a past time, and this one may have passed while we asked.
-    if (timestamp <= Date.now()) return notifier.show(alert);
+    if (timestamp <= Date.now()) {
+      await notifier.cancel(alert.id);
+      await notifier.show(alert);
+      return;
+    }
     const trigger = {type: TriggerType.TIMESTAMP, timestamp, alarmManager: {type}};
-    return notifee.createTriggerNotification(notificationOf(alert), trigger);
+    await notifee.createTriggerNotification(notificationOf(alert), trigger);
+    await untilListed(alert.id, true);
   },
 
   /** Calls `listener({channel, sessionId})` for each tap, also the one that started the app. */

@@ -72,8 +72,7 @@ export const announceResults = async sessions => {
   // One that waits for the TV follows a change of the delay or of the toggle.
   const pending = await notifier.pendingIds();
   for (const session of sessions.filter(each => pending.includes(idOf(each)))) {
-    await notifier.cancel(idOf(session));
-    if (on && session.resultsAt) await deliver(session);
+    await (on && session.resultsAt ? deliver(session) : notifier.cancel(idOf(session)));
   }
 
   if (!on) return;

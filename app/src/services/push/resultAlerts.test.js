@@ -1,5 +1,6 @@
 import {alertScene} from '../../../test/alertScene';
 import {startProcess} from '../../../test/appProcess';
+import {reply} from '../../../test/fakeBackend';
 import {phone} from '../../../test/fakePhone';
 import {finishedAt} from '../../../test/season';
 
@@ -10,7 +11,7 @@ const pass = async ms => {
   phone.fireDue();
 };
 
-test('A9, R5: one alert within seconds, whatever checks, restarts and corrections follow', async () => {
+test('one alert within seconds, whatever checks, restarts and corrections follow', async () => {
   const {app, change} = await alertScene({settings: {alertResults: true}});
   const heard = jest.fn();
   app.PushService.onResultsAlert(heard);
@@ -28,7 +29,7 @@ test('A9, R5: one alert within seconds, whatever checks, restarts and correction
   expect(heard.mock.calls).toMatchObject([[{id: RACE}]]);
 });
 
-test('A9: a result that came before the registration gets no alert', async () => {
+test('a result that came before the registration gets no alert', async () => {
   const now = Date.parse('2026-03-15T08:50:00Z');
   const {app} = await alertScene({now, settings: {alertResults: true}});
   await app.visit();
@@ -50,16 +51,58 @@ test('the background task finds results while the app is closed, naming the winn
   ]);
 });
 
-test('L4: the alert waits for the TV delay, also when that grows meanwhile', async () => {
-  const {app, change} = await alertScene({settings: {alertResults: true, tvDelayS: 20}});
-  const {resultsAt} = change(RACE, justFinished());
+test.each(['ios', 'android'])(
+  'on %s the alert waits for the TV delay, also when that grows',
+  async os => {
+    const {app, change} = await alertScene({os, settings: {alertResults: true, tvDelayS: 20}});
+    const {resultsAt} = change(RACE, justFinished());
+    await pass(10_000);
+    await app.set({tvDelayS: 40});
+    await pass(28_000);
+    expect(phone.shown).toEqual([]);
+    await pass(2000);
+    await app.visit();
+    expect(phone.shown).toMatchObject([{at: Date.parse(resultsAt) + 40_000}]);
+  },
+);
+
+test('a waiting alert comes at once, and only once, when the TV delay is taken away', async () => {
+  const {app, change} = await alertScene({
+    os: 'android',
+    settings: {alertResults: true, tvDelayS: 60},
+  });
+  change(RACE, justFinished());
   await pass(10_000);
-  await app.set({tvDelayS: 40});
-  await pass(28_000);
-  expect(phone.shown).toEqual([]);
-  await pass(2000);
-  await app.visit();
-  expect(phone.shown).toMatchObject([{at: Date.parse(resultsAt) + 40_000}]);
+  await app.set({tvDelayS: 0});
+  expect(phone.shown).toHaveLength(1);
+  await pass(60_000);
+  expect(phone.shown).toHaveLength(1);
+});
+
+test('an alert that fell due while the phone was off comes once, as it starts', async () => {
+  const {app, change} = await alertScene({
+    os: 'android',
+    settings: {alertResults: true, tvDelayS: 60},
+  });
+  change(RACE, justFinished());
+  await pass(10_000);
+  app.leave();
+  await jest.advanceTimersByTimeAsync(600_000);
+  phone.rebootAndRearm();
+  expect(phone.shown).toMatchObject([{at: Date.now()}]);
+  await (await startProcess()).wakeInBackground();
+  expect(phone.shown).toHaveLength(1);
+});
+
+test('background work does not wait for a second try at naming the winner', async () => {
+  const {app, backend, change} = await alertScene({
+    settings: {alertResults: true, alertWinner: true},
+  });
+  app.leave();
+  change(RACE, justFinished());
+  backend.routes[`/sessions/${RACE}/results`] = () => reply(503);
+  await app.wakeInBackground();
+  expect(phone.shown).toMatchObject([{body: 'Results are in'}]);
 });
 
 test('spoiler-free keeps the winner out of an alert, also out of one that is waiting', async () => {
