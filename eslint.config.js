@@ -105,6 +105,7 @@ export default [
           name,
           message: notOnHermes(name),
         })),
+        {name: 'fetch', message: 'It hangs in the background on Android: use services/api.js.'},
       ],
       'no-restricted-properties': [
         'error',

@@ -5,7 +5,7 @@ import {backendDescribed, connectionChanged, selectDemo, selectOnline} from '../
 import {requestJson} from './api';
 import {refreshCalendar} from './calendar';
 import {whileInForeground} from './foreground';
-import {clearOfflineCache} from './offlineCache';
+import {clearOfflineCache, saveOfflineCache} from './offlineCache';
 import {queryClient} from './queryClient';
 
 const ONLINE_EVERY_MS = 5000;
@@ -73,6 +73,10 @@ export const watchBackend = () => {
       stopped = true;
       clearTimeout(timer);
       focusManager.setFocused(false);
+      // A second try waits for a timer and then for the app's return, and would hold up the
+      // background work that asks for the same answer.
+      queryClient.cancelQueries({predicate: ({state}) => state.fetchFailureCount > 0});
+      saveOfflineCache();
     };
   });
 };

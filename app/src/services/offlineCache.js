@@ -5,6 +5,7 @@ import {
   persistQueryClientSave,
   removeOldestQuery,
 } from '@tanstack/react-query-persist-client';
+import {oneAtATime} from '../utils/oneAtATime';
 import {queryClient} from './queryClient';
 
 // Kept answers are not checked again, so raise this when a schema gains a field that screens need.
@@ -26,16 +27,15 @@ const SHELVES = [
     name: 'timing',
     kinds: ['laps', 'stints', 'pitStops', 'sessionHeader', 'standingsAfter'],
     maxChars: 1_100_000,
-    bulky: true,
   },
-  {name: 'telemetry', kinds: ['telemetry'], maxChars: 500_000, bulky: true},
+  {name: 'telemetry', kinds: ['telemetry'], maxChars: 500_000},
 ];
 
 // More than the library writes beside an answer and its key.
 const BOOKKEEPING_CHARS = 500;
 
-// A bulky shelf takes a frame or more to write, so the screen that wanted the answer draws first.
-const BULKY_WRITE_AFTER_MS = 400;
+// A shelf can take a frame or more to write, so the screen that wanted the answer draws first.
+const WRITE_AFTER_MS = 1000;
 
 const sizes = new WeakMap();
 
@@ -67,6 +67,8 @@ const shelves = SHELVES.map(({name, kinds, ...shelf}) => ({
     key: `cache/${name}`,
     serialize,
     retry: removeOldestQuery,
+    // Never, even if the clock is put back: the library would wait on a timer, which Android stops.
+    throttleTime: -Infinity,
   }),
 }));
 
@@ -83,13 +85,24 @@ const save = ({holds, maxChars, persister}) => {
       cache.remove(query);
     }
   }
-  persistQueryClientSave({
+  return persistQueryClientSave({
     queryClient,
     persister,
     buster: FORMAT,
     dehydrateOptions: {shouldDehydrateQuery: query => kept.has(query)},
   });
 };
+
+const unsaved = new Set();
+const inTurn = oneAtATime();
+
+/** Writes the shelves that have new answers now, and resolves when all are on the phone's storage. */
+export const saveOfflineCache = () =>
+  inTurn(() => {
+    const due = [...unsaved];
+    unsaved.clear();
+    return Promise.all(due.map(save));
+  });
 
 /** Loads the kept answers, however old, as stale ones, and keeps each new answer from then on. */
 export const openOfflineCache = async () => {
@@ -106,16 +119,15 @@ export const openOfflineCache = async () => {
   queryClient.getQueryCache().subscribe(({type, action, query}) => {
     if (type !== 'updated' || action.type !== 'success') return;
     const shelf = shelves.find(({holds}) => holds(query));
-    if (shelf?.bulky) setTimeout(() => save(shelf), BULKY_WRITE_AFTER_MS);
-    else if (shelf) save(shelf);
+    if (!shelf || unsaved.has(shelf)) return;
+    unsaved.add(shelf);
+    setTimeout(saveOfflineCache, WRITE_AFTER_MS);
   });
 };
 
 export const clearOfflineCache = async () => {
-  const written = shelves.filter(({holds}) => queryClient.getQueryCache().getAll().some(holds));
   queryClient.removeQueries({predicate: query => !isInUse(query)});
   const refetched = queryClient.resetQueries();
-  // A write may be waiting its turn with the old answers. This takes its place.
-  written.forEach(save);
-  await Promise.all([refetched, ...shelves.map(({persister}) => persister.removeClient())]);
+  const removed = inTurn(() => Promise.all(shelves.map(({persister}) => persister.removeClient())));
+  await Promise.all([refetched, removed]);
 };

@@ -1,4 +1,4 @@
-import {QueryClient} from '@tanstack/react-query';
+import {focusManager, QueryClient} from '@tanstack/react-query';
 import {MINUTE_MS} from '../constants/time';
 
 const mayPass = error => error.status === 0 || error.status >= 500;
@@ -10,7 +10,8 @@ export const queryClient = new QueryClient({
       staleTime: 5 * MINUTE_MS,
       // Whether the backend answers is what counts, not what the phone thinks of its network.
       networkMode: 'always',
-      retry: (failures, error) => failures < 1 && mayPass(error),
+      // Not in the background, where a second try would wait until the fan came back.
+      retry: (failures, error) => failures < 1 && mayPass(error) && focusManager.isFocused(),
     },
     mutations: {networkMode: 'always'},
   },

@@ -1,6 +1,7 @@
 import BackgroundFetch from 'react-native-background-fetch';
 import {watchStore} from '../../store';
 import {selectAlertsWanted} from '../../store/alerts';
+import {saveOfflineCache} from '../offlineCache';
 import {restoreSavedState} from '../startUp';
 import {PushService} from './PushService';
 
@@ -18,6 +19,7 @@ const run = async taskId => {
   try {
     await restoreSavedState();
     await PushService.refresh();
+    await saveOfflineCache();
   } finally {
     finish(taskId);
   }
