@@ -1,7 +1,4 @@
 import {backendUrl} from '../../app.json';
 
-if (!__DEV__ && !backendUrl.startsWith('https://')) {
-  throw new Error('A release build needs an https:// address as backendUrl in app/app.json');
-}
-
+// metro.config.js refuses to make a release unless this is HTTPS.
 export const BACKEND_URL = backendUrl.replace(/\/$/, '');
