@@ -47,5 +47,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.m,
     borderRadius: radii.pill,
   },
-  text: {flexGrow: 1, flexShrink: 1},
+  // Not flexGrow, with which a phone stretches the pill across the screen.
+  text: {flexShrink: 1, marginRight: 'auto'},
 });

@@ -7,6 +7,8 @@ import {colours, radii, space, usePalette} from '../theme';
 import {AppText} from './AppText';
 import {IconButton} from './IconButton';
 
+// Narrow enough to clear the notch of a phone on its side.
+const WIDEST = 560;
 const RISE = 160;
 const SPRING = {duration: 250, dampingRatio: 1};
 // Left to itself, a modal turns an iPhone's screen upright.
@@ -36,9 +38,7 @@ export const Sheet = ({visible, title, onClose, children}) => (
 const Panel = ({title, onClose, children}) => {
   const {t} = useTranslation();
   const palette = usePalette();
-  const {bottom, left, right} = useSafeAreaInsets();
-  const paddingBottom = bottom + space.section;
-  const ground = {backgroundColor: palette.surface, paddingLeft: left, paddingRight: right};
+  const paddingBottom = useSafeAreaInsets().bottom + space.section;
   const drop = useSharedValue(RISE);
   const rising = useAnimatedStyle(() => ({transform: [{translateY: drop.get()}]}));
 
@@ -47,7 +47,7 @@ const Panel = ({title, onClose, children}) => {
   }, [drop]);
 
   return (
-    <Animated.View style={[styles.panel, ground, rising]}>
+    <Animated.View style={[styles.panel, {backgroundColor: palette.surface}, rising]}>
       <View style={styles.header}>
         <AppText role="heading" variant="section" style={styles.title}>
           {title}
@@ -64,7 +64,14 @@ const Panel = ({title, onClose, children}) => {
 const styles = StyleSheet.create({
   scrim: {flex: 1, backgroundColor: colours.scrim},
   outside: {flex: 1},
-  panel: {maxHeight: '80%', borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet},
+  panel: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: WIDEST,
+    maxHeight: '80%',
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+  },
   header: {
     flexDirection: 'row',
     alignItems: 'center',

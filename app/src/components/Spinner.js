@@ -8,7 +8,7 @@ export const Spinner = () => {
     <ActivityIndicator
       size="large"
       color={usePalette().link}
-      aria-label={t('common.loading')}
+      accessibilityLabel={t('common.loading')}
       style={styles.spinner}
     />
   );

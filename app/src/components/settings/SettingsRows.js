@@ -36,7 +36,7 @@ export const SwitchRow = ({title, detail, value, onChange}) => {
         style={StyleSheet.absoluteFill}
       />
       <Switch
-        aria-label={title}
+        accessibilityLabel={title}
         value={value}
         onValueChange={onChange}
         trackColor={{false: palette.ghost, true: colours.accent}}

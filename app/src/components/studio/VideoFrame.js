@@ -18,7 +18,7 @@ const WATCH_VIDEO = `
 export const VideoFrame = ({html, title, onProgress, onFail}) => (
   <WebView
     testID="video-frame"
-    aria-label={title}
+    accessibilityLabel={title}
     source={{html, baseUrl: addressOf('')}}
     injectedJavaScript={WATCH_VIDEO}
     onMessage={({nativeEvent: {data}}) => (data === 'failed' ? onFail() : onProgress(Number(data)))}

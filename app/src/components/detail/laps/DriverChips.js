@@ -17,7 +17,7 @@ export const DriverChips = ({drivers, onToggle}) => {
     <ScrollView
       horizontal
       role="toolbar"
-      aria-label={t('laps.pickOut')}
+      accessibilityLabel={t('laps.pickOut')}
       showsHorizontalScrollIndicator={false}
       onTouchStart={() => lockSwipe(true)}
       onTouchEnd={() => lockSwipe(false)}
