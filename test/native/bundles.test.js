@@ -1,40 +1,22 @@
 import assert from 'node:assert/strict';
-import {readFileSync, statSync} from 'node:fs';
-import {join, relative} from 'node:path';
+import {createRequire} from 'node:module';
 import {before, describe, test} from 'node:test';
-import {scratchFolder} from '../support/backend.js';
-import {reactNative, runInApp} from '../support/native.js';
-import {ROOT} from '../support/needs.js';
+import {APP} from '../support/native.js';
+import {bytecodeSizeOf, releaseBundle} from './phone/bundle.js';
 
-const SYSTEM = {linux: 'linux64', darwin: 'osx', win32: 'win64'}[process.platform];
-const HERMESC = join(ROOT, `node_modules/hermes-compiler/hermesc/${SYSTEM}-bin/hermesc`);
 const NOT_FOR_PHONES = /^(server|test|app\/(preview|test))\/|^app\/.*\.web\.js$|react-native-web\//;
 
 for (const platform of ['android', 'ios']) {
   describe(`the release bundle for ${platform}`, () => {
-    const bundle = join(scratchFolder(), 'main.js');
-
-    before(() =>
-      reactNative(
-        'bundle',
-        `--platform=${platform}`,
-        '--dev=false',
-        // As in a release build, where Hermes does the shrinking.
-        '--minify=false',
-        '--entry-file=index.js',
-        `--bundle-output=${bundle}`,
-        `--sourcemap-output=${bundle}.map`,
-      ),
-    );
+    let bundle;
+    before(async () => (bundle = await releaseBundle(platform)));
 
     test('compiles to Hermes bytecode', async () => {
-      await runInApp(HERMESC, ['-O', '-w', '-emit-binary', '-out', `${bundle}.hbc`, bundle]);
-      assert.ok(statSync(`${bundle}.hbc`).size > 1_000_000);
+      assert.ok((await bytecodeSizeOf(bundle)) > 1_000_000);
     });
 
     test("holds the phone's modules, and none of the preview, the tests or the backend", () => {
-      const {sources} = JSON.parse(readFileSync(`${bundle}.map`, 'utf8'));
-      const files = sources.map(source => relative(ROOT, source));
+      const {files} = bundle;
       assert.ok(files.includes('app/src/services/push/notifier.js'));
       assert.deepEqual(
         files.filter(file => NOT_FOR_PHONES.test(file)),
@@ -43,3 +25,15 @@ for (const platform of ['android', 'ios']) {
     });
   });
 }
+
+test('a release is bundled only for a backend that has HTTPS', async () => {
+  const require = createRequire(`${APP}/`);
+  const bundleFor = async (backendUrl, dev) => {
+    require('./app.json').backendUrl = backendUrl;
+    delete require.cache[require.resolve('./metro.config.js')];
+    return require('./metro.config.js').transformer.getTransformOptions([], {dev});
+  };
+  await assert.rejects(bundleFor('http://localhost:4600', false), /needs an https:\/\/ address/);
+  assert.ok((await bundleFor('https://f1c.example', false)).transform.inlineRequires);
+  assert.ok((await bundleFor('http://localhost:4600', true)).transform.inlineRequires);
+});

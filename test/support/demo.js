@@ -1,9 +1,9 @@
-import {cp, readFile, rm, writeFile} from 'node:fs/promises';
+import {cp} from 'node:fs/promises';
 import {join} from 'node:path';
-import {lockStore} from '../../server/db/lock.js';
 import {fingerprintOf} from '../../server/demo/fingerprint.js';
 import {eventually, runF1c, scratchFolder, spawnBackend, spawnF1c} from './backend.js';
 import {recordingPath} from './feed.js';
+import {withKept} from './kept.js';
 import {DATA, ROOT} from './needs.js';
 
 // A kept store is made again when the backend's code changes. With F1C_TEST_KEEP_STORES, which
@@ -11,24 +11,16 @@ import {DATA, ROOT} from './needs.js';
 const SOURCES = process.env.F1C_TEST_KEEP_STORES ? ['server/db/migrations'] : ['core', 'server'];
 
 /** A copy of a store that `seed(store)` fills once for all test files. */
-const copyOfKeptStore = async (name, seed) => {
-  const folder = join(ROOT, '.cache', name);
-  const [kept, stamp] = [join(folder, 'store'), join(folder, 'sources')];
-  const unlock = await eventually(() => lockStore(folder), {timeoutMs: 300_000});
-  try {
-    const sources = fingerprintOf(SOURCES.map(path => join(ROOT, path)));
-    if ((await readFile(stamp, 'utf8').catch(() => null)) !== sources) {
-      for (const path of [stamp, kept]) await rm(path, {recursive: true, force: true});
-      await seed(kept);
-      await writeFile(stamp, sources);
-    }
-    const store = scratchFolder();
-    await cp(kept, store, {recursive: true});
-    return store;
-  } finally {
-    unlock();
-  }
-};
+const copyOfKeptStore = (name, seed) =>
+  withKept(name, {
+    stamp: fingerprintOf(SOURCES.map(path => join(ROOT, path))),
+    make: seed,
+    use: async kept => {
+      const store = scratchFolder();
+      await cp(kept, store, {recursive: true});
+      return store;
+    },
+  });
 
 /** A store with the simulated season. */
 export const seededDemoStore = () =>
