@@ -2,9 +2,11 @@
 import {decodeFrame} from '../../core/frameCodec.js';
 import {openPollForResult} from '../content/polls.js';
 import {markChanged} from '../db/meta.js';
-import {parseOrRefuse} from '../errors.js';
+import {parseOrRefuse, Refusal} from '../errors.js';
 import {deleteFrames} from '../live/timelines.js';
-import {seasonOperations} from '../season/operations.js';
+import {Dataset} from '../season/dataset.js';
+import {importDataset} from '../season/importDataset.js';
+import {listDisagreements} from '../season/operator/disagreements.js';
 import {lockCalendar} from '../season/sessionRows.js';
 import {countLaps, countTimes} from './cars.js';
 import {RecordingInput} from './inputs.js';
@@ -83,16 +85,26 @@ const openPollsForResultsSince = async (tx, since) => {
   for (const {id} of fresh) await openPollForResult(tx, id);
 };
 
-export const saveImport = async (tx, {datasets, recordings}) => {
+/** F1DB's files bear no date, but its results are only ever added to or revised. */
+const saveCheckout = async (tx, dataset, force) => {
+  const saved = await importDataset(tx, parseOrRefuse(Dataset, dataset));
+  const [first, ...others] = saved.removed;
+  if (!first || force) return saved;
+  const more = others.length > 0 ? ` and ${others.length} more` : '';
+  throw new Refusal(
+    `This F1DB checkout seems older than the stored one: it lacks the result of ${first}${more}. Pull it, or add --force to go back to it`,
+  );
+};
+
+export const saveImport = async (tx, {datasets, recordings, force}) => {
   const began = new Date().toISOString();
-  const withinThis = {db: {...tx, transaction: work => work(tx)}};
   const saved = {datasets: [], recordings: []};
   for (const dataset of datasets) {
-    saved.datasets.push(await seasonOperations['season.import'](withinThis, dataset));
+    saved.datasets.push(await saveCheckout(tx, dataset, force));
   }
   for (const recording of recordings) {
     saved.recordings.push(await saveRecording(tx, parseOrRefuse(RecordingInput, recording)));
   }
   await openPollsForResultsSince(tx, began);
-  return saved;
+  return {...saved, disagreements: datasets.length > 0 ? await listDisagreements(tx) : []};
 };

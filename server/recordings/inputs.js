@@ -56,6 +56,7 @@ export const RecordingInput = z.object({
 export const ImportInput = z.object({
   datasets: z.array(z.unknown()),
   recordings: z.array(z.unknown()),
+  force: z.boolean().optional(),
 });
 
 /** A follower sends the head and the outcome only when they have changed. */

@@ -1,4 +1,5 @@
 import {hash} from 'node:crypto';
+import {isDeepStrictEqual} from 'node:util';
 import {sessionIdOf} from '../../core/sessions.js';
 import {markChanged, readMeta, writeMeta} from '../db/meta.js';
 import {insertRows} from '../db/rows.js';
@@ -6,6 +7,7 @@ import {Refusal} from '../errors.js';
 import {adoptFeedEvents, refreshTimelines} from './adopt.js';
 import {eventsOf, seatsOf} from './dataset.js';
 import {saveEntries} from './entries.js';
+import {verdictsOf} from './operator/disagreements.js';
 import {dateFirstResults} from './results.js';
 import {reidentifyEntries} from './roster.js';
 import {lockCalendar, seasonSessionRows} from './sessionRows.js';
@@ -100,22 +102,56 @@ const saveSeason = async (tx, season) => {
   await saveOfficialResults(tx, classified);
 };
 
-/** Stores a parsed Dataset, all or nothing, and says whether anything was new. */
-export const importDataset = (db, dataset) => {
+const officialVerdicts = async (tx, year) => {
+  const rows = await tx.query(
+    `select session_id, results from classifications
+     where source = 'official' and starts_with(session_id, $1) order by session_id`,
+    [`${year}-`],
+  );
+  return new Map(rows.map(({sessionId, results}) => [sessionId, verdictsOf(results)]));
+};
+
+/** Saves a season, and gives the ids of the official results that it `removed` or `revised`. */
+const reviseSeason = async (tx, season) => {
+  const before = await officialVerdicts(tx, season.year);
+  await saveSeason(tx, season);
+  if (before.size === 0) return {removed: [], revised: []};
+  const after = await officialVerdicts(tx, season.year);
+  const changed = [...before.keys()].filter(
+    id => !isDeepStrictEqual(before.get(id), after.get(id)),
+  );
+  return {
+    removed: changed.filter(id => !after.has(id)),
+    revised: changed.filter(id => after.has(id)),
+  };
+};
+
+/** Stores a parsed Dataset. Says whether anything `changed`, and which results were `removed` or `revised`. */
+export const importDataset = async (tx, dataset) => {
   checkReferences(dataset);
   const {seasons, ...directory} = dataset;
-  return db.transaction(async tx => {
-    await lockCalendar(tx);
-    const changes = [await saveIfNew(tx, 'directory', directory, saveDirectory)];
-    for (const season of seasons)
-      changes.push(await saveIfNew(tx, season.year, season, saveSeason));
-    if (!changes.includes(true)) return false;
+  await lockCalendar(tx);
+  const changes = [await saveIfNew(tx, 'directory', directory, saveDirectory)];
+  const revisions = [];
+  const revise = async (_, season) => revisions.push(await reviseSeason(tx, season));
+  for (const season of seasons) changes.push(await saveIfNew(tx, season.year, season, revise));
+
+  const changed = changes.includes(true);
+  if (changed) {
     await reidentifyEntries(
       tx,
       seasons.map(season => season.year),
     );
     await refreshTimelines(tx);
     await markChanged(tx);
-    return true;
-  });
+  }
+  const events = eventsOf(dataset);
+  return {
+    changed,
+    removed: revisions.flatMap(each => each.removed),
+    revised: revisions.flatMap(each => each.revised),
+    years: seasons.map(season => season.year),
+    events: events.length,
+    classifications: events.flatMap(sessionsOf).filter(({results}) => results?.length > 0).length,
+  };
 };

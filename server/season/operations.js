@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import {Event} from '../../core/schemas/season.js';
 import {parseOrRefuse} from '../errors.js';
-import {Dataset, eventsOf} from './dataset.js';
+import {Dataset} from './dataset.js';
 import {importDataset} from './importDataset.js';
 import {
   addSession,
@@ -12,6 +12,7 @@ import {
 } from './operator/calendar.js';
 import {setCircuit, showCircuit} from './operator/circuit.js';
 import {correctResults, removeCorrection} from './operator/correction.js';
+import {overruleF1db} from './operator/disagreements.js';
 import {checkGivenName} from './operator/givenName.js';
 import * as inputs from './operator/inputs.js';
 import {locateRecording} from './recordings.js';
@@ -30,18 +31,6 @@ const Locate = z.object({
     .nullish(),
 });
 
-const importAndCount = async (db, dataset) => {
-  const changed = await importDataset(db, dataset);
-  const events = eventsOf(dataset);
-  const sessions = events.flatMap(event => event.sessions);
-  return {
-    changed,
-    years: dataset.seasons.map(season => season.year),
-    events: events.length,
-    classifications: sessions.filter(session => session.results?.length > 0).length,
-  };
-};
-
 const operation =
   (schema, run) =>
   ({db}, input) =>
@@ -56,7 +45,7 @@ const change = (schema, run) =>
   );
 
 export const seasonOperations = {
-  'season.import': operation(Dataset, importAndCount),
+  'season.import': change(Dataset, importDataset),
   'season.locate': operation(Locate, async (db, input) => {
     await checkGivenName(db, input);
     return locateRecording(db, input);
@@ -69,6 +58,7 @@ export const seasonOperations = {
   'result.show': operation(inputs.Subject, (db, {id}) => readResults(db, id)),
   'result.correct': change(inputs.Correction, correctResults),
   'result.remove': change(inputs.Subject, removeCorrection),
+  'result.keep': change(inputs.Subject, overruleF1db),
   'circuit.show': operation(inputs.CircuitChoice, showCircuit),
   'circuit.set': change(inputs.CircuitSetting, setCircuit),
 };

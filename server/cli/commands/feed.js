@@ -31,8 +31,8 @@ const stopSignal = () => {
 
 const runImport = async (paths, options) => {
   const {importPaths} = await import('../../feed/import/importer.js');
-  const work = operate =>
-    importPaths(paths, {operate, sessionId: options.session, progress: console.log});
+  const settings = {sessionId: options.session, force: options.force, progress: console.log};
+  const work = operate => importPaths(paths, {...settings, operate});
   await withOperator(options, work, {offline: true});
 };
 
@@ -67,6 +67,7 @@ export const addFeedCommands = program => {
   storeCommand(program, 'import', 'store an F1DB checkout, a recording, or a folder of them')
     .argument('<paths...>')
     .addOption(sessionOption())
+    .option('--force', 'take an F1DB checkout that lacks results which are stored')
     .action(runImport);
 
   storeCommand(program, 'replay', 'play a recording to the running backend as if it were live')

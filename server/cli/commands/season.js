@@ -36,9 +36,15 @@ const onSessions = name => async (id, options) => printSessions(await operate(op
 const withStart = name => async (id, words, options) =>
   printSessions(await operate(options, name, {id, start: words.join(' ')}));
 
-const resultAction = async (id, path, {remove, ...options}) => {
+const resultAction = async (id, path, {remove, keep, ...options}) => {
   const {readResultFile, resultCells} = await import('../../season/operator/resultFile.js');
-  if (remove && path) throw new Refusal('Give either a file or --remove');
+  if ([path, remove, keep].filter(Boolean).length > 1) {
+    throw new Refusal('Give either a file, --remove or --keep');
+  }
+  if (keep) {
+    await operate(options, 'result.keep', {id});
+    return console.log(`Your classification of ${id} stands, until F1DB changes again`);
+  }
   if (remove) {
     await operate(options, 'result.remove', {id});
     return console.log(`Removed your classification of ${id}`);
@@ -52,14 +58,22 @@ const resultAction = async (id, path, {remove, ...options}) => {
   console.log(tableOf(resultCells(results).map(withExtras)));
 };
 
+const ownTrackOf = async (outline, lengthM) => {
+  if (Boolean(outline) !== Boolean(lengthM))
+    throw new Refusal('--outline and --length go together');
+  if (!outline) return undefined;
+  return (await import('../../season/f1db/layout.js')).readOwnDrawing(outline, lengthM);
+};
+
 const circuitAction =
   name =>
-  async (id, {svg, ...options}) => {
-    const circuit = await operate(options, name, {id});
-    const {layoutId, lengthM, start, clockwise, learned} = circuit;
+  async (id, {svg, outline, length, ...options}) => {
+    const circuit = await operate(options, name, {id, track: await ownTrackOf(outline, length)});
+    if (!circuit) return console.log(`${id} has no outline now`);
+    const {layoutId, lengthM, start, clockwise, learned, own} = circuit;
     console.log(
       tableOf([
-        ['Layout', `${layoutId} (${circuit.name}), ${lengthM} m`],
+        ['Layout', `${layoutId} (${circuit.name}), ${lengthM} m${own ? ', drawn by you' : ''}`],
         [
           'Start line',
           start === null ? '0%, an estimate' : `${Number(start.toFixed(2))}%, set by you`,
@@ -82,6 +96,15 @@ const parsePercent = text => {
     throw new InvalidArgumentError('It could be a share or a percentage; write it like 37.5%.');
   }
   return percent;
+};
+
+/** No lap is under 2 km or over 26, so the number says which unit it is in. */
+const parseLength = text => {
+  const digits = /^(\d+(?:[.,]\d+)?)\s*k?m?$/i.exec(text.trim())?.[1];
+  const number = Number(digits?.replace(',', '.'));
+  const metres = Math.round(number < 100 ? number * 1000 : number);
+  if (metres >= 2000 && metres <= 26_000) return metres;
+  throw new InvalidArgumentError("Give the lap's length, such as 5.412km or 5412m.");
 };
 
 const parseDirection = text => {
@@ -131,17 +154,20 @@ const addSessionCommands = session => {
     )
     .option('--drop-missing', 'leave out the cars that the file lacks')
     .option('--remove', 'take your classification back')
+    .option('--keep', "keep your classification, though F1DB's has changed since")
     .action(resultAction);
 };
 
 const addCircuitCommands = circuit => {
   const drawing = ['--svg <file>', 'draw the outline, marked in per cent, with its start line'];
-  storeCommand(circuit, 'show', "show the start line and direction of F1DB's outline")
+  storeCommand(circuit, 'show', "show an outline's start line and direction")
     .argument(...CIRCUIT)
     .option(...drawing)
     .action(circuitAction('circuit.show'));
-  storeCommand(circuit, 'set', "set the start line and direction of F1DB's outline")
+  storeCommand(circuit, 'set', 'set an outline, or its start line and direction')
     .argument(...CIRCUIT)
+    .option('--outline <file>', 'an SVG whose one path is the lap')
+    .option('--length <km>', "that lap's length", parseLength)
     .option('--start <percent>', "the line's place among the marks that --svg draws", parsePercent)
     .option('--direction <way>', 'clockwise or anticlockwise', parseDirection)
     .option('--reset', 'take back what you set')

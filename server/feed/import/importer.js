@@ -66,7 +66,7 @@ const withCars = processed => {
  * `progress` is called with lines for the operator. Returns `{checkouts, recordings}`: the paths of
  * the former, and `{path, sessionId, stored, final, laps, telemetry, frames, skipped}` for the latter.
  */
-export const importPaths = async (paths, {operate, sessionId, progress = () => {}}) => {
+export const importPaths = async (paths, {operate, sessionId, force, progress = () => {}}) => {
   const found = await discover(paths);
   const wanted = nameable(found, {sessionId, progress});
 
@@ -80,6 +80,6 @@ export const importPaths = async (paths, {operate, sessionId, progress = () => {
   const processed = withCars(await processAll(located, progress));
 
   const datasets = checkouts.map(({dataset}) => dataset);
-  const recordings = await storeImport({datasets, processed}, {operate, progress});
+  const recordings = await storeImport({datasets, processed}, {operate, progress, force});
   return {checkouts: checkouts.map(({path}) => path), recordings};
 };

@@ -26,11 +26,21 @@ export const batchesOf = (processed, mostBytes = TRANSACTION_BYTES) => {
   return batches;
 };
 
-const describeCheckout = ({changed, years, events, classifications, skippedYears}) => {
+const describeCheckout = ({
+  changed,
+  years,
+  events,
+  classifications,
+  skippedYears,
+  revised,
+  removed,
+}) => {
   const spanOf = list => [...new Set([Math.min(...list), Math.max(...list)])].join(' to ');
   const facts = [
     `${events} events and ${classifications} classifications of ${spanOf(years)}`,
     !changed && 'nothing new',
+    revised.length > 0 && `results revised: ${revised.join(' ')}`,
+    removed.length > 0 && `results removed: ${removed.join(' ')}`,
     skippedYears.length > 0 && `${spanOf(skippedYears)} left out`,
   ];
   return `Imported F1DB: ${facts.filter(Boolean).join(', ')}`;
@@ -49,7 +59,7 @@ const describeRecording = ({sessionId, stored, laps, telemetry, frames, final, s
 };
 
 /** Stores F1DB's `datasets` and the `processed` recordings, and returns what became of the latter. */
-export const storeImport = async ({datasets, processed}, {operate, progress}) => {
+export const storeImport = async ({datasets, processed}, {operate, progress, force}) => {
   const batches = batchesOf(processed);
   const recordings = [];
   for (const [index, batch] of batches.entries()) {
@@ -57,10 +67,12 @@ export const storeImport = async ({datasets, processed}, {operate, progress}) =>
     const saved = await operate('recording.import', {
       datasets: index === 0 ? datasets : [],
       recordings: batch.map(({input}) => input),
+      force,
     });
     saved.datasets.forEach((counts, at) =>
       progress(describeCheckout({...datasets[at], ...counts})),
     );
+    for (const {message} of saved.disagreements) progress(message);
     batch.forEach(({path, skipped}, at) => {
       recordings.push({path, skipped, ...saved.recordings[at]});
       progress(describeRecording(recordings.at(-1)));

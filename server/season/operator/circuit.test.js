@@ -3,6 +3,7 @@ import {readFileSync} from 'node:fs';
 import {join} from 'node:path';
 import {after, test} from 'node:test';
 import {scratchFolder} from '../../../test/support/backend.js';
+import {fileWith} from '../../../test/support/feed.js';
 import {startSeasonBackend} from '../../../test/support/season.js';
 import {readTimeline, saveTimeline} from '../../live/timelines.js';
 
@@ -54,11 +55,33 @@ test('phones are told to fetch the track of a session stored on that outline aga
   assert.ok((await readTimeline(db, id)).trackRevision > trackRevision);
 });
 
+const drawing = (...paths) =>
+  fileWith(`<svg>${paths.map(d => `<path d='${d}'/>`).join('')}</svg>`, 'lap.svg');
+
+test('a circuit that F1DB lacks is given an outline, which can be taken back', async () => {
+  await f1c('session', 'add', '2092-new-race', '2092-06-20T14:00Z', '--circuit', 'new-ring');
+  assert.match(await refusalOf('circuit', 'show', 'new-ring'), /give one with .* --outline/);
+  const own = ['--outline', drawing('M50 200H450V300H50Z'), '--length', '2,5 km'];
+  assert.match(
+    await f1c('circuit', 'set', '2092-new', ...own, '--direction', 'ccw'),
+    /2500 m, drawn by you/,
+  );
+  assert.deepEqual((await firstStepOf('new'))[0], {x: 625, y: 250});
+  assert.ok((await firstStepOf('new'))[1].x < 625);
+
+  assert.match(await f1c('circuit', 'set', 'new-ring', '--reset'), /has no outline now/);
+  await assert.rejects(firstStepOf('new'), /404/);
+});
+
 test('an unknown circuit or an unsure setting gives one line and changes nothing', async () => {
   for (const [args, cause] of [
     ['nowhere --start 5', /No circuit, layout or event nowhere/],
-    ['west-ring', /Give --start, --direction or --reset/],
+    ['west-ring', /Give --outline, --start, --direction or --reset/],
     ['west-ring --start 0.4', /a share or a percentage/],
+    ['west-ring --length 5km', /--outline and --length go together/],
+    ['west-ring --outline a.svg --length 54m', /such as 5.412km/],
+    [`west-ring --length 5 --outline ${drawing('M0 0H9V9')}`, /not one closed line/],
+    [`west-ring --length 5 --outline ${drawing('M0 0H9V9Z', 'M1 1H2')}`, /it has 2 paths/],
     ['west-ring --direction left', /clockwise or anticlockwise/],
   ]) {
     assert.match(await refusalOf('circuit', 'set', ...args.split(' ')), cause);

@@ -4,18 +4,19 @@ import {notFound, Refusal} from '../../errors.js';
 import {saveEntries} from '../entries.js';
 import {dateFirstResults, readResults, saveClassification} from '../results.js';
 import {requireSessionRow} from '../sessionRows.js';
+import {overruleF1db} from './disagreements.js';
 import {createCarFinder} from './resultCars.js';
 import {resultsFrom} from './resultFigures.js';
 import {naming} from './naming.js';
 
 /** What a file corrects: F1DB's results, or else the feed's, or else the operator's last. */
-const storedResults = async (db, sessionId) => {
+const storedClassification = async (db, sessionId) => {
   const [stored] = await db.query(
-    `select results from classifications where session_id = $1
+    `select source::text, results from classifications where session_id = $1
      order by source = 'operator', source desc limit 1`,
     [sessionId],
   );
-  return stored?.results ?? [];
+  return stored ?? {results: []};
 };
 
 const inOrder = rows => {
@@ -53,21 +54,23 @@ const checkWhole = (cars, stored) => {
 /** Stores the rows in place of any earlier correction, and gives the Result[] that now stands. */
 export const correctResults = async (tx, {id, rows: typedRows, dropMissing}) => {
   const session = await requireSessionRow(tx, id);
-  const stored = await storedResults(tx, id);
+  const stored = await storedClassification(tx, id);
+  const [event] = await tx.query('select * from events where id = $1', [session.eventId]);
   const findCar = await createCarFinder(tx, session);
   const rows = inOrder(typedRows);
   const cars = rows.map(row => naming(row.origin, () => findCar(row)));
   checkOnceEach(cars, rows);
-  if (!dropMissing) checkWhole(cars, stored);
+  if (!dropMissing) checkWhole(cars, stored.results);
 
   const numbered = cars.map(({number}, index) => ({
     ...rows[index],
     number,
-    stored: stored.find(result => result.number === number) ?? {},
+    stored: stored.results.find(result => result.number === number) ?? {},
   }));
   const own = {sessionId: id, source: 'operator'};
   await saveEntries(tx, [{...own, cars}]);
-  await saveClassification(tx, {...own, results: resultsFrom(numbered, session)});
+  await saveClassification(tx, {...own, results: resultsFrom(numbered, {session, event, stored})});
+  await overruleF1db(tx, {id});
   await dateFirstResults(tx, [session]);
   await markChanged(tx);
   return readResults(tx, id);

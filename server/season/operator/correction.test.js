@@ -8,10 +8,12 @@ import {
   columnsOf,
   raceRows,
   startSeasonBackend,
+  writeCheckout,
 } from '../../../test/support/season.js';
+import {listDisagreements} from './disagreements.js';
 import {readResultFile} from './resultFile.js';
 
-const {f1c, refusalOf, list, results, session, get, operate, digest, close} =
+const {db, f1c, refusalOf, list, results, session, get, operate, digest, close} =
   await startSeasonBackend();
 after(close);
 
@@ -46,6 +48,66 @@ test('a correction moves results and standings, and outlasts F1DB until removed'
 
   await f1c('session', 'result', id, '--remove');
   assertHas((await results(id))[0], {driverId: 'di-berg'});
+});
+
+test('an import names what F1DB has changed under a correction, until that is settled', async () => {
+  const id = '2093-north-race';
+  const importOrder = order =>
+    f1c('import', writeCheckout(2093, [{...NORTH, results: raceRows(order)}]));
+  const isNamed = async () => (await listDisagreements(db)).some(each => each.sessionId === id);
+  await importOrder([7, 8, 21, 22]);
+  await corrected(id, 'pos,no / 1,8 / 2,7 / 3,21 / 4,22');
+  assert.equal(await isNamed(), false);
+
+  const printed = await importOrder([7, 8, 22, 21]);
+  assert.match(printed, /results revised: 2093-north-race/);
+  assert.match(
+    printed,
+    /hides F1DB's, which has car 22 P3 with 15 points \(yours: P4 with 12 points\) and differs on 1 more.* --remove.* --keep/,
+  );
+  assert.equal(await isNamed(), true);
+  await f1c('session', 'result', id, '--keep');
+  assert.equal(await isNamed(), false);
+  await list(2093, [{...NORTH, results: raceRows([22, 7, 8, 21])}]);
+  assert.equal(await isNamed(), true);
+});
+
+test('an older checkout is refused, unless forced, and a fresh result opens its poll', async () => {
+  const [south, id] = [{place: 'south', day: '04-10'}, '2094-south-race'];
+  const older = writeCheckout(2094, [NORTH, south]);
+  await f1c(
+    'import',
+    writeCheckout(2094, [NORTH, {...south, results: raceRows()}]),
+    writeCheckout(2019, [NORTH]),
+  );
+  const polled = (await get('/polls')).map(poll => poll.eventId);
+  assert.deepEqual(
+    ['2094-south', '2019-north'].map(each => polled.includes(each)),
+    [true, false],
+  );
+
+  assert.match(
+    await refusalOf('import', older),
+    /seems older .* lacks the result of 2094-south-race.* --force/,
+  );
+  assert.match(await f1c('import', older, '--force'), /results removed: 2094-south-race/);
+  assert.deepEqual(await results(id), []);
+});
+
+test("a shortened race scores by its year's rule, or asks for the points", async () => {
+  const pointsAfter = async (id, laps) =>
+    columnsOf(await corrected(id, `pos,no,laps / 1,7,${laps} / 2,8,${laps}`), 'points').flat();
+  const races = [NORTH, {place: 'south', day: '04-10', laps: 60}, {place: 'west', day: '05-10'}];
+  await list(2095, races);
+  await list(2015, races);
+  assert.deepEqual(await pointsAfter('2095-south-race', 20), [13, 10]);
+  assert.deepEqual(await pointsAfter('2095-south-race', 45), [25, 18]);
+  assert.deepEqual(await pointsAfter('2015-south-race', 20), [12.5, 9]);
+  assert.deepEqual(await pointsAfter('2095-west-race', 55), [25, 18]);
+  await assert.rejects(
+    pointsAfter('2095-west-race', 20),
+    /may be a shortened race.* points column/,
+  );
 });
 
 test('the printed CSV reads back as the same result', async () => {

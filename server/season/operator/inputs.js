@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {Track} from '../../../core/schemas/live.js';
 import {Result} from '../../../core/schemas/season.js';
 
 const MOST_CARS = 99;
@@ -45,10 +46,11 @@ export const Correction = Subject.extend({
 
 export const CircuitChoice = z.object({id: TypedId.describe('A circuit, a layout or an event')});
 export const CircuitSetting = CircuitChoice.extend({
-  start: z.number().min(0).max(100).optional().describe("Per cent along F1DB's outline"),
+  start: z.number().min(0).max(100).optional().describe('Per cent along the outline'),
   direction: z.enum(['clockwise', 'anticlockwise']).optional(),
+  track: Track.optional().describe("The operator's own drawing"),
   reset: z.boolean().optional(),
 }).refine(
-  ({start, direction, reset}) => start !== undefined || direction || reset,
-  'Give --start, --direction or --reset',
+  ({start, direction, track, reset}) => start !== undefined || direction || track || reset,
+  'Give --outline, --start, --direction or --reset',
 );

@@ -6,9 +6,8 @@ import {withLapGaps} from '../../../core/laps.js';
 import {pointsFor} from '../../../core/points.js';
 import {isQualifying, isRace} from '../../../core/sessions.js';
 import {Refusal} from '../../errors.js';
+import {raceRunOf} from './raceDistance.js';
 
-// One distance, in per cent, from each band in which the rules give other points.
-const DISTANCES = [100, 70, 40, 20];
 const TIMES = ['time', 'gapMs'];
 const SEGMENTS = ['q1Ms', 'q2Ms', 'q3Ms'];
 
@@ -64,19 +63,6 @@ const withTimesInOrder = (results, rows) => {
   return withTimesInOrder(results.with(results.indexOf(odd), untimed), rows);
 };
 
-/** No distance is stored, but the stored winner's points show whether a race was cut short. */
-const raceRunOf = (rows, {season, type, eventId}) => {
-  const winner = rows.map(row => row.stored).find(stored => stored.position === 1);
-  const runs = DISTANCES.map(leaderLaps => ({
-    year: season,
-    type,
-    eventId,
-    leaderLaps,
-    totalLaps: 100,
-  }));
-  return runs.find(run => winner && pointsFor(winner, run) === winner.points) ?? runs[0];
-};
-
 /** A disqualified car's fastest lap passes to the next quickest. */
 const fastestRowOf = rows =>
   rows
@@ -104,9 +90,14 @@ const startOf = ({stored, gridPosition = stored.gridPosition ?? null, ...row}) =
 const penaltyOf = ({time, position}, {stored}) =>
   (time === stored.time && (time || position === stored.position) && stored.timePenaltyMs) || null;
 
-const raceResults = (results, rows, session) => {
+const raceResults = (results, rows, race) => {
   const [winner] = results;
-  const run = raceRunOf(rows, session);
+  const run = raceRunOf({...race, laps: winner.laps});
+  if (!run && !isUsed(rows, ['points'])) {
+    throw new Refusal(
+      `${winner.laps} laps may be a shortened race, and its scheduled laps are not known; add a points column`,
+    );
+  }
   const fastest = fastestRowOf(rows);
   const resultOf = (result, index) => {
     const row = rows[index];
@@ -125,7 +116,7 @@ const raceResults = (results, rows, session) => {
       laps,
       lapsDown,
       gapMs: index > 0 && result.position && lapsDown === 0 ? result.gapMs : null,
-      points: pointsOf(rows, row, pointsFor({...result, ...extras}, run)),
+      points: pointsOf(rows, row, run ? pointsFor({...result, ...extras}, run) : 0),
     };
   };
   return withTimesInOrder(results.map(resultOf), rows);
@@ -138,8 +129,12 @@ const withSegments = (results, rows) =>
     return {...result, q1Ms, q2Ms, q3Ms, time};
   });
 
-/** The results to store, from rows that are in classification order and have their numbers. */
-export const resultsFrom = (typedRows, session) => {
+/**
+ * The results to store, from rows that are in classification order and have their numbers. `known`
+ * is the `session`, its `event` and the `stored` classification.
+ */
+export const resultsFrom = (typedRows, known) => {
+  const {type} = known.session;
   const rows = withGapsApart(typedRows);
   const timings = timingsOf(rows);
   const results = rows.map((row, index) => ({
@@ -152,6 +147,6 @@ export const resultsFrom = (typedRows, session) => {
     laps: row.laps ?? row.stored.laps ?? 0,
     ...timings[index],
   }));
-  if (isRace(session.type)) return raceResults(results, rows, session);
-  return withLapGaps(isQualifying(session.type) ? withSegments(results, rows) : results);
+  if (isRace(type)) return raceResults(results, rows, known);
+  return withLapGaps(isQualifying(type) ? withSegments(results, rows) : results);
 };
