@@ -9,6 +9,7 @@ const MOST_CARS = 4;
 const RACING_FLAGS = ['green', 'yellow'];
 // Well under half of any lap, so two crossings this close belong to the same one.
 const SAME_LAP_WITHIN_MS = 25_000;
+const FRAME_MS = 1000;
 
 const isRacing = car => car.state === 'running' && car.path === 'track';
 // A car's interval is to the nearest of these ahead of it.
@@ -81,13 +82,21 @@ const reasonToLeave = car => {
 const lapsBetween = (then, now) =>
   then.place === null || now.place === null ? now.lap - then.lap - 1 : now.place - then.place;
 
-/** For each car that is out of touch with the one ahead: the car as it was when it lost touch. */
+const pairOf = (ahead, behind) => `${ahead.number} ${behind.number}`;
+
+/**
+ * For each two cars that are out of touch: the one behind as it was when it lost touch. Every pair is
+ * counted, not only neighbours, so that a swap among the chasers starts no count again.
+ */
 const noteAdrift = (adrift, cars, frame) => {
   const noted = {};
-  cars.slice(1).forEach((car, index) => {
-    const gapMs = gapBetween(frame, cars[index].number, car.number);
-    const isAdrift = gapMs === null ? car.number in adrift : gapMs > BATTLE_OVER_MS;
-    if (isAdrift) noted[car.number] = adrift[car.number] ?? car;
+  cars.forEach((car, index) => {
+    for (const ahead of cars.slice(0, index)) {
+      const pair = pairOf(ahead, car);
+      const gapMs = gapBetween(frame, ahead.number, car.number);
+      const isAdrift = gapMs === null ? pair in adrift : gapMs > BATTLE_OVER_MS;
+      if (isAdrift) noted[pair] = adrift[pair] ?? car;
+    }
   });
   return noted;
 };
@@ -101,8 +110,15 @@ export const advanceBattle = (battle, frame) => {
   const cars = frame.cars.filter(car => battle.numbers.includes(car.number));
   const racing = cars.filter(isRacing);
   const adrift = noteAdrift(battle.adrift, racing, frame);
-  const isDropped = car =>
-    car.number in adrift && lapsBetween(adrift[car.number], car) >= BATTLE_OVER_LAPS;
+  const hasLost = (car, ahead) => {
+    const then = adrift[pairOf(ahead, car)];
+    return Boolean(then) && lapsBetween(then, car) >= BATTLE_OVER_LAPS;
+  };
+  const isDropped = car => {
+    const cut = racing.indexOf(car);
+    const front = racing.slice(0, cut);
+    return racing.slice(cut).every(chaser => front.every(ahead => hasLost(chaser, ahead)));
+  };
   const groups = groupsOf(racing, isDropped).map(numbersOf);
   const group = groups.find(numbers => numbers.includes(battle.focus)) ?? groups[0];
   // The same list is kept while it holds, so that the map has nothing to redo.
@@ -114,8 +130,13 @@ export const advanceBattle = (battle, frame) => {
   return {...battle, end};
 };
 
-const crossingsOf = (frames, number) =>
-  frames.flatMap(frame => frame.cars.find(car => car.number === number)?.crossings ?? []);
+/** Only racing counts: not the laps to the grid, nor those under a red flag. */
+const crossingsOf = (frames, number) => {
+  const idleAt = frames.findLast(({phase}) => phase === 'notStarted' || phase === 'suspended')?.t;
+  return frames
+    .flatMap(frame => frame.cars.find(car => car.number === number)?.crossings ?? [])
+    .filter(({at}) => idleAt === undefined || at > idleAt + FRAME_MS);
+};
 
 /**
  * The mini-sectors that both cars completed in `frames`, oldest first: `{miniSector, at, gapMs,

@@ -80,6 +80,38 @@ test('it ends after two whole laps over 1.5 s, and the count starts again if the
   assert.equal(run([5, 600], [5.5, 1501], [7, 1500], [7.5, 1501], [9, 1501]), null);
 });
 
+test('the two laps do not start again when the chasers, or the cars in front, swap places', () => {
+  const swapped = (a, b) => ({[a]: {number: b}, [b]: {number: a}});
+  for (const [gaps, cars, left] of [
+    [[1600, 300], swapped(2, 3), [3, 2]],
+    [[300, 1600], swapped(1, 2), [2, 1]],
+  ]) {
+    const frames = [
+      frameOf([600, 300]),
+      frameOf(gaps, {place: 6}),
+      frameOf(gaps, {place: 7, cars}),
+    ];
+    assert.equal(after([...frames, frameOf(gaps, {place: 7.9, cars})]).numbers.length, 3);
+    assert.deepEqual(after([...frames, frameOf(gaps, {place: 8, cars})]).numbers, left);
+  }
+});
+
+test('no delta comes from before lights out', () => {
+  const gapsMs = [300, 18_600, 9000, 400, 500];
+  const frames = gapsMs.map((gapMs, miniSector) => ({
+    t: (miniSector + 1) * 20_000,
+    phase: miniSector < 3 ? 'notStarted' : 'running',
+    cars: [0, gapMs].map((behindMs, index) => ({
+      number: index + 1,
+      crossings: [{miniSector, at: miniSector * 20_000 + 1100 + behindMs}],
+    })),
+  }));
+  assert.deepEqual(
+    miniSectorDeltas(frames, 1, 2).map(delta => delta.deltaMs),
+    [100],
+  );
+});
+
 test('an overtake keeps it going, in the new order', () => {
   const passed = frameOf([200], {cars: {1: {number: 2}, 2: {number: 1}}});
   assert.deepEqual(after([frameOf([600]), passed]).numbers, [2, 1]);

@@ -19,22 +19,21 @@ export const coloursOf = (car, {count}) => {
 };
 
 /**
- * Whether a lap begun at speed is keeping up with the pace, which `bestLapMs` scales in rain. It takes
+ * Whether a lap begun at speed is keeping up with the usual `durations` of the mini-sectors. It takes
  * more to end a fast lap than to show one, and it ends for good. Call it once for each second.
  */
-export const followFastLap = (car, t, {pace, bestLapMs, flagAt}) => {
+export const followFastLap = (car, t, {durations, flagAt}) => {
   const {way, facts} = car;
   const done = way.miniSector + 1;
   // Any lap after a fast one is quick for its first mini-sector.
-  if (facts.inPit || done < 2 || !(done < pace.durations?.length)) return false;
+  if (facts.inPit || done < 2 || !(done < durations?.length)) return false;
   const startedAt = way.timeAt(way.passed - done);
   if (!(startedAt > facts.pitAt) || startedAt > flagAt) return false;
   const before = car.fastLap?.startedAt === startedAt ? car.fastLap : null;
   if (before?.isOver) return false;
 
   const {within, slackMs, crossingsDue} = before ? KEEPS_UP : SETS_OUT;
-  const slowing = Math.max(1, bestLapMs / pace.lapMs);
-  const allowedMs = upTo => sum(pace.durations.slice(0, upTo)) * slowing * within + slackMs;
+  const allowedMs = upTo => sum(durations.slice(0, upTo)) * within + slackMs;
   const isFast =
     way.passedAt - startedAt <= allowedMs(done) &&
     t - startedAt <= allowedMs(done + crossingsDue) + OVERDUE_MS;

@@ -12,7 +12,7 @@ const CARRIES_ON = 0.5;
 const SMALL_SHARE = 0.015;
 
 /** The usual time of each sector, and of the stretch from its start to each of its crossings. */
-const shapeOf = ({pace: {durations}, layout: {starts, count}}) => {
+const shapeOf = ({layout: {starts, count}}, durations) => {
   const ends = [starts[1], starts[2], count];
   const upTo = (sector, done) => sum(durations.slice(starts[sector], done));
   return {starts, ends, upTo, sectorsMs: ends.map((end, sector) => upTo(sector, end))};
@@ -51,10 +51,13 @@ const expectedLapMs = (elapsedMs, usualElapsedMs, usualLapMs) => {
   return Math.round(elapsedMs + (usualLapMs - usualElapsedMs) * (1 + off - fading));
 };
 
-/** The `heading` of a car on a fast lap, given the cars in order. Null if there is too little to go on. */
-export const headingOf = (car, cars, field) => {
+/**
+ * The `heading` of a car on a fast lap, given the `cars` in order and the usual `durations` of
+ * the mini-sectors. Null if there is too little to go on.
+ */
+export const headingOf = (car, {cars, durations}, field) => {
   const {session} = field;
-  const shape = shapeOf(field);
+  const shape = shapeOf(field, durations);
   const {s1Ms, s2Ms} = car.facts.log.openTimes();
   const doneMs = [s1Ms, s2Ms].filter(Boolean);
   const sector = doneMs.length;

@@ -60,17 +60,20 @@ const raceRows = (order, t, field) => {
 };
 
 const bestLapRows = (cars, t, field) => {
-  const {session} = field;
+  const {session, pace} = field;
   const rows = cars.map(car => rowOf(car, field));
   addBestLapGaps(
     cars.map(car => bestOf(car.facts, session)),
     rows,
   );
   if (session.isSuspended()) return rows;
-  const par = {pace: field.pace, bestLapMs: rows[0]?.bestLapMs, flagAt: lastStartOf(field.state)};
+  // The pace is that of the quickest laps of the session, which rain may have put out of reach.
+  const slowing = Math.max(1, rows[0]?.bestLapMs / pace.lapMs);
+  const durations = pace.durations?.map(ms => ms * slowing);
+  const par = {cars, durations, flagAt: lastStartOf(field.state)};
   rows.forEach((row, index) => {
     row.onFastLap = followFastLap(cars[index], t, par);
-    if (row.onFastLap) row.heading = headingOf(cars[index], cars, field);
+    if (row.onFastLap) row.heading = headingOf(cars[index], par, field);
   });
   return rows;
 };
