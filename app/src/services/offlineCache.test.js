@@ -89,7 +89,7 @@ test('telemetry pushes out only older telemetry, from storage and from memory', 
   expect(app.read(keyOf(300))).toEqual(makeSamples(90_000));
   expect(app.read(keyOf(1))).toBeUndefined();
   expect(app.read(RESULTS)).toEqual(makeResults(RACE));
-  expect(app.read(STANDINGS)).toHaveLength(6);
+  expect(app.read(STANDINGS)).toEqual(DRIVERS);
 });
 
 test("with every shelf overfilled, the cache is within Android's limits", async () => {
