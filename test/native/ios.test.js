@@ -21,6 +21,24 @@ test('the app delegate starts the component that the app registers, under its na
   assert.equal(info.CFBundleDisplayName, displayName);
 });
 
+test('a scene shows the window, and React Native starts without one, for background work', () => {
+  const {UISceneConfigurations: roles} = info.UIApplicationSceneManifest;
+  const [{UISceneDelegateClassName: className}] = roles.UIWindowSceneSessionRoleApplication;
+  const classes = readAppFile(`ios/${name}/AppDelegate.swift`).split(/^class /m);
+  const sourceOf = wanted => classes.find(source => source.startsWith(`${wanted}:`));
+  assert.match(sourceOf(className.replace('$(PRODUCT_MODULE_NAME).', '')), /\.windowScene = /);
+  assert.match(sourceOf('AppDelegate'), /\.startReactNative\(/);
+});
+
+test('it runs on iPhones and iPads, upright and on either side', () => {
+  assert.equal(project.getBuildProperty('TARGETED_DEVICE_FAMILY', 'Release'), '"1,2"');
+  for (const key of ['UISupportedInterfaceOrientations', 'UISupportedInterfaceOrientations~ipad']) {
+    for (const way of ['Portrait', 'LandscapeLeft', 'LandscapeRight']) {
+      assert.ok(info[key].includes(`UIInterfaceOrientation${way}`), `${key}: ${way}`);
+    }
+  }
+});
+
 test('it asks for no private data, tracks nobody and allows no plain HTTP to the internet', () => {
   assert.deepEqual(
     Object.keys(info).filter(key => key.endsWith('UsageDescription')),
