@@ -54,6 +54,8 @@ export const pointsLines = (rows, events) =>
     return {
       ...row,
       faint: index >= PICKED_OUT && !row.favourite,
+      // In one SVG, as the chart library's second pass would hold up the screen's first frame.
+      plain: true,
       points: [0, ...totals].map((y, x) => ({x, y})),
     };
   });
