@@ -20,9 +20,9 @@ const carOf = (
   stops: stopLap ? [{lap: stopLap, pitLaneMs: stopLap < laps ? 23_000 : null}] : [],
   ...more,
 });
-const others = (changes = {}) =>
+const others = (changes = () => {}) =>
   Array.from({length: 8}, (_, at) =>
-    carOf(`other-${at}`, {behindMs: 60_000 + 6000 * at, ...changes}),
+    carOf(`other-${at}`, {behindMs: 60_000 + 6000 * at, ...changes(at)}),
   );
 
 const forecastOf = (cars, more) => {
@@ -53,7 +53,7 @@ test('a car that is only a little quicker stays behind', () => {
 
 test("the cost of a stop is learned from this race's stops", () => {
   const lossAfter = lossMs =>
-    forecastOf([carOf('a', {}), ...others({stopLap: 12, lossMs})]).a.lossMs;
+    forecastOf([carOf('a', {}), ...others(at => ({stopLap: 8 + at, lossMs}))]).a.lossMs;
   assertNear(lossAfter(16_000), 16_000, 1200);
   assertNear(lossAfter(28_000), 28_000, 2000);
 });

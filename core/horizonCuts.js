@@ -62,6 +62,7 @@ export const timelineUntil = ({toT, revision, ...timeline}, until) => {
     flags: flagsUntil(timeline.flags, until),
     messages: happened(timeline.messages),
     moments: happened(timeline.moments),
+    lapLog: happened(timeline.lapLog),
   };
 };
 

@@ -15,7 +15,14 @@ const events = fc.array(fc.record({t: time}));
 const flags = fc
   .array(fc.tuple(time, time))
   .map(pairs => pairs.map(([from, ms]) => ({flag: 'sc', from, to: from + ms, toLap: 9})));
-const timelines = fc.record({startT: time, toT: time, flags, messages: events, moments: events});
+const timelines = fc.record({
+  startT: time,
+  toT: time,
+  flags,
+  messages: events,
+  moments: events,
+  lapLog: events,
+});
 
 const timesIn = value =>
   Object.entries(value ?? {}).flatMap(([key, field]) => {
@@ -37,7 +44,7 @@ test('a timeline keeps all that came before any playhead, and no time after it',
 });
 
 test('every field of a timeline is either cut, or known to tell nothing of how it goes', () => {
-  const cut = ['revision', 'toT', 'startT', 'messages', 'flags', 'moments'];
+  const cut = ['revision', 'toT', 'startT', 'messages', 'flags', 'moments', 'lapLog'];
   const timeless = ['id', 'sessionId', 'type', 'eventName', 'trackRevision', 'fromT', 'roster'];
   const undecided = Object.keys(Timeline.shape).filter(key => ![...cut, ...timeless].includes(key));
   assert.deepEqual(undecided, []);

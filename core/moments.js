@@ -17,6 +17,7 @@ const WEIGHTS = {
   // Outside races a stop has no position, and says nothing.
   pitStop: moment => (moment.position ? byPosition(56, 3, 18)(moment) : 4),
   stopped: moment => (moment.cause === 'garage' ? 50 : byPosition(82, 1.5, 58)(moment)),
+  stopOutcome: moment => byPosition(moment.swapped ? 70 : 40, 4, 14)(moment),
   retired: () => 56,
   notStarted: () => 56,
   // Outside races it is provisional pole, or the top of the times.
@@ -31,6 +32,7 @@ const WEIGHTS = {
   cleared: () => 22,
   lapDeleted: ({lap, timeMs}) => (lap || !timeMs ? 6 : 40),
   lapReinstated: ({lap}) => (lap ? 6 : 40),
+  notice: ({topic}) => (topic === 'pitEntryClosed' ? 40 : 12),
   message: () => 10,
 };
 

@@ -4,7 +4,7 @@
  * is told as how many items to `keep` and those to `add` after them.
  */
 
-const LISTS = ['messages', 'flags', 'moments'];
+const LISTS = ['messages', 'flags', 'moments', 'lapLog'];
 
 /** Null when more has changed than news can tell. `isSame` compares two values deeply. */
 export const newsBetween = (before, after, isSame) => {

@@ -15,6 +15,8 @@ const TRAFFIC_FADE = 0.7;
 const MOST_QUICKER_MS = 1000;
 const MOST_SLOWER_MS = 800;
 const MOST_OFF_FIELD_MS = 2500;
+// A field whose pace changes by more than this over a stop is in rain, or on a drying track.
+const STEADY_WITHIN_MS = 2000;
 const CLEAR_AIR_MS = 2200;
 const RIGHT_BEHIND_MS = 800;
 
@@ -92,16 +94,14 @@ const paceEvidence = (car, ahead, clean, field) => {
   };
 };
 
-/** The time of the in-lap and out-lap beyond two of the car's laps before them, all under green. */
-const stopEvidence = (car, {lap, pitLaneMs}, clean, neutralLaps) => {
+/** The time of the in-lap and out-lap beyond two of the car's laps before them, while the field ran at a steady pace. */
+const stopEvidence = (car, {lap, pitLaneMs}, clean, field) => {
   const beforeMs = Math.min(clean[lap - 1] || Infinity, clean[lap - 2] || Infinity);
   const lostMs = lapMsOf(car, lap) + lapMsOf(car, lap + 1) - 2 * beforeMs;
+  const [fieldBeforeMs, fieldAfterMs] = [field[lap - 2] || field[lap - 1], field[lap + 1]];
+  const isSteady = field[lap] && Math.abs(fieldAfterMs - fieldBeforeMs) < STEADY_WITHIN_MS;
   const isUsual =
-    !neutralLaps.includes(lap) &&
-    !neutralLaps.includes(lap + 1) &&
-    car.crossedMs[lap - 1] &&
-    lostMs > 0 &&
-    lastStopBy(car, lap + 1) === lap;
+    isSteady && car.crossedMs[lap - 1] && lostMs > 0 && lastStopBy(car, lap + 1) === lap;
   return {pitLaneMs, lostMs: isUsual ? lostMs : null, tyreAge: lap - lastStopBy(car, lap - 1)};
 };
 
@@ -118,7 +118,7 @@ export const evidenceOf = ({neutralLaps = [], earlierPitLaneMs = null, cars}) =>
     earlierPitLaneMs,
     fieldMs: median(field.filter(Boolean).slice(-3)) ?? anyLapMs(),
     stops: order.flatMap((car, rank) =>
-      car.stops.map(stop => stopEvidence(car, stop, cleanLaps[rank], neutralLaps)),
+      car.stops.map(stop => stopEvidence(car, stop, cleanLaps[rank], field)),
     ),
     cars: order.map((car, rank) => {
       const pace = paceEvidence(car, order[rank - 1], cleanLaps[rank], field);

@@ -34,6 +34,23 @@ const PENALTY_PATTERNS = Object.entries({
   other: /PENALTY|REPRIMAND|DISQUALIF/,
 });
 
+const NOTICE_PATTERNS = Object.entries({
+  drsOn: /^DRS ENABLED$/,
+  drsOff: /^DRS DISABLED$/,
+  overtakeOn: /^OVERTAKE ENABLED$/,
+  overtakeOff: /^OVERTAKE DISABLED$/,
+  lowGrip: /^LOW GRIP CONDITIONS$/,
+  normalGrip: /^NORMAL GRIP CONDITIONS$/,
+  slippery: /^TRACK SURFACE SLIPPERY/,
+  rainRisk: /^RISK OF RAIN .* IS \d+ ?%$/,
+  marshals: /^MARSHALS ON TRACK/,
+  recovery: /^RECOVERY VEHICLE ON TRACK/,
+  pitEntryClosed: /^PIT (LANE )?ENTRY CLOSED$/,
+  pitEntryOpen: /^PIT (LANE )?ENTRY OPEN$/,
+  pitExitClosed: /^PIT EXIT CLOSED$/,
+  warning: /^BLACK AND WHITE FLAG FOR CAR/,
+});
+
 const CAR_LIST = /\bCARS? ((?:\d+(?: \(\w+\))?(?:,? AND |, | & )?)+)/;
 const WITHDRAWN = /WITHDRAWN|RESCINDED|CANCELLED|NO PENALTY/;
 // The frames and the flag periods tell of these, or they are no news.
@@ -85,6 +102,11 @@ export const readControlText = ({text, flag}) => {
   if (words === 'SAFETY CAR IN THIS LAP') return {kind: 'flag', flag: 'scEnding', numbers: []};
 
   const numbers = numbersIn(words);
+  const topic = firstThatFits(NOTICE_PATTERNS, words);
+  if (topic) {
+    const percent = /(\d+) ?%/.exec(words)?.[1];
+    return {kind: 'notice', numbers, topic, ...(percent && {percent: Number(percent)})};
+  }
   const [, verdict, grounds = ''] = /^(.*?\bCARS? \d.*?)(?: [-–] ?(.*))?$/.exec(words) ?? [];
   const ruling = verdict && rulingIn(verdict, text);
   if (!ruling) return {kind: 'message', numbers, text};

@@ -5,8 +5,10 @@ import {Moment, REASONS} from '../schemas/moments.js';
 import {readControlText} from './controlText.js';
 
 const read = text => readControlText({text, flag: null});
-const inBrief = ({kind, stage, penalty, penaltyMs, timeMs, numbers, reason}) =>
-  [kind, stage, penalty, penaltyMs, timeMs, `[${numbers}]`, reason].filter(Boolean).join(' ');
+const inBrief = ({kind, topic, percent, stage, penalty, penaltyMs, timeMs, numbers, reason}) =>
+  [kind, topic, percent, stage, penalty, penaltyMs, timeMs, `[${numbers}]`, reason]
+    .filter(Boolean)
+    .join(' ');
 
 const WORDINGS = {
   'FIA STEWARDS: 5 SECOND TIME PENALTY FOR CAR 7 (ABC) - SPEEDING IN THE PIT LANE (15:34:00)':
@@ -34,6 +36,8 @@ const WORDINGS = {
   'CAR 7 (ABC) TIME 1:18.964 DELETED - TRACK LIMITS AT TURN 4 LAP 3 16:12:10 (PIT)':
     'lapDeleted 78964 [7] trackLimits',
   'CAR 7 (ABC) TIME 1:18.964 WILL BE REINSTATED': 'lapReinstated 78964 [7]',
+  'RISK OF RAIN FOR THE F1 RACE IS 60%': 'notice rainRisk 60 []',
+  'BLACK AND WHITE FLAG FOR CAR 7 (ABC) - TRACK LIMITS': 'notice warning [7]',
   'SAFETY CAR IN THIS LAP': 'flag []',
 };
 

@@ -71,6 +71,9 @@ export const watchCourse = ({race}) => {
 
   const noteStart = frame => {
     const {part, phase} = frame;
+    if (before?.phase === 'suspended' && phase === 'running' && frame.flag === 'green') {
+      tell(frame, {kind: 'flag', flag: 'green', cause: null});
+    }
     if (phase !== 'running' || startedParts.has(part)) return;
     startedParts.add(part);
     // A recording that begins in mid-session, or under a red flag, has missed the start.

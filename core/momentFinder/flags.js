@@ -23,7 +23,8 @@ const causeOf = ({flag, from}, {halts, messages}) => {
 
 /**
  * `halts` are the moments of cars stopped on track. A yellow is told only while the session is
- * `{fromT, toT}`, and the green only after a flag that held the whole field back.
+ * `{fromT, toT}`, and the green only after a safety car or VSC. A red flag is cleared some time
+ * before the session resumes, so the frames tell of that.
  */
 export const flagMoments = (periods, {fromT, toT, ...evidence}) =>
   periods.flatMap((period, index) => {
@@ -33,7 +34,10 @@ export const flagMoments = (periods, {fromT, toT, ...evidence}) =>
     const shown = {kind: 'flag', t: from, lap: fromLap, flag, ...causeOf(period, evidence)};
     const next = periods[index + 1];
     const isLifted =
-      holdsField && to !== null && !(next?.from <= to && NEUTRALISING.includes(next.flag));
+      holdsField &&
+      flag !== 'red' &&
+      to !== null &&
+      !(next?.from <= to && NEUTRALISING.includes(next.flag));
     if (!isLifted || to < fromT || to > toT) return shown;
     return [shown, {kind: 'flag', t: to, lap: toLap, flag: 'green', numbers: [], cause: null}];
   });

@@ -3,12 +3,14 @@
  * and each car's records. So a live session, an import and one that an earlier release stored are
  * all told by the same rules.
  */
+import {lapLogOf} from '../lapLog.js';
 import {isRace} from '../sessions.js';
 import {watchCars} from './cars.js';
 import {watchCourse} from './course.js';
 import {flagMoments} from './flags.js';
 import {watchOrder} from './order.js';
 import {controlMoments} from './stewards.js';
+import {stopOutcomes} from './stopOutcomes.js';
 import {stopMoments} from './stops.js';
 
 export const createMomentFinder = type => {
@@ -55,11 +57,15 @@ export const createMomentFinder = type => {
           messages,
         }),
         ...stops,
+        ...(race ? stopOutcomes(cars, flags) : []),
         ...order.moments().filter(({kind, t}) => kind !== 'pass' || t > startEndsT),
         ...controlMoments(messages, race ? stops : []),
       ]
         .map(asTold)
         .sort((a, b) => a.t - b.t);
     },
+
+    /** A race's laps, as far as its frames have got. */
+    lapLog: ({startT}, cars) => (race ? lapLogOf(cars, startT, knownUntil) : []),
   };
 };

@@ -60,6 +60,18 @@ test('a flag names the car that stopped, and the car is out once', () => {
   );
 });
 
+test('after a red flag, the green is told when the session resumes', () => {
+  const halted = flag => ({order: LETTERS, phase: 'suspended', flag});
+  const moments = momentsOf(framesOf([20, halted('red')], [20, halted('green')], [5, LETTERS]));
+  assert.deepEqual(
+    moments.slice(2).map(({flag, t}) => [flag, t]),
+    [
+      ['red', timeAt(60)],
+      ['green', timeAt(100)],
+    ],
+  );
+});
+
 test('a car that comes back out of its garage has not retired', () => {
   const inGarage = state => ({order: LETTERS, cars: {E: {state, path: 'garage'}}});
   assert.deepEqual(told([20, inGarage('stopped')], [20, inGarage('retired')], [20, LETTERS]), [

@@ -138,6 +138,10 @@ export const Timeline = z.object({
   messages: z.array(ControlMessage),
   flags: z.array(FlagPeriod),
   moments: z.array(Moment).default([]),
+  lapLog: z
+    .array(z.object({t: EpochMs, laps: z.array(z.array(z.int()))}))
+    .default([])
+    .describe("A race's laps that ended just before `t`, each [number, lap, race time]"),
 });
 
 export const AIRING_KINDS = ['live', 'replay'];

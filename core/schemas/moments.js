@@ -3,13 +3,35 @@ import {EpochMs, Ms} from './common.js';
 
 export const MOMENT_KINDS = [
   ...['start', 'firstLap', 'pass', 'leadChange', 'pitStop', 'stopped', 'retired', 'notStarted'],
-  ...['fastestLap', 'flag', 'rain', 'partStart', 'partEnd', 'finish'],
-  ...['investigation', 'cleared', 'penalty', 'served', 'lapDeleted', 'lapReinstated', 'message'],
+  ...['fastestLap', 'stopOutcome', 'flag', 'rain', 'partStart', 'partEnd', 'finish'],
+  ...[
+    'investigation',
+    'cleared',
+    'penalty',
+    'served',
+    'lapDeleted',
+    'lapReinstated',
+    'notice',
+    'message',
+  ],
 ];
 export const PENALTIES = ['time', 'driveThrough', 'stopGo', 'other'];
 export const INVESTIGATION_STAGES = ['noted', 'investigating', 'afterSession'];
 export const LEAD_CAUSES = ['pass', 'pit', 'other'];
 export const FLAG_CAUSES = ['stopped', 'debris', 'weather'];
+export const NOTICE_TOPICS = [
+  ...[
+    'drsOn',
+    'drsOff',
+    'overtakeOn',
+    'overtakeOff',
+    'lowGrip',
+    'normalGrip',
+    'slippery',
+    'rainRisk',
+  ],
+  ...['marshals', 'recovery', 'pitEntryClosed', 'pitEntryOpen', 'pitExitClosed', 'warning'],
+];
 export const REASONS = [
   ...['collision', 'forcingOff', 'leavingTrack', 'trackLimits', 'unsafeRejoin', 'dangerousDriving'],
   ...['impeding', 'drivingSlowly', 'flags', 'safetyCar', 'start', 'pitSpeeding', 'unsafeRelease'],
@@ -41,8 +63,11 @@ export const Moment = z.object({
     cause: z
       .string()
       .describe(
-        `leadChange: ${LEAD_CAUSES.join(', ')}. flag: ${FLAG_CAUSES.join(', ')}. stopped: garage, or null on track`,
+        `leadChange: ${LEAD_CAUSES.join(', ')}. flag: ${FLAG_CAUSES.join(', ')}. stopped: garage, or null on track. ` +
+          'stopOutcome: whether the car that gained stopped earlier, later or on the sameLap',
       ),
+    gainedMs: Ms.describe('stopOutcome: null if a safety car closed the gaps'),
+    swapped: z.boolean().describe('stopOutcome: whether the two changed places'),
     flag: z.string().describe("As a frame's, or scEnding"),
     compound: z.string().describe('pitStop: the tyres fitted, or null if unknown or unchanged'),
     oldCompound: z.string(),
@@ -55,6 +80,8 @@ export const Moment = z.object({
     penalty: nameFrom(PENALTIES, 'Given or served'),
     penaltyMs: Ms.describe('Of a time or stop-and-go penalty'),
     reason: nameFrom(REASONS, "The stewards', or null if it is none of"),
+    topic: nameFrom(NOTICE_TOPICS, 'Of a notice from race control'),
+    percent: z.int().describe('The risk of rain'),
     text: z.string().describe("Race control's own words, for a message or an `other` penalty"),
   }),
 });

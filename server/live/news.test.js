@@ -19,7 +19,7 @@ after(async () => {
   await backend.close();
 });
 
-const header = {type: 'Race', eventName: 'North', startT: null, roster: [], flags: [], moments: []};
+const header = {type: 'Race', eventName: 'North', startT: null, roster: [], flags: []};
 const save = messages =>
   backend.db.transaction(tx => saveTimeline(tx, {...header, id: ID, sessionId: ID, messages}));
 

@@ -9,7 +9,13 @@ import {FrameBytes} from '../live/operations.js';
 const CarNumber = z.int32().nonnegative();
 const OWNER = {sessionId: true, driverId: true};
 
-const Header = Timeline.pick({startT: true, messages: true, flags: true, moments: true}).extend({
+const Header = Timeline.pick({
+  startT: true,
+  messages: true,
+  flags: true,
+  moments: true,
+  lapLog: true,
+}).extend({
   roster: z.array(z.looseObject({number: CarNumber})),
 });
 

@@ -9,11 +9,11 @@
 import {readdirSync, readFileSync} from 'node:fs';
 import {join} from 'node:path';
 import {LAPS_AHEAD} from '../../core/forecast/model.js';
+import {CAUGHT_MS} from '../../core/pitWall.js';
 import {DATA} from './needs.js';
 
 const LAPS_FOLDER = join(DATA, '../races/laps');
 const RULE_LOSS_MS = 22_000;
-export const CAUGHT_MS = 1000;
 
 /** The weights are fitted on the earlier seasons, and this one is kept for the published figures. */
 export const isKeptOut = name => name.startsWith('2024');

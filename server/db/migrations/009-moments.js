@@ -1,4 +1,4 @@
-/* Works out the moments of every stored timeline from its frames, messages and records. */
+/* Works out the moments and lap log of every stored timeline, from what is stored of it. */
 import {decodeFrame} from '../../../core/frameCodec.js';
 import {createMomentFinder} from '../../../core/momentFinder/index.js';
 
@@ -18,7 +18,13 @@ export const apply = async tx => {
     await tx.query(
       `update timelines set header = header || $2::jsonb, revision = nextval('timeline_revisions')
        where id = $1`,
-      [id, JSON.stringify({moments: finder.moments(header, cars)})],
+      [
+        id,
+        JSON.stringify({
+          moments: finder.moments(header, cars),
+          lapLog: finder.lapLog(header, cars),
+        }),
+      ],
     );
   }
 };

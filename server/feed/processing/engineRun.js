@@ -72,7 +72,11 @@ export const startRun = ({type, track}) => {
       const header = records.header();
       return {
         ...identity,
-        header: {...header, moments: finder.moments(header, cars)},
+        header: {
+          ...header,
+          moments: finder.moments(header, cars),
+          lapLog: finder.lapLog(header, cars),
+        },
         track: engine.learnedTrack(),
         miniSectorCount,
       };
