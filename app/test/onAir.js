@@ -72,3 +72,6 @@ export const rowOf = code => screen.getByTestId(`row-${code}`).props.accessibili
 /** The second of the frame on screen. */
 export const shownSecond = (source = 'live') =>
   (store.getState().live[source].frame.t - timeAt(0)) / 1000;
+
+/** What is drawn in a car's row, which a screen reader passes over. */
+export const cellsOf = code => screen.getByTestId(`cells-${code}`, {includeHiddenElements: true});

@@ -58,13 +58,13 @@ const Headline = ({sessions, lastEvent}) => {
   const {onAirSessionId, onAirKind} = useSelector(selectConnection);
   const running = sessions.findLast(session => isRunning(session) && session.id !== next?.id);
   const replayed = onAirKind === 'replay' && sessions.find(({id}) => id === onAirSessionId);
+  const onAir = running ?? replayed;
 
   return (
     <>
-      {running && <OnAirCard session={running} hero={!next} />}
-      {!running && replayed && <OnAirCard session={replayed} replay />}
-      {next && <NextSessionCard session={next} />}
-      {!next && !running && <OffSeasonCard lastEvent={lastEvent} />}
+      {onAir && <OnAirCard session={onAir} replay={!running} />}
+      {next && <NextSessionCard session={next} second={Boolean(onAir)} />}
+      {!next && !onAir && <OffSeasonCard lastEvent={lastEvent} />}
     </>
   );
 };

@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {goOnAir} from '../../test/onAir';
 import {press, renderApp, wait} from '../../test/renderApp';
 import {finishedAt, makeSeason, seasonRoutes} from '../../test/season';
 
@@ -37,7 +38,7 @@ test('Acceptance 9: a favourite team is highlighted on Home until it is cleared'
   expect(screen.getByText('Pick your favourites')).toBeVisible();
 });
 
-test('R12: with the last rounds long past, nothing counts down and the latest results show', async () => {
+test('with the last rounds long past, nothing counts down and the latest results show', async () => {
   await renderWithRace({now: '2027-01-07T12:00:00Z'});
   expect(await screen.findByText('No session scheduled')).toBeVisible();
   expect(screen.queryByRole('timer')).toBeNull();
@@ -46,7 +47,7 @@ test('R12: with the last rounds long past, nothing counts down and the latest re
   expect(await screen.findByText('25 points')).toBeVisible();
 });
 
-test('A11: a session whose feed began early still counts down, then is live', async () => {
+test('a session whose feed began early still counts down, then is live', async () => {
   await renderWithRace({now: '2026-03-29T04:59:50Z', race: {state: 'live'}});
   expect(await screen.findByRole('timer')).toHaveTextContent('Hours00Minutes00Seconds10');
   await wait(11_000);
@@ -54,7 +55,7 @@ test('A11: a session whose feed began early still counts down, then is live', as
   expect(screen.getByText('Live now · Race')).toBeVisible();
 });
 
-test('L4: Home keeps a result back until the TV has caught up', async () => {
+test('Home keeps a result back until the TV has caught up', async () => {
   const now = '2026-03-29T06:40:00Z';
   await renderWithRace({now, race: finishedAt(now), settings: {tvDelayS: 40}});
   await wait(38_000);
@@ -71,4 +72,16 @@ test("the countdown goes by the backend's clock when the phone's is 10 minutes o
   backend.clockOffsetMs = 600_000;
   await wait(7000);
   expect(screen.getByRole('timer')).toHaveTextContent('Days04Hours14Minutes19');
+});
+
+test('during a race the hero has its lap, its flag, the top three and the favourite', async () => {
+  const season = makeSeason();
+  const running = {state: 'live', resultSource: null, resultsAt: null};
+  Object.assign(season.events[0].sessions.at(-1), running);
+  const settings = {favDriverId: 'lewis-hamilton'};
+  const backend = await renderApp({routes: seasonRoutes(season), settings});
+  goOnAir(backend);
+  expect(await screen.findByTestId('on-air')).toHaveTextContent(
+    /^Lap\d\/ 50Green flag1Lando NorrisLeader2Charles Leclerc\+2\.03Oscar Piastri\+5\.04Lewis Hamilton\+9\.0$/,
+  );
 });

@@ -1,5 +1,5 @@
 import {processColor, StyleSheet} from 'react-native';
-import {fireEvent, screen} from '@testing-library/react-native';
+import {fireEvent, screen, within} from '@testing-library/react-native';
 import {makeFrame, timeAt} from '../../test/madeUpRace';
 import {goOnAir, layOutMap, openLive, shownSecond} from '../../test/onAir';
 import {press, wait} from '../../test/renderApp';
@@ -14,15 +14,16 @@ test('with a delay of 35 s, a safety car at 100 shows everywhere at 135', async 
     from: 130,
     frameAt: second => makeFrame(second, {flag: second < 100 ? 'green' : 'sc'}),
     messages: [{t: timeAt(100), lap: 2, category: 'SafetyCar', flag: null, text}],
+    moments: [{t: timeAt(100), lap: 2, kind: 'flag', flag: 'sc', numbers: []}],
   });
   await layOutMap();
   const showsIt = () => ({
-    banner: screen.queryByText('Safety car') !== null,
+    banner: within(screen.getByTestId('flag')).queryByText('Safety car') !== null,
     map: screen.getByTestId('track').props.stroke.payload === processColor(colours.flags.sc),
     tower:
       StyleSheet.flatten(screen.getByTestId('tower-header').props.style).borderColor ===
       colours.flags.sc,
-    messages: screen.queryByText(text) !== null,
+    messages: screen.queryByLabelText(/^Moments, Safety car/) !== null,
   });
 
   await feed.reach(134.9);
@@ -31,8 +32,9 @@ test('with a delay of 35 s, a safety car at 100 shows everywhere at 135', async 
   await feed.reach(135.01);
   expect(showsIt()).toEqual({banner: true, map: true, tower: true, messages: true});
 
-  await press(/^Race control/);
-  expect(screen.getByText(/^Lap 2 · /)).toBeVisible();
+  await press(/^Moments/);
+  await press('Race control');
+  expect(screen.getByText(text)).toBeVisible();
 });
 
 test('with a delay of 40 s, Live runs and Home has no result until 40 s after the end', async () => {

@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {makeFrame} from '../../test/madeUpRace';
-import {dotOf, goOnAir, layOutMap, openLive, rowOf} from '../../test/onAir';
+import {cellsOf, dotOf, goOnAir, layOutMap, openLive, rowOf} from '../../test/onAir';
 import {press, renderApp, wait} from '../../test/renderApp';
 
 const BATTLE = {name: /^Battle for/};
@@ -26,9 +26,9 @@ test('the race tower has gaps, tyres, stops, places gained and the fastest lap',
     'P4, Lewis Hamilton, +4.0, Medium tyres, 7 laps old, 1 stop, down 1 place',
   ]);
   await press(/Switch to: To leader/);
-  expect(screen.getByTestId('cells-HAM', SEEN_ONLY)).toHaveTextContent(/\+9\.0/);
+  expect(cellsOf('HAM')).toHaveTextContent(/\+9\.0/);
   await press('Full timing');
-  expect(screen.getByTestId('cells-HAM', SEEN_ONLY)).toHaveTextContent(/1:01\.003/);
+  expect(cellsOf('HAM')).toHaveTextContent(/1:01\.003/);
 });
 
 test('P16 is safe in Q1 with 22 cars, and out with 20', async () => {

@@ -1,3 +1,4 @@
+import {isRace} from '../../../core/sessions';
 import {colours} from '../theme';
 
 /** What the status pill says: `{name, colour}`, the flag while cars run and otherwise the phase. */
@@ -17,11 +18,9 @@ export const warningOf = frame => {
   return colour === colours.white || colour === colours.flags.green ? null : colour;
 };
 
-/** How many of race control's messages, which are in order, the playhead has reached. */
-export const messageCountAt = ({messages}, frame) => {
-  const firstToCome = messages.findIndex(message => message.t > frame.t);
-  return firstToCome < 0 ? messages.length : firstToCome;
-};
-
 /** "Q2" or "SQ2"; null outside qualifying. */
 export const partName = (timeline, frame) => frame.part && `${timeline.type}${frame.part}`;
+
+/** Whether the tower shows the order at the flag, which the stewards can still change. */
+export const isProvisional = (timeline, {phase}) =>
+  isRace(timeline.type) && (phase === 'finished' || phase === 'final');

@@ -88,7 +88,7 @@ const Sparkline = ({deltas, width}) => {
 
 const styles = StyleSheet.create({
   trend: {flexDirection: 'row', alignItems: 'center', gap: space.gutter},
-  now: {minWidth: 84, maxWidth: '50%'},
+  now: {minWidth: 84, maxWidth: '62%'},
   chart: {flex: 1, height: HEIGHT},
   rule: {position: 'absolute', right: 0, lineHeight: 2 * INSET},
 });

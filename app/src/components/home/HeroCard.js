@@ -30,7 +30,7 @@ export const HeroCard = ({event, caption, title, action, onPress, children}) => 
             </AppText>
           </View>
           {children}
-          <PillButton label={action} onPress={onPress} />
+          {action && <PillButton label={action} onPress={onPress} />}
         </View>
       </View>
     </Tone>

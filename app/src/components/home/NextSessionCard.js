@@ -7,7 +7,8 @@ import {Countdown} from '../Countdown';
 import {Touchable} from '../Touchable';
 import {HeroCard} from './HeroCard';
 
-export const NextSessionCard = ({session}) => {
+/** The countdown: Home's hero or, under a running session, a `second` and plainer card. */
+export const NextSessionCard = ({session, second}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const feedHasBegun = session.state === 'live';
@@ -18,10 +19,10 @@ export const NextSessionCard = ({session}) => {
 
   return (
     <HeroCard
-      event={session.event}
+      event={second ? undefined : session.event}
       caption={`${sessionName(session.type)} · ${formatDate(session.startUtc, 'dateTime')}`}
       title={eventName(session.event)}
-      action={feedHasBegun ? t('home.openLive') : t('home.openSession')}
+      action={!second && (feedHasBegun ? t('home.openLive') : t('home.openSession'))}
       onPress={open}
     >
       <Touchable onPress={open}>

@@ -6,7 +6,7 @@ import {formatClock} from '../../../../core/times';
 import {useSession} from '../../hooks/useSession';
 import {eventName, sessionName} from '../../i18n/names';
 import {space} from '../../theme';
-import {partName, statusOf} from '../../utils/liveStatus';
+import {isProvisional, partName, statusOf} from '../../utils/liveStatus';
 import {dotted, spoken} from '../../utils/phrases';
 import {NO_VALUE} from '../../utils/timeText';
 import {AppText} from '../AppText';
@@ -17,17 +17,22 @@ import {StatusPill} from '../StatusPill';
 export const LiveHeader = ({timeline, frame, replay, back}) => (
   <HeaderRow back={back} style={styles.header}>
     <View style={styles.texts}>
-      <Title timeline={timeline} replay={replay} />
-      <View style={styles.progress}>
-        {isRace(timeline.type) ? (
-          <LapCounter lap={frame.lap} total={frame.totalLaps} />
-        ) : (
-          <Clock part={partName(timeline, frame)} remainingMs={frame.remainingMs} />
-        )}
-        <FlagPill {...statusOf(frame)} />
-      </View>
+      <Title {...{timeline, replay}} provisional={isProvisional(timeline, frame)} />
+      <Progress timeline={timeline} frame={frame} />
     </View>
   </HeaderRow>
+);
+
+/** The lap or the clock, and the flag. */
+export const Progress = ({timeline, frame}) => (
+  <View style={styles.progress}>
+    {isRace(timeline.type) ? (
+      <LapCounter lap={frame.lap} total={frame.totalLaps} />
+    ) : (
+      <Clock part={partName(timeline, frame)} remainingMs={frame.remainingMs} />
+    )}
+    <FlagPill {...statusOf(frame)} />
+  </View>
 );
 
 export const FlagPill = memo(({name, colour}) => {
@@ -37,7 +42,7 @@ export const FlagPill = memo(({name, colour}) => {
   );
 });
 
-const Title = memo(({timeline, replay}) => {
+const Title = memo(({timeline, replay, provisional}) => {
   const {t} = useTranslation();
   const {event} = useSession(timeline.sessionId);
   return (
@@ -50,6 +55,11 @@ const Title = memo(({timeline, replay}) => {
       <AppText role="heading" variant="meta" colour="muted" numberOfLines={2} style={styles.texts}>
         {dotted(sessionName(timeline.type), event ? eventName(event) : timeline.eventName)}
       </AppText>
+      {provisional && (
+        <AppText variant="meta" colour="warning">
+          {t('stewards.provisional')}
+        </AppText>
+      )}
     </View>
   );
 });
@@ -91,7 +101,7 @@ const Figure = ({label, before, value, after}) => (
 );
 
 const styles = StyleSheet.create({
-  header: {paddingTop: 2, paddingBottom: 0, paddingHorizontal: space.s, gap: space.s},
+  header: {paddingTop: space.xs, paddingBottom: 0, paddingHorizontal: space.s, gap: space.s},
   texts: {flex: 1},
   title: {flexDirection: 'row', alignItems: 'center', gap: space.s},
   progress: {

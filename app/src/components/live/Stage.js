@@ -32,7 +32,7 @@ export const Stage = ({
           onTap={onChoose}
         />
       )}
-      {track && chosen !== null && (
+      {track && onFollow && chosen !== null && (
         <IconButton
           icon="follow"
           label={following ? t('followed.pause') : t('followed.resume')}

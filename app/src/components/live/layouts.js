@@ -2,10 +2,10 @@
  * Where the parts of Live and Watch go, for each shape of screen. `tower`, `tools`, `stage`
  * and `dock` are the props of parts that a layout fits to its room; the rest are elements.
  */
-import {useCallback, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {clamp} from 'react-native-reanimated';
 import {useSize} from '../../hooks/useSize';
+import {useSwitch} from '../../hooks/useSwitch';
 import {space, TOUCH_SIZE} from '../../theme';
 import {Battles} from './dock/Battles';
 import {FastLaps} from './dock/FastLaps';
@@ -20,12 +20,6 @@ const STRIP_HEIGHT = TOUCH_SIZE;
 const LIST_HEIGHT = 188;
 const LEAST_MAP_WIDTH = 150;
 
-/** Whether full timing has taken the map's place, and the ways there and back. */
-const useFullTiming = () => {
-  const [isOn, setOn] = useState(false);
-  return [isOn, useCallback(() => setOn(true), []), useCallback(() => setOn(false), [])];
-};
-
 const DockBox = ({strip, hidden, race, ...rest}) => {
   const List = race ? Battles : FastLaps;
   return (
@@ -37,8 +31,8 @@ const DockBox = ({strip, hidden, race, ...rest}) => {
 
 /** A phone held upright: the tower beside the map, over which the driver's card rises. */
 const Upright = ({shape: {width, short}, parts}) => {
-  const {header, news, tower, tools, weather, stage, dock, card, controls} = parts;
-  const [timing, showTiming, showMap] = useFullTiming();
+  const {header, notice, news, tower, tools, weather, stage, dock, card, controls} = parts;
+  const [timing, showTiming, showMap] = useSwitch();
   const [cardSize, onCardLayout] = useSize();
   const towerWidth = (width < SMALL_PHONE_UNDER ? NARROWEST : NARROW) * useTowerScale();
   const covered = card && cardSize ? cardSize.height - (short ? STRIP_HEIGHT : LIST_HEIGHT) : 0;
@@ -46,7 +40,7 @@ const Upright = ({shape: {width, short}, parts}) => {
   return (
     <>
       {header}
-      {news}
+      {notice || news}
       <View style={styles.row}>
         <View>
           <Tower {...tower} width={timing ? width : towerWidth} onMap={timing ? showMap : null} />
@@ -73,7 +67,7 @@ const Upright = ({shape: {width, short}, parts}) => {
 
 /** Anything on its side: timing, map and moments in three columns. */
 const OnSide = ({shape: {width, short}, parts}) => {
-  const {header, notices, tower, tools, weather, stage, dock, card, moments, controls} = parts;
+  const {header, notice, tower, tools, weather, stage, dock, card, moments, controls} = parts;
   const storyWidth = clamp(width * 0.28, 250, 380);
   const towerWidth = clamp(width * 0.4, NARROWEST, width - storyWidth - LEAST_MAP_WIDTH);
 
@@ -94,7 +88,7 @@ const OnSide = ({shape: {width, short}, parts}) => {
           </View>
           <View style={{width: storyWidth}}>
             {!(card && short) && weather}
-            {notices}
+            {notice}
             {card && <View style={short ? styles.fill : styles.overMoments}>{card}</View>}
             {!(card && short) && moments}
             {controls}
@@ -107,7 +101,7 @@ const OnSide = ({shape: {width, short}, parts}) => {
 
 /** A tablet held upright: full timing, and beside it the map over the moments. */
 const Tall = ({shape: {width}, parts}) => {
-  const {header, notices, tower, tools, weather, stage, dock, card, moments, controls} = parts;
+  const {header, notice, tower, tools, weather, stage, dock, card, moments, controls} = parts;
   return (
     <>
       {header}
@@ -122,7 +116,7 @@ const Tall = ({shape: {width}, parts}) => {
           </View>
           <Stage {...stage} />
           <View style={styles.story}>
-            {notices}
+            {notice}
             {card ? <View style={styles.overMoments}>{card}</View> : <DockBox {...dock} />}
             {moments}
           </View>

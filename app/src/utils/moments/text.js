@@ -3,7 +3,7 @@ import {FLAG_CAUSES, REASONS} from '../../../../core/schemas/moments';
 import {isRace} from '../../../../core/sessions';
 import {formatDuration} from '../../../../core/times';
 import {SECOND_MS} from '../../constants/time';
-import {dotted, spoken} from '../phrases';
+import {spoken} from '../phrases';
 
 const STAGES = {noted: 'stewards.noted', afterSession: 'stewards.afterSession'};
 
@@ -18,6 +18,8 @@ export const penaltyText = ({penalty, penaltyMs}, t) => {
   return t(['driveThrough', 'stopGo'].includes(penalty) ? `stewards.${penalty}` : 'stewards.other');
 };
 
+export const stageText = (stage, t) => t(STAGES[stage] ?? 'stewards.investigated');
+
 const causeText = (cause, t) =>
   (REASONS.includes(cause) || FLAG_CAUSES.includes(cause)) && t(`cause.${cause}`);
 const lapText = ({timeMs}) => timeMs && formatDuration(timeMs);
@@ -30,8 +32,8 @@ const tyresText = ({oldCompound, compound}, t) => {
 /** For each kind, `[title, ...details]`. `about(what)` puts the cars' names before a phrase. */
 const WORDINGS = {
   start: (moment, {t, type}) => [t(isRace(type) ? 'moments.lightsOut' : 'moments.start')],
-  firstLap: ({gained}, {t, name, other}) => [
-    t('moments.firstLap', {name}),
+  firstLap: ({gained, lap}, {t, name, other}) => [
+    t('moments.firstLap', {name, lap}),
     other &&
       gained &&
       t('moments.about', {names: other, what: t('result.gained', {count: gained})}),
@@ -45,11 +47,13 @@ const WORDINGS = {
   pitStop: (moment, {t, name}) => [
     t('moments.pitStop', {name}),
     tyresText(moment, t),
-    stopTimeText(moment, t),
     moment.position && t('moments.rejoins', {position: moment.position}),
+    stopTimeText(moment, t),
   ],
-  stopped: ({position}, {t, name}) => [
+  notStarted: (moment, {t, about}) => [about(t('result.DNS'))],
+  stopped: ({position, cause}, {t, name}) => [
     t('moments.stopped', {name}),
+    cause === 'garage' && t('tower.garage'),
     position && t('moments.was', {position}),
   ],
   retired: ({position}, {t, name}) => [
@@ -58,7 +62,7 @@ const WORDINGS = {
   ],
   fastestLap: (moment, {t, about}) => [about(t('tower.fastestLap')), lapText(moment)],
   flag: ({flag, cause}, {t, names}) => [
-    t(`liveStatus.${flag}`),
+    t(`liveStatus.${flag}`, {defaultValue: flag}),
     causeText(cause, t),
     spoken(...names),
   ],
@@ -73,7 +77,7 @@ const WORDINGS = {
     ...names.slice(1).map((each, index) => `${t('home.position', {position: index + 2})} ${each}`),
   ],
   investigation: ({stage, reason}, {t, about}) => [
-    about(t(STAGES[stage] ?? 'stewards.investigated')),
+    about(stageText(stage, t)),
     causeText(reason, t),
   ],
   cleared: ({reason}, {t, about}) => [about(t('stewards.cleared')), causeText(reason, t)],
@@ -95,11 +99,11 @@ const WORDINGS = {
 /** Whether this version of the app has words for a moment. A later backend may have more kinds. */
 export const isWorded = ({kind}) => kind in WORDINGS;
 
-/** A moment's `{title, detail}`, in a session of that `type`. `nameOf` takes a car's number. */
+/** A moment's `{title, details}`, in a session of that `type`. `nameOf` takes a car's number. */
 export const momentText = (moment, {t, type, nameOf}) => {
   const names = moment.numbers.map(nameOf);
   const about = what => (names.length ? t('moments.about', {names: spoken(...names), what}) : what);
   const [name, other] = names;
   const [title, ...details] = WORDINGS[moment.kind](moment, {t, type, names, name, other, about});
-  return {title, detail: dotted(...details)};
+  return {title, details: details.filter(Boolean)};
 };

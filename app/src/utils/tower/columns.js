@@ -3,8 +3,8 @@
  * and `colour`. One that is `saidAnyway` is in every row's label for a screen reader.
  */
 import {colours} from '../../theme';
-import {deltaText, NO_VALUE, timeText} from '../timeText';
-import {intervalText, toLeaderText} from './text';
+import {NO_VALUE, timeText} from '../timeText';
+import {intervalText, raceGapText, toLeaderText} from './text';
 
 const {purple} = colours.sectors;
 
@@ -44,7 +44,7 @@ const gained = column(
 );
 const stops = column('stopsHead', 36, row => row.stops, {saidAnyway: true});
 const laps = column('lapsHead', 42, row => row.laps, {saidAnyway: true});
-const soFar = column('soFar', 56, row => (row.soFarMs == null ? '' : deltaText(row.soFarMs)), {
+const soFar = column('soFar', 46, row => (row.soFarMs == null ? '' : raceGapText(row.soFarMs)), {
   colour: soFarColour,
 });
 const sectors = [1, 2, 3].map(number =>

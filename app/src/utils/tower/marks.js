@@ -1,7 +1,9 @@
+import {SECOND_MS} from '../../constants/time';
 import {colours, palettes} from '../../theme';
 
-const {good, bad, muted} = palettes.dark;
+const {good, bad, muted, warning} = palettes.dark;
 const {purple} = colours.sectors;
+const PENALTY_MARKS = {driveThrough: 'DT', stopGo: 'SG'};
 
 /** The colour of the place that a fast lap is heading for. */
 export const headingColour = ({headingFor, position, headingOut}) => {
@@ -10,9 +12,17 @@ export const headingColour = ({headingFor, position, headingOut}) => {
   return headingFor < position ? good : muted;
 };
 
-/** The one mark beside a car's code, `{text, colour, filled}`, or null. */
+/** The one mark beside a car's code, `{text, colour, filled, bare}`, or null. */
 export const markOf = (row, t) => {
+  if (row.penalty) {
+    const text = PENALTY_MARKS[row.penalty] ?? `+${row.penaltyMs / SECOND_MS}s`;
+    return {text, colour: warning, filled: true};
+  }
   if (row.headingFor) return {text: `→${row.headingFor}`, colour: headingColour(row), bare: true};
+  // Most incidents that are only noted come to nothing, and in qualifying half the field can be
+  // called in afterwards for a slow out-lap.
+  if (row.stage === 'investigating' || (row.race && row.stage === 'afterSession'))
+    return {text: '!', colour: warning};
   if (row.race && row.fastest) return {text: t('tower.fastestMark'), colour: purple, bare: true};
   return null;
 };

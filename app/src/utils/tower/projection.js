@@ -1,13 +1,15 @@
 import {eventIdOf, seasonOf} from '../../../../core/sessions';
 import {projectStandings} from '../../../../core/standings';
-import {entryOf, towerRows} from './rows';
+import {entryOf, provisionalOrder, towerRows} from './rows';
 
-/** Both tables if the race ended at this frame. Each row also has the points `scored` in it. */
+/** Both tables if the race ended at this frame, with penalties. A row has the points `scored`. */
 export const standingsAt = (frame, timeline, before) => {
   const {sessionId, type} = timeline;
-  const order = towerRows(frame, timeline)
-    .filter(row => !row.out)
-    .map(row => ({...entryOf(timeline, row.number), fastestLap: row.fastest}));
+  const fastest = towerRows(frame, timeline).find(row => row.fastest)?.number;
+  const order = provisionalOrder(frame, timeline).map(number => ({
+    ...entryOf(timeline, number),
+    fastestLap: number === fastest,
+  }));
   const session = {season: seasonOf(sessionId), eventId: eventIdOf(sessionId), type};
   const pointsBefore = ({kind, refId}) =>
     before.find(row => row.kind === kind && row.refId === refId)?.points ?? 0;

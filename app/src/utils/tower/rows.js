@@ -1,5 +1,7 @@
 /* What the tower says of each car. Rows are flat, so one that has not changed is not drawn again. */
 import {findBattles} from '../../../../core/battle';
+import {stewardsAt} from '../../../../core/moments';
+import {addedMs, orderWithPenalties} from '../../../../core/provisionalOrder';
 import {isRace} from '../../../../core/sessions';
 import {palettes} from '../../theme';
 
@@ -61,12 +63,41 @@ const lapFacts = (
   };
 };
 
+const isFinish = ({kind}) => kind === 'finish';
+const casesByMoments = new WeakMap();
+
+/** `stewardsAt`, worked out once for each list of moments and not for each frame. */
+const stewardsOf = ({moments}) => {
+  if (!casesByMoments.has(moments)) casesByMoments.set(moments, stewardsAt(moments));
+  return casesByMoments.get(moments);
+};
+
+/** The numbers of the cars that would be classified if the race ended at this frame, in order. */
+export const provisionalOrder = (frame, timeline) => {
+  const flag = frame.phase === 'running' ? null : timeline.moments.findLast(isFinish);
+  return orderWithPenalties(frame, stewardsOf(timeline), flag?.t);
+};
+
+/** `order` is the race's with penalties applied, and has no car outside races. */
+const stewardsFacts = ({stage = null, penalties = []} = {}, number, order) => {
+  const owed = order.includes(number) ? penalties : [];
+  return {
+    stage,
+    penalty: owed.length ? (owed.find(({penalty}) => penalty !== 'time') ?? owed[0]).penalty : null,
+    penaltyMs: addedMs(owed),
+    appliedPosition: owed.length ? order.indexOf(number) + 1 : null,
+  };
+};
+
 export const towerRows = (frame, timeline) => {
   const race = isRace(timeline.type);
   const fighting = race ? findBattles(frame).flatMap(train => train.slice(1)) : [];
   const contenders = frame.cars.filter(car => car.state !== 'knockedOut');
   const fastestMs = Math.min(...contenders.map(car => car.bestLapMs ?? Infinity));
   const racing = frame.cars.filter(car => !isOut(car));
+  const stewards = stewardsOf(timeline);
+  const isAnyPenalised = [...stewards.values()].some(({penalties}) => penalties.length > 0);
+  const order = race && isAnyPenalised ? provisionalOrder(frame, timeline) : [];
   const cutoff = frame.cutoff ?? Infinity;
 
   return frame.cars.map((car, index) => {
@@ -100,6 +131,7 @@ export const towerRows = (frame, timeline) => {
     };
     return Object.assign(
       row,
+      stewardsFacts(stewards.get(car.number), car.number, order),
       race ? raceFacts(car, racing[racing.indexOf(car) - 1]) : lapFacts(car, isAtRisk, cutoff),
     );
   });

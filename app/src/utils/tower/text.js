@@ -1,9 +1,10 @@
 /* A tower row in words. `t` is i18next's. */
 import {formatDelta} from '../../../../core/times';
+import {penaltyText, stageText} from '../moments/text';
 import {spoken} from '../phrases';
 import {deltaText, NO_VALUE, timeText} from '../timeText';
 
-/** Race gaps come from mini-sector crossings, which are good to a tenth. */
+/** Race gaps and a fast lap's gap so far come from mini-sector crossings, which are good to a tenth. */
 export const raceGapText = ms => (ms == null ? NO_VALUE : formatDelta(ms, 1));
 
 const lapsOrGap = (row, laps, ms, t) => {
@@ -34,6 +35,14 @@ export const tyreText = ({compound, tyreAge}, t) => {
 export const headingText = ({headingFor}, t) =>
   headingFor ? t('fastLaps.heading', {position: headingFor}) : t('tower.onFastLap');
 
+/** A row's unserved penalty, its place with all of them applied, and any open incident. */
+export const stewardsTexts = ({penalty, penaltyMs, appliedPosition, stage}, t) =>
+  [
+    penalty && penaltyText({penalty, penaltyMs}, t),
+    penalty && t('stewards.applied', {position: appliedPosition}),
+    stage && stageText(stage, t),
+  ].filter(Boolean);
+
 /** All that a row shows, for a screen reader. `figure` and `columns` are from columns.js. */
 export const rowLabel = (row, {figure, columns}, t) => {
   const valueOf = ({text, saidAnyway}) => {
@@ -45,6 +54,7 @@ export const rowLabel = (row, {figure, columns}, t) => {
     row.name,
     valueOf(figure),
     row.status && t(`tower.${row.status}`),
+    ...stewardsTexts(row, t),
     row.belowCut && t('tower.belowCut'),
     row.fastLap != null && headingText(row, t),
     tyreText(row, t),

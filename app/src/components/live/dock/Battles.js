@@ -9,17 +9,22 @@ import {spoken} from '../../../utils/phrases';
 import {raceGapText} from '../../../utils/tower/text';
 import {TowerText} from '../tower/TowerText';
 import {Dock, Tile} from './Dock';
+import {Penalties} from './Penalties';
 
-/** Every fight on the track, best first. A tap opens it in Battle. */
+/** Every fight on the track, best first, after any penalties. A tap opens it in Battle. */
 export const Battles = ({frame, rows, favourites, strip}) => {
   const t = useWords();
   const battles = listBattles(frame, favourites.all);
+  const penalised = rows.filter(row => row.penalty);
   return (
     <Dock
       title={t('battle.title')}
       note={battles.length || ''}
-      empty={t(isRacingAllowed(frame) ? 'battle.none' : 'battle.neutral')}
+      empty={t(
+        frame.phase === 'running' && isRacingAllowed(frame) ? 'battle.none' : 'battle.neutral',
+      )}
       strip={strip}
+      lead={penalised.length > 0 && <Penalties rows={penalised} {...{strip, t}} />}
     >
       {battles.map(battle => (
         <Fight

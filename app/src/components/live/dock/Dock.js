@@ -8,9 +8,10 @@ const STRIP_TILE_WIDTH = 128;
 
 /**
  * What is going on now, under the map: a list with a `title` or, where height is scarce, a `strip`
- * that scrolls sideways. Its size never follows its children, so the map keeps still.
+ * that scrolls sideways. `lead` goes before its children. Its size never follows them, so the
+ * map keeps still.
  */
-export const Dock = ({title, note, empty, strip, children}) => {
+export const Dock = ({title, note, empty, strip, lead, children}) => {
   const isEmpty = Children.count(children) === 0;
   return (
     <View role="group" aria-label={title} style={styles.dock}>
@@ -24,15 +25,19 @@ export const Dock = ({title, note, empty, strip, children}) => {
           </TowerText>
         </View>
       )}
-      {isEmpty ? (
-        <TowerText variant={strip ? 'small' : 'meta'} colour="muted" style={styles.empty}>
-          {empty}
-        </TowerText>
-      ) : (
-        <ScrollView horizontal={strip} contentContainerStyle={styles.tiles}>
-          {children}
-        </ScrollView>
-      )}
+      <ScrollView
+        horizontal={strip && (!isEmpty || Boolean(lead))}
+        tabIndex={isEmpty ? 0 : undefined}
+        contentContainerStyle={styles.tiles}
+      >
+        {lead}
+        {children}
+        {isEmpty && !(strip && lead) && (
+          <TowerText variant={strip ? 'small' : 'meta'} colour="muted" style={styles.empty}>
+            {empty}
+          </TowerText>
+        )}
+      </ScrollView>
     </View>
   );
 };

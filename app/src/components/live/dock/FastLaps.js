@@ -4,10 +4,10 @@ import {shallowEqual} from 'react-redux';
 import {useWords} from '../../../hooks/useWords';
 import {fonts, space} from '../../../theme';
 import {spoken} from '../../../utils/phrases';
-import {deltaText, timeText} from '../../../utils/timeText';
+import {timeText} from '../../../utils/timeText';
 import {soFarColour} from '../../../utils/tower/columns';
 import {headingColour} from '../../../utils/tower/marks';
-import {headingText} from '../../../utils/tower/text';
+import {headingText, raceGapText} from '../../../utils/tower/text';
 import {TowerText} from '../tower/TowerText';
 import {Dock, Tile} from './Dock';
 
@@ -52,7 +52,7 @@ const shownOf = ({row, ...rest}) => ({...row, ...rest, fastLap: null});
 
 const FastLap = memo(
   ({row, part, ours, strip, onChoose, t}) => {
-    const gap = row.soFarMs != null && deltaText(row.soFarMs);
+    const gap = row.soFarMs != null && raceGapText(row.soFarMs);
     const aim = aimText(row, part, t);
     return (
       <Tile

@@ -1,21 +1,22 @@
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useSession} from '../../../hooks/useSession';
 import {useWords} from '../../../hooks/useWords';
-import {fonts, radii, space, usePalette} from '../../../theme';
+import {fonts, space} from '../../../theme';
 import {dotted} from '../../../utils/phrases';
-import {deltaText, timeText} from '../../../utils/timeText';
+import {timeText} from '../../../utils/timeText';
 import {soFarColour} from '../../../utils/tower/columns';
 import {headingColour} from '../../../utils/tower/marks';
 import {
   gainedText,
   headingText,
   intervalText,
+  raceGapText,
+  stewardsTexts,
   tallyText,
   tyreText,
 } from '../../../utils/tower/text';
-import {Icon} from '../../Icon';
-import {Touchable} from '../../Touchable';
 import {aimText} from '../dock/FastLaps';
+import {SideCard} from '../SideCard';
 import {TyreCell} from '../tower/TowerCells';
 import {TowerText} from '../tower/TowerText';
 import {Fact, Facts} from './Facts';
@@ -37,45 +38,47 @@ export const DriverCard = ({row, rows, timeline, part, onChoose}) => {
     ? [row.gridPosition && t('followed.grid', {position: row.gridPosition}), gainedText(row, t)]
     : [tallyText(row, t)];
 
+  const stewards = stewardsTexts(row, t);
+  const head = (
+    <>
+      <TowerText variant="section">{t('home.position', {position: row.position})}</TowerText>
+      <TowerText variant="value" style={[styles.name, {borderColor: row.colour}]}>
+        {row.name}
+      </TowerText>
+    </>
+  );
+
   return (
-    <View testID="followed" style={[styles.card, {backgroundColor: usePalette().surface}]}>
-      <View style={styles.top}>
-        <TowerText variant="section">{t('home.position', {position: row.position})}</TowerText>
-        <TowerText variant="value" style={[styles.name, {borderColor: row.colour}]}>
-          {row.name}
-        </TowerText>
-        <Touchable
-          aria-label={t('followed.stop')}
-          onPress={() => onChoose(null)}
-          style={styles.close}
-        >
-          <Icon name="close" size={18} colour="muted" />
-        </Touchable>
-      </View>
-      <ScrollView tabIndex={0} style={styles.scroll} contentContainerStyle={styles.body}>
-        <View style={styles.line}>
-          {row.compound && (
-            <View accessible role="img" aria-label={tyreText(row, t)}>
-              <TyreCell compound={row.compound} age={row.tyreAge} />
-            </View>
-          )}
-          <TowerText colour="muted" style={styles.story}>
-            {dotted(row.status && t(`tower.${row.status}`), ...story)}
-          </TowerText>
-        </View>
-        {row.race ? <Gaps {...{row, ahead, behind, t}} /> : <ThisLap {...{row, part, t}} />}
-        <Facts>
-          <Fact name={t('tower.last')} value={timeText(row.lastLapMs)} />
-          <Fact name={t('tower.best')} value={timeText(row.bestLapMs)} />
-        </Facts>
-        {session && row.driverId && (
-          <>
-            <Strategy session={session} driverId={row.driverId} race={row.race} />
-            <RecentLaps session={session} race={row.race} cars={[ahead, row, behind]} />
-          </>
+    <SideCard
+      testID="followed"
+      head={head}
+      gap={space.s}
+      closeLabel={t('followed.stop')}
+      onClose={() => onChoose(null)}
+    >
+      {stewards.length > 0 && <TowerText colour="warning">{dotted(...stewards)}</TowerText>}
+      <View style={styles.line}>
+        {row.compound && (
+          <View accessible role="img" aria-label={tyreText(row, t)}>
+            <TyreCell compound={row.compound} age={row.tyreAge} />
+          </View>
         )}
-      </ScrollView>
-    </View>
+        <TowerText colour="muted" style={styles.story}>
+          {dotted(row.status && t(`tower.${row.status}`), ...story)}
+        </TowerText>
+      </View>
+      {row.race ? <Gaps {...{row, ahead, behind, t}} /> : <ThisLap {...{row, part, t}} />}
+      <Facts>
+        <Fact name={t('tower.last')} value={timeText(row.lastLapMs)} />
+        <Fact name={t('tower.best')} value={timeText(row.bestLapMs)} />
+      </Facts>
+      {session && row.driverId && (
+        <>
+          <Strategy session={session} driverId={row.driverId} race={row.race} />
+          <RecentLaps session={session} race={row.race} cars={[ahead, row, behind]} />
+        </>
+      )}
+    </SideCard>
   );
 };
 
@@ -98,7 +101,7 @@ const ThisLap = ({row, part, t}) => (
         </TowerText>
         {row.soFarMs != null && (
           <TowerText colour={soFarColour(row)}>
-            {`${deltaText(row.soFarMs)} ${aimText(row, part, t)}`}
+            {`${raceGapText(row.soFarMs)} ${aimText(row, part, t)}`}
           </TowerText>
         )}
       </View>
@@ -116,12 +119,7 @@ const ThisLap = ({row, part, t}) => (
 );
 
 const styles = StyleSheet.create({
-  card: {flexShrink: 1, marginHorizontal: space.xs, borderRadius: radii.tile},
-  top: {flexDirection: 'row', alignItems: 'center', gap: 6, paddingLeft: space.s},
-  name: {...fonts.bold, flex: 1, marginRight: -space.gutter, paddingLeft: 6, borderLeftWidth: 3},
-  close: {alignItems: 'center', justifyContent: 'center'},
-  scroll: {flexGrow: 0},
-  body: {gap: space.s, paddingHorizontal: space.s, paddingBottom: space.s},
+  name: {...fonts.bold, flex: 1, paddingLeft: 6, borderLeftWidth: 3},
   line: {flexDirection: 'row', alignItems: 'center', gap: space.s},
   story: {flex: 1, fontSize: 11},
 });

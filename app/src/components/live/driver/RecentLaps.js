@@ -1,6 +1,7 @@
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
+import {lapsOf, lapTimeSeries} from '../../../../../core/laps';
 import {formatDuration} from '../../../../../core/times';
 import {useLaps} from '../../../hooks/useLaps';
 import {fonts} from '../../../theme';
@@ -13,7 +14,7 @@ const isPitLap = lap => lap.pitIn || lap.pitOut;
 const driversOf = cars => cars.map(car => car?.driverId).join();
 
 const colourOf = (lap, rivals) => {
-  if (!lap?.timeMs || lap.deleted) return 'muted';
+  if (!lap?.timeMs) return 'muted';
   if (isPitLap(lap)) return 'warning';
   const times = rivals.flatMap(each => each?.timeMs ?? []);
   return times.length > 1 && lap.timeMs === Math.min(...times) ? 'good' : 'text';
@@ -28,10 +29,12 @@ export const RecentLaps = memo(
     const {t} = useTranslation();
     const {data = []} = useLaps(session);
     const shown = cars.filter(Boolean);
-    const lapsOf = car => data.filter(lap => lap.driverId === car.driverId);
-    const columns = shown.map(lapsOf);
-    // Outside races a lap into or out of the pits holds the time spent in the garage.
-    const own = lapsOf(cars[1]).filter(lap => lap.timeMs !== null && (race || !isPitLap(lap)));
+    const columns = shown.map(car => lapsOf(data, car.driverId));
+    const {driverId} = cars[1];
+    // Outside races only laps at speed count: the others hold time spent in the garage.
+    const own = race
+      ? lapsOf(data, driverId).filter(lap => lap.timeMs !== null)
+      : (lapTimeSeries(data).find(series => series.driverId === driverId)?.points ?? []);
     if (own.length === 0) return null;
 
     return (
@@ -76,7 +79,7 @@ const Line = ({lap, columns, race}) => {
           <TowerText
             key={index}
             colour={colour}
-            style={[styles.time, colour === 'good' && styles.bold, each?.deleted && styles.deleted]}
+            style={[styles.time, colour === 'good' && styles.bold]}
           >
             {each?.timeMs ? formatDuration(each.timeMs, race ? 1 : 3) : NO_VALUE}
           </TowerText>
@@ -96,5 +99,4 @@ const styles = StyleSheet.create({
   head: {flex: 1, textAlign: 'right'},
   time: {flex: 1, fontSize: 11, textAlign: 'right'},
   bold: fonts.bold,
-  deleted: {textDecorationLine: 'line-through'},
 });

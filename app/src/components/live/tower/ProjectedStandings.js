@@ -10,9 +10,11 @@ import {selectSettings} from '../../../store/settings';
 import {space} from '../../../theme';
 import {entrantFinder} from '../../../utils/entrants';
 import {standingsAt} from '../../../utils/tower/projection';
+import {towerRows} from '../../../utils/tower/rows';
 import {AppText} from '../../AppText';
 import {EntrantName, EntrantRow} from '../../EntrantRow';
 import {StandingsLimit} from '../../horizon/StandingsLimit';
+import {Notice} from '../../Notice';
 import {QueryView} from '../../QueryView';
 import {SegmentedControl} from '../../SegmentedControl';
 
@@ -42,6 +44,9 @@ export const ProjectedStandings = () => {
         value={kind}
         onChange={setKind}
       />
+      {towerRows(frame, timeline).some(row => row.penalty) && (
+        <Notice text={t('stewards.included')} style={styles.note} />
+      )}
       <View style={styles.table}>
         <StandingsLimit year={seasonOf(timeline.sessionId)} beforeId={timeline.sessionId} />
         <QueryView query={before}>
@@ -81,6 +86,7 @@ const Row = memo(({position, change, points, scored, ...entrant}) => {
 });
 
 const styles = StyleSheet.create({
+  note: {marginTop: space.s},
   table: {marginHorizontal: -space.m, marginTop: space.s},
   points: {minWidth: 40, textAlign: 'right'},
 });

@@ -65,10 +65,12 @@ export const Tower = ({rows, race, width, warning, chosen, favourites, onChoose,
     >
       <TowerHeader {...{plan, next, warning, onMap}} onTurn={turn} />
       <Animated.ScrollView
+        testID="tower-rows"
         onScroll={onScroll}
         onLayout={onLayout}
         scrollEnabled={!fits}
         style={styles.rows}
+        tabIndex={onChoose ? undefined : 0}
         contentContainerStyle={{height: rows.length * height}}
       >
         {useFirstRows(rows).map(row => {

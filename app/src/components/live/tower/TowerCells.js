@@ -62,8 +62,15 @@ export const Tyre = ({compound}) => (
   </TowerText>
 );
 
-/** The tyre and the laps that it has done; a flag once `finished`; a P while `parked` in the pits. */
-export const TyreCell = memo(({compound, age, parked, finished, width}) => {
+const STATUS_ICONS = {
+  finished: {name: 'flag', filled: true},
+  pit: {name: 'home', colour: 'muted'},
+  garage: {name: 'home', colour: 'muted'},
+  stopped: {name: 'close', colour: 'bad'},
+};
+
+/** The tyre and the laps that it has done or, in their place, a sign for a row's `status`. */
+export const TyreCell = memo(({compound, age, status, width}) => {
   const tyre = compound && (
     <>
       <Tyre compound={compound} />
@@ -74,11 +81,7 @@ export const TyreCell = memo(({compound, age, parked, finished, width}) => {
       )}
     </>
   );
-  const away = finished ? (
-    <Icon name="flag" size={13} filled />
-  ) : (
-    parked && <Icon name="home" size={14} colour="muted" />
-  );
+  const away = STATUS_ICONS[status] && <Icon {...STATUS_ICONS[status]} size={14} />;
   return <View style={[styles.tyreCell, width && [styles.spaced, {width}]]}>{away || tyre}</View>;
 });
 

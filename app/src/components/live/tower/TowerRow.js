@@ -21,7 +21,7 @@ const isSame = ({row: oldRow, ...before}, {row, ...now}) =>
 
 /**
  * One of `towerRows`, which slides to its position. A pinned row goes no further up the scrolling
- * tower's window than `highest`, and no further down than `lowest`.
+ * tower's window than `highest`, and no further down than `lowest`. Without `onChoose` it is no button.
  */
 export const TowerRow = memo(props => {
   const {row, plan, height, offset, highest, lowest, chosen, ourDriver, ourTeam, onChoose, t} =
@@ -34,9 +34,13 @@ export const TowerRow = memo(props => {
       highest === null ? top : clamp(top, offset.get() + highest, offset.get() + lowest);
     return {transform: [{translateY}]};
   });
+  const label = spoken(rowLabel(row, plan, t), (ourDriver || ourTeam) && t('common.favourite'));
 
   return (
-    <Animated.View style={[styles.slot, {height}, highest !== null && styles.pinned, place]}>
+    <Animated.View
+      testID={`slot-${row.code}`}
+      style={[styles.slot, {height}, highest !== null && styles.pinned, place]}
+    >
       <View
         aria-hidden
         testID={`cells-${row.code}`}
@@ -61,14 +65,18 @@ export const TowerRow = memo(props => {
         {row.fastLap != null && <FastLapCell fastLap={row.fastLap} style={styles.fastLap} />}
         {row.firstOut && <CutLine word={t('tower.cut')} />}
       </View>
-      <Pressable
-        role="button"
-        testID={`row-${row.code}`}
-        aria-label={spoken(rowLabel(row, plan, t), (ourDriver || ourTeam) && t('common.favourite'))}
-        aria-expanded={chosen}
-        onPress={() => onChoose(chosen ? null : row.number)}
-        style={chosen ? chosenButton : button}
-      />
+      {onChoose ? (
+        <Pressable
+          role="button"
+          testID={`row-${row.code}`}
+          aria-label={label}
+          aria-expanded={chosen}
+          onPress={() => onChoose(chosen ? null : row.number)}
+          style={chosen ? chosenButton : button}
+        />
+      ) : (
+        <View accessible role="group" aria-label={label} style={StyleSheet.absoluteFill} />
+      )}
     </Animated.View>
   );
 }, isSame);
@@ -100,8 +108,7 @@ const Figures = ({row, plan: {figure, columns, ages, scale}, t}) => {
         <TyreCell
           compound={row.out ? null : row.compound}
           age={ages ? row.tyreAge : null}
-          parked={!row.race && row.status === 'pit'}
-          finished={row.status === 'finished'}
+          status={saysStatus ? null : row.status}
           width={TYRE_WIDTH[ages ? 'withAge' : 'alone']}
         />
       )}
