@@ -1,12 +1,11 @@
-import {readFileSync, statSync} from 'node:fs';
-import {SourceMap} from 'node:module';
-import {join, relative} from 'node:path';
+import {statSync} from 'node:fs';
+import {join} from 'node:path';
 import {fingerprintOf} from '../../../server/demo/fingerprint.js';
 import {scratchFolder} from '../../support/backend.js';
 import {withKept} from '../../support/kept.js';
 import {APP, reactNative, runInApp} from '../../support/native.js';
 import {ROOT} from '../../support/needs.js';
-import {ownersIn} from './owners.js';
+import {readBundle} from './readBundle.js';
 
 const SYSTEM = {linux: 'linux64', darwin: 'osx', win32: 'win64'}[process.platform];
 const HERMESC = join(ROOT, `node_modules/hermes-compiler/hermesc/${SYSTEM}-bin/hermesc`);
@@ -25,27 +24,6 @@ const makeBundle = (platform, path) =>
     `--bundle-output=${path}`,
     `--sourcemap-output=${path}.map`,
   );
-
-/** A bundle that Metro has made, with the `files` in it and ways to trace what runs back to them. */
-export const readBundle = (platform, path) => {
-  const payload = JSON.parse(readFileSync(`${path}.map`, 'utf8'));
-  let map;
-
-  /** The file and line in the project that a place in the bundle came from. Lines count from 1. */
-  const placeOf = (line, column = Infinity) => {
-    map ??= new SourceMap(payload);
-    const {originalSource = ROOT, originalLine} = map.findEntry(line - 1, column - 1);
-    return {file: relative(ROOT, originalSource), line: originalLine + 1};
-  };
-  const traced = stack =>
-    stack.replace(/index\.bundle:(\d+):(\d+)/g, (_, line, column) =>
-      Object.values(placeOf(Number(line), Number(column))).join(':'),
-    );
-
-  const files = payload.sources.map(source => relative(ROOT, source));
-  const code = readFileSync(path, 'utf8');
-  return {platform, path, code, files, placeOf, traced, filesAround: ownersIn({code, placeOf})};
-};
 
 /** The release bundle of `android` or `ios`, which is made again only when its sources change. */
 export const releaseBundle = platform =>

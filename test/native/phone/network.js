@@ -1,4 +1,7 @@
-/* React Native's Networking and WebSocket modules. What is sent to `backendUrl` goes to `url`. */
+/*
+ * React Native's Networking and WebSocket modules. What is sent to `backendUrl` goes to `url`, and
+ * with no `url` is never answered.
+ */
 import http from 'node:http';
 import {buffer} from 'node:stream/consumers';
 import WebSocket from 'ws';
@@ -62,8 +65,8 @@ export const createNetwork = ({platform, url, emit}) => {
     waiting: 0,
     packets: 0,
     modules: {
-      Networking: {sendRequest},
-      WebSocketModule: {connect, close: (_code, _reason, id) => sockets.get(id).close()},
+      Networking: url ? {sendRequest} : {},
+      WebSocketModule: url ? {connect, close: (_code, _reason, id) => sockets.get(id).close()} : {},
     },
     close: () => {
       sockets.forEach(socket => socket.terminate());
