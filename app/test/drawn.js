@@ -55,6 +55,7 @@ export const drawnOn = (
   const chart = screen.getByLabelText(label);
   const xAt = scaleOf(screen.getByLabelText(xFrom), 'x', xValue);
   const yAt = scaleOf(chart, 'y', yValue);
+  // The library's lines are led by one of a single point, which shows nothing.
   return hosts(chart, 'RNSVGPath')
     .filter(({props}) => props.stroke && props.testID === testID)
     .map(path => {
@@ -70,7 +71,7 @@ export const drawnOn = (
         at: x => heightAt(pieces, x, Math.abs(xAt(0.5) - xAt(0))),
       };
     })
-    .filter(({points}) => points.length > 1);
+    .filter(({points}) => points.length > (testID ? 0 : 1));
 };
 
 const heightAt = (pieces, x, slack) => {

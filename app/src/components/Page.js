@@ -10,7 +10,7 @@ import {colours, palettes, radii, space, Tone} from '../theme';
 import {AppText} from './AppText';
 import {Notice} from './Notice';
 
-const COLUMN_WIDTH = 680;
+export const COLUMN_WIDTH = 680;
 
 /**
  * The root of every screen: its tone, the room for the status bar, and the Demo badge. On its side

@@ -1,5 +1,4 @@
 import {useTranslation} from 'react-i18next';
-import {Column} from '../components/Column';
 import {LapsView} from '../components/detail/LapsView';
 import {SessionPage} from '../components/detail/SessionPage';
 import {Duel} from '../components/duel/Duel';
@@ -8,9 +7,7 @@ export const DuelScreen = ({route}) => {
   const {t} = useTranslation();
   return (
     <SessionPage sessionId={route.params.sessionId} title={t('duel.title')}>
-      <Column>
-        <LapsView>{laps => <Duel laps={laps} />}</LapsView>
-      </Column>
+      <LapsView>{laps => <Duel laps={laps} />}</LapsView>
     </SessionPage>
   );
 };

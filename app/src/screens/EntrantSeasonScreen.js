@@ -2,7 +2,6 @@ import {useMemo} from 'react';
 import {View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
-import {Column} from '../components/Column';
 import {EmptyState} from '../components/EmptyState';
 import {GhostHeading} from '../components/GhostHeading';
 import {StandingsLimit} from '../components/horizon/StandingsLimit';
@@ -35,16 +34,14 @@ export const EntrantSeasonScreen = ({route: {params}}) => {
 
   return (
     <Page>
-      <Column>
-        <PageHeader
-          back
-          title={find?.[kind](refId).name ?? ''}
-          subtitle={dotted(year, round && t('standings.after', {round}))}
-        />
-        <QueryView query={query}>
-          {data => <SeasonBody {...data} events={season.events} find={find} isLatest={!after} />}
-        </QueryView>
-      </Column>
+      <PageHeader
+        back
+        title={find?.[kind](refId).name ?? ''}
+        subtitle={dotted(year, round && t('standings.after', {round}))}
+      />
+      <QueryView query={query}>
+        {data => <SeasonBody {...data} events={season.events} find={find} isLatest={!after} />}
+      </QueryView>
     </Page>
   );
 };

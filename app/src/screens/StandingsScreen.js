@@ -1,7 +1,6 @@
 import {StyleSheet} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import {NoSeason, SeasonPicker} from '../components/agenda/SeasonPicker';
-import {Column} from '../components/Column';
 import {Page} from '../components/Page';
 import {PageHeader} from '../components/PageHeader';
 import {PageScroll} from '../components/PageScroll';
@@ -21,25 +20,23 @@ export const StandingsScreen = ({navigation, route: {params = {}}}) => {
 
   return (
     <Page>
-      <Column>
-        <PageHeader back title={t('more.standings')}>
-          <SeasonPicker
-            years={years}
-            year={year}
-            onChange={value => navigation.setParams({year: value})}
-          />
-        </PageHeader>
-        <WordTabs
-          options={kinds}
-          value={kind}
-          onChange={value => navigation.setParams({kind: value})}
+      <PageHeader back title={t('more.standings')}>
+        <SeasonPicker
+          years={years}
+          year={year}
+          onChange={value => navigation.setParams({year: value})}
         />
-        <PageScroll key={year} contentContainerStyle={styles.body}>
-          <QueryView query={query} ageless>
-            {() => (season ? <Championship season={season} kind={kind} /> : <NoSeason />)}
-          </QueryView>
-        </PageScroll>
-      </Column>
+      </PageHeader>
+      <WordTabs
+        options={kinds}
+        value={kind}
+        onChange={value => navigation.setParams({kind: value})}
+      />
+      <PageScroll key={year} contentContainerStyle={styles.body}>
+        <QueryView query={query} ageless>
+          {() => (season ? <Championship season={season} kind={kind} /> : <NoSeason />)}
+        </QueryView>
+      </PageScroll>
     </Page>
   );
 };

@@ -50,3 +50,10 @@ export const brokenAtMissingLaps = points =>
   points.map((point, index) =>
     point.x - points[index - 1]?.x > 1 ? {...point, afterGap: true} : point,
   );
+
+/** Rising places, moved as little as need be to lie `room` apart and no further than `most`. */
+export const spreadOut = (places, room, most) => {
+  const pushed = [];
+  for (const place of places) pushed.push(Math.max(place, (pushed.at(-1) ?? -Infinity) + room));
+  return pushed.map((place, index) => Math.min(place, most - room * (pushed.length - 1 - index)));
+};

@@ -12,6 +12,12 @@ export const segmentName = (segment, type) => (type === 'SQ' ? `S${segment}` : s
 export const placesGained = ({gridPosition, position}) =>
   gridPosition && position ? gridPosition - position : null;
 
+/** A race's results as the cars lined up: `{grid, pitLane}`. */
+export const startingOrder = results => ({
+  grid: results.filter(row => row.gridPosition).sort((a, b) => a.gridPosition - b.gridPosition),
+  pitLane: results.filter(row => row.pitLaneStart),
+});
+
 const quickest = (results, field, count) =>
   results
     .filter(result => result[field])

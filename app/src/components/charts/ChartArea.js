@@ -4,7 +4,7 @@ import {GestureDetector} from 'react-native-gesture-handler';
 import {useSize} from '../../hooks/useSize';
 import {space} from '../../theme';
 import {linear} from '../../utils/chartScale';
-import {COLUMN_WIDTH} from '../Column';
+import {COLUMN_WIDTH} from '../Page';
 import {useScrubGesture} from './useScrubGesture';
 
 const Frame = createContext(null);

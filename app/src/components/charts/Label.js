@@ -2,7 +2,7 @@ import {StyleSheet} from 'react-native';
 import {fonts} from '../../theme';
 import {AppText} from '../AppText';
 
-const HEIGHT = 14;
+export const LABEL_HEIGHT = 14;
 // Wider than any label, so that it can be placed without being measured.
 const BOX = 160;
 const ANCHORS = {start: 0, middle: BOX / 2, end: BOX};
@@ -29,7 +29,7 @@ export const Label = ({
       styles.label,
       styles[anchor],
       weights[font],
-      {left: x - ANCHORS[anchor], top: y - HEIGHT / 2},
+      {left: x - ANCHORS[anchor], top: y - LABEL_HEIGHT / 2},
     ]}
   >
     {text}
@@ -42,7 +42,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     width: BOX,
     fontSize: 11,
-    lineHeight: HEIGHT,
+    lineHeight: LABEL_HEIGHT,
     pointerEvents: 'none',
     userSelect: 'none',
   },

@@ -1,6 +1,5 @@
 import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Column} from '../Column';
 import {Pager} from '../Pager';
 import {WordTabs} from '../WordTabs';
 import {LapsTab} from './laps/LapsTab';
@@ -38,7 +37,7 @@ export const DetailTabs = ({opening}) => {
   ].map((label, value) => ({label, value}));
 
   return (
-    <Column>
+    <>
       <WordTabs options={options} value={index} onChange={setIndex} />
       <Pager index={index} onChange={setIndex}>
         <ResultsTab />
@@ -47,6 +46,6 @@ export const DetailTabs = ({opening}) => {
         <PitsTab />
         <TelemetryTab choice={traced} onChoose={setTraced} />
       </Pager>
-    </Column>
+    </>
   );
 };

@@ -2,20 +2,19 @@ import {StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import {space} from '../../theme';
 import {spoken} from '../../utils/phrases';
-import {timeText} from '../../utils/timeText';
+import {NO_VALUE, timeText} from '../../utils/timeText';
 import {AppText} from '../AppText';
 import {ColumnHeads} from '../ColumnHeads';
 import {EntrantName, EntrantRow} from '../EntrantRow';
 import {TimeCell, timeColumn} from './TimeCell';
 
-/** A driver and one `figure` over a line of `times`, each `{name, ms, fastest?}`. */
+/** A driver and one `figure` over a line of `times`, each `{name, ms or text, fastest?}`. */
 export const TimesRow = ({entrant, detail, figure, times, facts, ...row}) => {
   const {t} = useTranslation();
-  const said = times
-    .filter(({ms}) => ms)
-    .map(({name, ms, fastest}) =>
-      spoken(`${name} ${timeText(ms)}`, fastest && t('result.fastest')),
-    );
+  const cells = times.map(({ms, text = ms && timeText(ms), ...cell}) => ({...cell, text}));
+  const said = cells
+    .filter(({text}) => text)
+    .map(({name, text, fastest}) => spoken(`${name} ${text}`, fastest && t('result.fastest')));
 
   return (
     <EntrantRow entrant={entrant} facts={[...facts, ...said]} {...row}>
@@ -27,8 +26,13 @@ export const TimesRow = ({entrant, detail, figure, times, facts, ...row}) => {
           </AppText>
         </View>
         <View style={styles.line}>
-          {times.map(({name, ms, fastest}) => (
-            <TimeCell key={name} ms={ms} colour="muted" mark={ms && fastest ? 'purple' : null} />
+          {cells.map(({name, text, fastest}) => (
+            <TimeCell
+              key={name}
+              text={text ?? NO_VALUE}
+              colour="muted"
+              mark={text && fastest ? 'purple' : null}
+            />
           ))}
         </View>
       </View>

@@ -1,17 +1,16 @@
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Circle} from 'react-native-svg';
 import {useSessionHeader} from '../../../hooks/useSessionHeader';
 import {roundTicks} from '../../../utils/chartScale';
-import {bandsByLap, positionLines, styledLines} from '../../../utils/lapCharts';
-import {NO_VALUE} from '../../../utils/timeText';
-import {Chart} from '../../charts/Chart';
-import {ChartArea} from '../../charts/ChartArea';
+import {positionLines, styledLines} from '../../../utils/lapCharts';
+import {Dots} from '../../charts/Dots';
 import {Layer} from '../../charts/Grid';
 import {Label} from '../../charts/Label';
 import {LinePicker, targetsOf} from '../../charts/LinePicker';
 import {Lines} from '../../charts/Lines';
+import {Footnote} from '../Footnote';
 import {useSessionScope} from '../SessionScope';
+import {RaceChart} from './RaceChart';
 
 const ROW_HEIGHT = 16;
 const AXIS_ROOM = 48;
@@ -20,27 +19,17 @@ const AXIS_ROOM = 48;
 export const PositionChart = ({laps, drivers, onPick}) => {
   const {t} = useTranslation();
   const {session, results} = useSessionScope();
-  const {roster, flags} = useSessionHeader(session);
+  const {roster} = useSessionHeader(session);
   const series = useMemo(
     () => positionLines(laps, [...results, ...roster]),
     [laps, results, roster],
   );
   const lines = useMemo(() => styledLines(series, drivers), [series, drivers]);
-  if (lines.length === 0) return null;
+  if (lines.length === 0) return <Footnote text={t('pace.tooFew')} />;
 
   const lastLap = lines[0].points.at(-1).x;
   const places = Math.max(lines.length, ...lines.flatMap(({points}) => points.map(({y}) => y)));
-  const positionText = position => (position ? t('home.position', {position}) : NO_VALUE);
-
-  const readout = lap => ({
-    label: lap === 0 ? t('laps.grid') : t('laps.numbered', {lap}),
-    values: lines
-      .filter(({picked}) => picked)
-      .map(({id, code, colour, points}) => {
-        const y = points.find(({x}) => x === lap)?.y;
-        return {id, name: code, colour, y, text: positionText(y)};
-      }),
-  });
+  const positionText = position => t('home.position', {position});
 
   const draw = plot => {
     const names = lines.map((line, index) => ({
@@ -48,16 +37,15 @@ export const PositionChart = ({laps, drivers, onPick}) => {
       x: plot.right + 6,
       y: plot.yOf(index + 1),
     }));
-    const endsEarly = lines
-      .map(line => ({...line, ...line.points.at(-1)}))
-      .filter(({x}) => x < lastLap);
     return (
       <>
         <Lines plot={plot} lines={lines} />
         <Layer plot={plot}>
-          {endsEarly.map(({id, x, y, colour}) => (
-            <Circle key={id} cx={plot.xOf(x)} cy={plot.yOf(y)} r={2.5} fill={colour} />
-          ))}
+          {lines
+            .filter(({points}) => points.at(-1).x < lastLap)
+            .map(({id, points, colour}) => (
+              <Dots key={id} plot={plot} points={points.slice(-1)} colour={colour} size={5} />
+            ))}
         </Layer>
         {names.map(({id, x, y, code, picked}) => (
           <Label
@@ -75,19 +63,17 @@ export const PositionChart = ({laps, drivers, onPick}) => {
   };
 
   return (
-    <ChartArea to={lastLap} left={40} right={46}>
-      <Chart
-        title={t('laps.positions')}
-        note={t('laps.pickHint')}
-        label={t('laps.positionsChart')}
-        height={places * ROW_HEIGHT + AXIS_ROOM}
-        x={{ticks: roundTicks(0, lastLap, 6)}}
-        y={{from: places, to: 1, ticks: [1, ...roundTicks(2, places, 5)], format: positionText}}
-        bands={bandsByLap(flags)}
-        readout={readout}
-      >
-        {draw}
-      </Chart>
-    </ChartArea>
+    <RaceChart
+      lines={lines}
+      textOf={({y}) => positionText(y)}
+      left={40}
+      title={t('laps.positions')}
+      note={t('laps.pickHint')}
+      label={t('laps.positionsChart')}
+      height={places * ROW_HEIGHT + AXIS_ROOM}
+      y={{from: places, to: 1, ticks: [1, ...roundTicks(2, places, 5)], format: positionText}}
+    >
+      {draw}
+    </RaceChart>
   );
 };

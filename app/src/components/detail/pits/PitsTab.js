@@ -35,11 +35,16 @@ const Pits = memo(({stops, stints, laps}) => {
   if (stops.length + stints.length === 0) {
     return <NothingYet icon="stopwatch" title={t('pits.none')} message={t('pits.noneHint')} />;
   }
-  const ranked = order === 'duration' && stops.length > 0;
+  const hasStationary = stops.some(stop => stop.stationaryMs);
   const orders = [
     {value: 'driver', label: t('pits.byDriver')},
-    {value: 'duration', label: t('pits.quickest')},
-  ];
+    stops.length > 0 && {
+      value: 'durationMs',
+      label: t(hasStationary ? 'pits.lane' : 'pits.quickest'),
+    },
+    hasStationary && {value: 'stationaryMs', label: t('pits.stationary')},
+  ].filter(Boolean);
+  const ranked = order !== 'driver' && orders.some(({value}) => value === order);
 
   return (
     <>
@@ -53,14 +58,17 @@ const Pits = memo(({stops, stints, laps}) => {
               onChange={setOrder}
             />
             <AppText variant="meta" colour="muted">
-              {dotted(t('pits.stops', {count: stops.length}), t('pits.hint'))}
+              {dotted(
+                t('pits.stops', {count: stops.length}),
+                order !== 'stationaryMs' && t('pits.hint'),
+              )}
             </AppText>
           </>
         )}
         {!ranked && <TyreKey stints={stints} />}
       </View>
       {ranked ? (
-        <StopRanking stops={stops} />
+        <StopRanking stops={stops} field={order} />
       ) : (
         <Strategies stops={stops} stints={stints} laps={laps} />
       )}

@@ -9,6 +9,7 @@ const ROOM_FOR_LETTER = 0.05;
 const ROOM_FOR_COUNT = 0.15;
 
 const letterOf = compound => compound?.[0].toUpperCase() ?? '?';
+export const tyreColour = compound => colours.tyres[compound] ?? palettes.dark.muted;
 export const compoundName = (compound, t) => t(`pits.${compound ?? 'unknown'}`);
 
 const Tyre = ({compound, text, style}) => (
@@ -17,7 +18,7 @@ const Tyre = ({compound, text, style}) => (
     colour={colours.ink}
     numberOfLines={1}
     allowFontScaling={false}
-    style={[styles.tyre, {backgroundColor: colours.tyres[compound] ?? palettes.dark.muted}, style]}
+    style={[styles.tyre, {backgroundColor: tyreColour(compound)}, style]}
   >
     {text}
   </AppText>
@@ -43,20 +44,25 @@ export const StintBar = ({stints, lastLap}) => (
   </View>
 );
 
-/** Names the compounds that were used. */
-export const TyreKey = ({stints}) => {
+export const TyreLetter = ({compound}) => (
+  <Tyre compound={compound} text={letterOf(compound)} style={styles.swatch} />
+);
+
+/** Names the compounds that were used. Children are further entries. */
+export const TyreKey = ({stints, style, children}) => {
   const {t} = useTranslation();
   const used = [...COMPOUNDS, null].filter(each => stints.some(({compound}) => compound === each));
   return (
-    <View aria-hidden style={styles.key}>
+    <View aria-hidden style={[styles.key, style]}>
       {used.map(compound => (
         <View key={compound} style={styles.entry}>
-          <Tyre compound={compound} text={letterOf(compound)} style={styles.swatch} />
+          <TyreLetter compound={compound} />
           <AppText variant="meta" colour="muted">
             {compoundName(compound, t)}
           </AppText>
         </View>
       ))}
+      {children}
     </View>
   );
 };

@@ -12,6 +12,7 @@ import {EntrantName, EntrantRow} from '../../EntrantRow';
 import {lapName} from '../lapText';
 import {useSessionScope} from '../SessionScope';
 import {compoundName, StintBar} from './StintBar';
+import {stationaryText} from './stopText';
 
 const IN_VIEW = 9;
 
@@ -40,7 +41,9 @@ export const Strategies = ({stops, stints, laps}) => {
 const StrategyRow = memo(({driverId, position, stints, stops, lastLap}) => {
   const {t} = useTranslation();
   const entrant = useSessionScope().entrantOf(driverId);
-  const stopTexts = stops.map(stop => dotted(lapName(stop), timeText(stop.durationMs)));
+  const stopTexts = stops.map(stop =>
+    dotted(lapName(stop), timeText(stop.durationMs), stationaryText(stop)),
+  );
   const stintTexts = stints.map(({compound, fromLap, toLap}) =>
     t('pits.stint', {compound: compoundName(compound, t), from: fromLap, to: toLap}),
   );

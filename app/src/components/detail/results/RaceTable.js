@@ -9,7 +9,7 @@ import {AppText} from '../../AppText';
 import {EntrantName, EntrantRow} from '../../EntrantRow';
 import {Figures, FiguresHeads} from '../../Figures';
 import {useSessionScope} from '../SessionScope';
-import {lapsText, raceFigure, reasonText, statusName} from './resultText';
+import {lapsText, penaltyTexts, raceFigure, reasonText, statusName} from './resultText';
 
 export const RaceTable = ({results}) => {
   const {t} = useTranslation();
@@ -32,6 +32,7 @@ const RaceRow = memo(({result}) => {
   const entrant = useSessionScope().entrantOf(result.driverId);
   const {position, points, laps, fastestLap, bestLapMs} = result;
   const [figure, status, reason] = [raceFigure(result), statusName(result), reasonText(result)];
+  const penalties = penaltyTexts(result);
   const distance = status && laps > 0 && lapsText(laps);
   const fastest = fastestLap && t('result.fastestLap', {time: timeText(bestLapMs)});
 
@@ -43,6 +44,7 @@ const RaceRow = memo(({result}) => {
       facts={[
         status ?? figure,
         reason,
+        ...penalties,
         distance,
         points && t('home.points', {count: points}),
         fastest,
@@ -54,6 +56,11 @@ const RaceRow = memo(({result}) => {
             {reason}
           </AppText>
         )}
+        {penalties.map(text => (
+          <AppText key={text} variant="meta" colour={result.timePenaltyMs ? 'warning' : 'muted'}>
+            {text}
+          </AppText>
+        ))}
         {fastest && (
           <AppText variant="meta" colour={colours.sectors.purple} tabular>
             {fastest}

@@ -11,10 +11,10 @@ import {useSessionScope} from '../SessionScope';
 import {SessionScroll} from '../SessionScroll';
 import {PracticeTable} from './PracticeTable';
 import {QualifyingTable} from './QualifyingTable';
-import {RaceTable} from './RaceTable';
+import {RaceResult} from './RaceResult';
 import {SessionCard} from './SessionCard';
 
-const TABLES = {race: RaceTable, qualifying: QualifyingTable, practice: PracticeTable};
+const TABLES = {race: RaceResult, qualifying: QualifyingTable, practice: PracticeTable};
 
 export const ResultsTab = memo(() => {
   const {t} = useTranslation();

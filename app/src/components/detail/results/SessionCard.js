@@ -12,6 +12,7 @@ import {WatchButton} from '../../horizon/WatchButton';
 import {PillButton} from '../../PillButton';
 import {TrackOutline} from '../../TrackOutline';
 import {useSessionScope} from '../SessionScope';
+import {CircuitFacts} from './CircuitFacts';
 
 /** Where and when a session is run, with its countdown or the way to watch it. */
 export const SessionCard = () => {
@@ -54,6 +55,7 @@ export const SessionCard = () => {
         <TrackOutline outline={circuit?.outline} strokeWidth={2.5} style={styles.outline} />
       </View>
       {state === 'scheduled' && startUtc && <Countdown to={startOf(session)} />}
+      {state === 'scheduled' && <CircuitFacts />}
     </View>
   );
 };

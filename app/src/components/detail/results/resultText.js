@@ -1,3 +1,4 @@
+import {SECOND_MS} from '../../../constants/time';
 import {i18n} from '../../../i18n';
 import {deltaText, timeText} from '../../../utils/timeText';
 
@@ -12,6 +13,13 @@ export const reasonText = ({reason}) => {
   const key = `reason.${reason.toLowerCase().replace(/[\s.:]/g, '')}`;
   return i18n.exists(key) ? i18n.t(key) : reason;
 };
+
+/** A car's time penalty, and its place before all penalties if they changed it. */
+export const penaltyTexts = ({timePenaltyMs, position, positionWithoutPenalties: before}) =>
+  [
+    timePenaltyMs && i18n.t('stewards.time', {seconds: timePenaltyMs / SECOND_MS}),
+    before && before !== position && i18n.t('result.beforePenalties', {position: before}),
+  ].filter(Boolean);
 
 /** The winner's time, another car's gap or laps down, or the status of one that did not finish. */
 export const raceFigure = ({status, lapsDown, gapMs, time}) => {

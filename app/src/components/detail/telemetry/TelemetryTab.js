@@ -1,88 +1,52 @@
-import {memo, useMemo, useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {memo, useState} from 'react';
+import {StyleSheet} from 'react-native';
 import {useTranslation} from 'react-i18next';
-import {compareLaps} from '../../../../../core/duel';
-import {useTelemetry} from '../../../hooks/useTelemetry';
 import {space} from '../../../theme';
-import {rankingOf} from '../../../utils/classification';
-import {driversIn, favouritesFirst} from '../../../utils/entrants';
-import {chosenLap, traceLooks} from '../../../utils/traces';
-import {ScrubProvider} from '../../charts/ScrubProvider';
 import {EmptyState} from '../../EmptyState';
-import {QueryView} from '../../QueryView';
-import {LapComparison} from '../LapComparison';
+import {Notice} from '../../Notice';
 import {LapsView} from '../LapsView';
-import {useSessionScope} from '../SessionScope';
-import {LapChooser} from './LapChooser';
-import {LapOutline} from './LapOutline';
-import {Traces} from './Traces';
+import {ViewChoice} from '../ViewChoice';
+import {CarData} from './CarData';
+import {SpeedTraps} from './SpeedTraps';
 
-/** `choice` is the first lap, as `{driverId, lap?}`, or null for the best of the session. */
+/**
+ * Car data and speed traps, or whichever of them the session has. `choice` is the first lap, as
+ * `{driverId, lap?}`, or null for the best of the session. A new one turns back to the car data.
+ */
 export const TelemetryTab = memo(({choice, onChoose}) => {
   const {t} = useTranslation();
-  const empty = {icon: 'bolt', title: t('telemetry.none'), message: t('telemetry.noneHint')};
-  return (
-    <LapsView empty={empty}>
-      {laps =>
-        laps.some(lap => lap.hasTelemetry) ? (
-          <Telemetry laps={laps} choice={choice} onChoose={onChoose} />
-        ) : (
-          <EmptyState {...empty} />
-        )
-      }
-    </LapsView>
-  );
-});
-
-const Telemetry = memo(({laps, choice, onChoose}) => {
-  const {session, results, entrantOf} = useSessionScope();
   const [secondChoice, setSecondChoice] = useState(null);
-  const traced = useMemo(() => laps.filter(lap => lap.hasTelemetry), [laps]);
-  const drivers = useMemo(
-    () => favouritesFirst(driversIn(traced, rankingOf(session.type, results, laps)).map(entrantOf)),
-    [traced, session.type, results, laps, entrantOf],
-  );
-  const a = chosenLap(traced, choice);
-  const b = secondChoice && chosenLap(traced, secondChoice, a);
-  const [queryA, queryB] = [useTelemetry(a), useTelemetry(b)];
+  const [shown, setShown] = useState({view: 'traces', choice});
+  const view = shown.choice === choice ? shown.view : 'traces';
+  const empty = {icon: 'bolt', title: t('telemetry.none'), message: t('telemetry.noneHint')};
 
-  const runs = useMemo(() => {
-    const chosen = b ? [a, b] : [a];
-    const samples = [queryA.data, queryB.data];
-    return traceLooks(chosen, entrantOf).map((look, index) => ({...look, samples: samples[index]}));
-  }, [a, b, queryA.data, queryB.data, entrantOf]);
-
-  return (
-    <ScrubProvider>
-      <View style={styles.top}>
-        <LapChooser laps={traced} drivers={drivers} run={runs[0]} taken={b} onChoose={onChoose} />
-        <LapChooser
-          second
-          laps={traced}
-          drivers={drivers}
-          run={runs[1]}
-          taken={a}
-          onChoose={setSecondChoice}
+  const draw = laps => {
+    const hasTraces = laps.some(lap => lap.hasTelemetry);
+    const hasTraps = laps.some(lap => lap.speedsKph);
+    if (!hasTraces && !hasTraps) return <EmptyState {...empty} />;
+    return (
+      <>
+        {!hasTraces && <Notice colour="link" text={empty.message} style={styles.notice} />}
+        <ViewChoice
+          views={{
+            traces: hasTraces && t('telemetry.traces'),
+            traps: hasTraps && t('telemetry.traps'),
+          }}
+          value={view}
+          onChange={chosen => setShown({view: chosen, choice})}
         />
-        <View style={styles.summary}>
-          <LapComparison
-            pair={compareLaps(a, b)}
-            codes={runs.map(run => run.name)}
-            style={b ? styles.twoLaps : styles.oneLap}
-          />
-          <LapOutline />
-        </View>
-      </View>
-      <QueryView query={b && queryA.data ? queryB : queryA} ageless>
-        {() => <Traces runs={runs} />}
-      </QueryView>
-    </ScrubProvider>
-  );
+        {hasTraces && view === 'traces' ? (
+          <CarData {...{laps, choice, onChoose, secondChoice}} onChooseSecond={setSecondChoice} />
+        ) : (
+          <SpeedTraps laps={laps} />
+        )}
+      </>
+    );
+  };
+
+  return <LapsView empty={empty}>{draw}</LapsView>;
 });
 
 const styles = StyleSheet.create({
-  top: {gap: 6, marginHorizontal: space.gutter, marginVertical: space.xs},
-  summary: {flexDirection: 'row', gap: space.xs},
-  oneLap: {width: 130},
-  twoLaps: {width: 232},
+  notice: {marginHorizontal: space.gutter, marginVertical: space.xs},
 });

@@ -1,6 +1,5 @@
 import {memo, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {deltaCurve} from '../../../../../core/delta';
 import {sampleAt, sectorLines} from '../../../../../core/telemetry';
 import {roundTicks} from '../../../utils/chartScale';
 import {NO_VALUE} from '../../../utils/timeText';
@@ -14,18 +13,19 @@ import {Footnote} from '../Footnote';
 const SCRUB_STEP_M = 5;
 const TOP_GEAR = 8;
 
-/** Car data against distance for one or two `runs`, each `{lap, samples, name, colour, dashed}`. */
-export const Traces = memo(({runs}) => {
+/**
+ * Car data against distance for one or two `runs`, each `{lap, samples, name, colour, dashed}`,
+ * and the delta `curve` between two.
+ */
+export const Traces = memo(({runs, curve}) => {
   const {t} = useTranslation();
   const pieces = useMemo(() => runs.flatMap(tracePieces), [runs]);
   const [a, b] = runs;
-  const delta = b
-    ? deltaCurve(a, b).map(({distanceM, deltaMs, afterGap}) => ({
-        x: distanceM,
-        y: deltaMs,
-        afterGap,
-      }))
-    : [];
+  const delta = curve.map(({distanceM, deltaMs, afterGap}) => ({
+    x: distanceM,
+    y: deltaMs,
+    afterGap,
+  }));
   const lengthM = Math.max(1, ...runs.map(({samples}) => samples.at(-1)?.distanceM ?? 0));
   const tops = runs.map(({samples}) => Math.max(0, ...samples.map(sample => sample.speedKph)));
   const placeOf = distance => t('telemetry.metres', {distance});
