@@ -5,8 +5,11 @@ const LEAD_IN_MS = 4000;
 const LEAD_OUT_MS = 4000;
 // The run to the first corner, and the podium's cars crossing the line.
 const LONGER_LEAD_OUT_MS = {start: 25_000, finish: 15_000};
-// Some moments take minutes to be wholly known. What there is to see is at their beginning.
-const LONGEST_ACTION_MS = 30_000;
+// The last sector of a lap that tops the times.
+const FAST_LAP_LEAD_IN_MS = 15_000;
+// A pit stop is shown whole. What takes longer to be known has all there is to see at its start.
+const LONGEST_ACTION_MS = 35_000;
+const GLIMPSE_MS = 10_000;
 
 const HIGHLIGHTS_MS = 5 * 60_000;
 // A dull session has shorter highlights, rather than ones padded with lesser moments.
@@ -16,8 +19,11 @@ const SHORTEST_JUMP_MS = 4000;
 
 export const clipOf = ({t, fromT, kind}) => {
   const beganT = fromT ?? t;
-  const leadOutMs = LONGER_LEAD_OUT_MS[kind] ?? LEAD_OUT_MS;
-  return {fromT: beganT - LEAD_IN_MS, toT: Math.min(t, beganT + LONGEST_ACTION_MS) + leadOutMs};
+  const endedT = t - beganT > LONGEST_ACTION_MS ? beganT + GLIMPSE_MS : t;
+  return {
+    fromT: beganT - (kind === 'fastestLap' ? FAST_LAP_LEAD_IN_MS : LEAD_IN_MS),
+    toT: endedT + (LONGER_LEAD_OUT_MS[kind] ?? LEAD_OUT_MS),
+  };
 };
 
 const withClip = (clips, clip) => {
