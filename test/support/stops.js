@@ -37,7 +37,21 @@ const walksIn = text => {
     [null, tap(role('tab', text.home.results))],
   ];
 
+  const spoilerFree = [
+    openTab(text.tabs.more),
+    tap(button(text.more.settings)),
+    tap(role('switch', text.spoiler.title)),
+    back,
+  ];
+
   return {
+    spoilers: [
+      ['Hidden results', spoilerFree, openTab(text.tabs.home), see(id('hidden-2026-japan-q'))],
+      ['Hidden grid', openTab(text.tabs.live), see(button(text.spoiler.showGrid))],
+      ['Hidden race', tap(button(text.spoiler.showGrid)), see(words(text.spoiler.running))],
+      ['Laps to go to', tap(button(text.watch.fromStart)), tap(button(text.watch.goTo))],
+      [null, close, back, spoilerFree],
+    ],
     home: [
       ['Home', openTab(text.tabs.home), see(role('timer'))],
       ['Ballot', tap(id('vote-banner')), see(role('radio'))],
@@ -61,7 +75,9 @@ const walksIn = text => {
       ...detail('2026-japan-q'),
       ['Duel', tap(button(text.duel.open))],
       ['Watch', back, tap(button(text.detail.watch))],
-      [null, back, back, tap(button(text.agenda.round.replace('{{round}}', '2')))],
+      ['Go to', tap(button(text.watch.goTo))],
+      ['Match TV', tap(button(text.watch.match))],
+      [null, close, back, back, tap(button(text.agenda.round.replace('{{round}}', '2')))],
       ...detail('2026-china-race'),
       ['Standings', back, tap(button(text.more.standings))],
     ],

@@ -3,13 +3,21 @@ import {useTranslation} from 'react-i18next';
 import {useLapStarts} from '../../../hooks/useLaps';
 import {usePlayback} from '../../../hooks/usePlayback';
 import {useSession} from '../../../hooks/useSession';
-import {colours, radii, space, usePalette} from '../../../theme';
+import {useSize} from '../../../hooks/useSize';
+import {colours, radii, space, TOUCH_SIZE, usePalette} from '../../../theme';
 import {AppText} from '../../AppText';
 import {QueryView} from '../../QueryView';
 import {Touchable} from '../../Touchable';
 
 // Monaco's, for a feed that does not give the distance.
 const MOST_LAPS = 78;
+const GAP = 3;
+
+/** The width at which a whole number of laps fills a row. */
+const cellWidthIn = width => {
+  const columns = Math.floor((width + GAP) / (TOUCH_SIZE + GAP));
+  return Math.floor((width + GAP) / columns) - GAP;
+};
 
 /**
  * Every lap that the race is meant to have, so that one cut short is not given away. `onPick` gets
@@ -19,6 +27,8 @@ export const LapPicker = ({title, onPick}) => {
   const {timeline, frame} = usePlayback();
   const {session} = useSession(timeline.sessionId);
   const query = useLapStarts(session ?? {id: timeline.sessionId, recorded: true});
+  const [size, onLayout] = useSize();
+  const width = size ? cellWidthIn(size.width) : TOUCH_SIZE;
   const laps = Array.from({length: frame?.totalLaps ?? MOST_LAPS}, (_, index) => index + 1);
   const pick = lap => {
     const first = {lap: 1, t: timeline.startT ?? -Infinity};
@@ -27,13 +37,19 @@ export const LapPicker = ({title, onPick}) => {
   };
 
   return (
-    <View style={styles.picker}>
+    <View onLayout={onLayout} style={styles.picker}>
       <AppText variant="row">{title}</AppText>
       <QueryView query={query} ageless>
         {() => (
           <View style={styles.grid}>
             {laps.map(lap => (
-              <LapButton key={lap} lap={lap} current={lap === frame?.lap} onPick={pick} />
+              <LapButton
+                key={lap}
+                lap={lap}
+                width={width}
+                current={lap === frame?.lap}
+                onPick={pick}
+              />
             ))}
           </View>
         )}
@@ -42,7 +58,7 @@ export const LapPicker = ({title, onPick}) => {
   );
 };
 
-const LapButton = ({lap, current, onPick}) => {
+const LapButton = ({lap, width, current, onPick}) => {
   const {t} = useTranslation();
   const {control} = usePalette();
   return (
@@ -50,7 +66,7 @@ const LapButton = ({lap, current, onPick}) => {
       aria-label={t('live.lapNumber', {lap})}
       aria-current={current}
       onPress={() => onPick(lap)}
-      style={[styles.lap, {backgroundColor: current ? colours.accent : control}]}
+      style={[styles.lap, {width, backgroundColor: current ? colours.accent : control}]}
     >
       <AppText variant="row" tabular>
         {lap}
@@ -61,6 +77,6 @@ const LapButton = ({lap, current, onPick}) => {
 
 const styles = StyleSheet.create({
   picker: {gap: space.s},
-  grid: {flexDirection: 'row', flexWrap: 'wrap', gap: 3},
-  lap: {width: 47, alignItems: 'center', justifyContent: 'center', borderRadius: radii.tile},
+  grid: {flexDirection: 'row', flexWrap: 'wrap', gap: GAP},
+  lap: {alignItems: 'center', justifyContent: 'center', borderRadius: radii.tile},
 });
