@@ -1,9 +1,7 @@
 import {screen, within} from '@testing-library/react-native';
-import {lapOf} from '../../../test/support/laps';
 import {makeFrame, timeAt} from '../../test/madeUpRace';
 import {cellsOf, openLive, rowOf, shownSecond} from '../../test/onAir';
 import {press, wait} from '../../test/renderApp';
-import {timingRoutes} from '../../test/timing';
 
 const [NOR, LEC, HAM] = [1, 16, 44];
 const at = (second, kind, numbers, facts) => ({
@@ -134,40 +132,18 @@ test('a fast lap shows its sectors, its gap so far and where it is heading', asy
 });
 
 test("the driver's card has stints, stops and the laps of the cars around, up to the playhead", async () => {
-  const sessionId = '2026-china-race';
-  const lapsOf = (driverId, timeMs) =>
-    [1, 2, 3, 4].map(lap =>
-      lapOf(driverId, lap, [20_000, 20_000, timeMs - 40_000], {
-        sessionId,
-        hasTelemetry: false,
-        endedAt: timeAt(60 * lap),
-      }),
-    );
-  const driverId = 'charles-leclerc';
-  const timing = timingRoutes(sessionId, {
-    laps: [
-      ...lapsOf('lando-norris', 60_000),
-      ...lapsOf(driverId, 60_400),
-      ...lapsOf('oscar-piastri', 60_900),
-    ],
-    stops: [{driverId, lap: 1, durationMs: 22_000, stationaryMs: 2300}],
-    stints: [
-      {driverId, compound: 'soft', fromLap: 1, toLap: 1},
-      {driverId, compound: 'medium', fromLap: 2, toLap: 4},
-    ],
-  });
-  const prepare = ({routes, status}) => {
-    Object.assign(routes, timing);
-    const race = routes['/seasons/2026'].events[0].sessions.at(-1);
-    Object.assign(race, {state: 'live', recorded: true, resultSource: null, resultsAt: null});
-    status.revision++;
-  };
-  await openLive({from: 200, prepare});
+  const lapMs = {[NOR]: 60_000, [LEC]: 60_400, 81: 60_900};
+  const lapLog = [1, 2, 3, 4].map(lap => ({
+    t: timeAt(60 * lap + 10),
+    laps: Object.entries(lapMs).map(([number, ms]) => [Number(number), lap, lap * ms]),
+  }));
+  const stop = {lap: 1, oldCompound: 'soft', compound: 'medium', stationaryMs: 2300, position: 2};
+  await openLive({from: 200, lapLog, moments: [at(70, 'pitStop', [LEC], stop)]});
   await press(/^P2, Charles Leclerc/);
   expect(await screen.findByTestId('recent-lap-3')).toHaveTextContent('31:00.01:00.41:00.9');
   expect(screen.queryByTestId('recent-lap-4')).toBeNull();
   expect(screen.getByText('Lap 1 · 2.3 s stationary')).toBeVisible();
-  expect(screen.getByLabelText(/^Soft, laps 1 to 1, Medium, laps 2 to/)).toBeVisible();
+  expect(screen.getByLabelText('Soft, laps 1 to 1, Medium, laps 2 to 4')).toBeVisible();
   expect(screen.getByTestId('row-HAM')).toBeVisible();
 
   await press('Pits');

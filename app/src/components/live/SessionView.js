@@ -61,7 +61,7 @@ export const SessionView = ({playback, back = false, children}) => {
     tower: {rows, race, warning, chosen: onMap.chosen, favourites, onChoose},
     tools: {sessionId, driverId: row?.driverId},
     dock: {race, frame, rows, favourites, onChoose},
-    stage: {track, frame, roster, warning, favourites, onChoose, ...onMap},
+    stage: {track, frame, roster, warning, onChoose, ...onMap},
   };
 
   return (

@@ -11,7 +11,7 @@ export const Stage = ({
   frame,
   chosen,
   following,
-  favourites,
+
   onChoose,
   onFollow,
   ...map
@@ -24,14 +24,7 @@ export const Stage = ({
           {track ? t('live.estimated') : t('live.noTrack')}
         </TowerText>
       )}
-      {track && (
-        <TrackMap
-          {...{track, frame, chosen, following}}
-          {...map}
-          favourites={favourites.all}
-          onTap={onChoose}
-        />
-      )}
+      {track && <TrackMap {...{track, frame, chosen, following}} {...map} onTap={onChoose} />}
       {track && onFollow && chosen !== null && (
         <IconButton
           icon="follow"

@@ -7,6 +7,7 @@ const LOOKS = {
   finish: {icon: 'trophy', colour: 'text'},
   firstLap: {icon: 'circuit', colour: 'text'},
   pass: {icon: 'swap', colour: 'link'},
+  stopOutcome: {icon: 'swap', colour: 'link'},
   leadChange: {icon: 'star', colour: 'link'},
   stopped: {icon: 'close', colour: 'bad'},
   retired: {icon: 'close', colour: 'bad'},

@@ -1,5 +1,11 @@
 import {LOCALES} from '../../../../core/locales';
-import {FLAG_CAUSES, MOMENT_KINDS, PENALTIES, REASONS} from '../../../../core/schemas/moments';
+import {
+  FLAG_CAUSES,
+  MOMENT_KINDS,
+  NOTICE_TOPICS,
+  PENALTIES,
+  REASONS,
+} from '../../../../core/schemas/moments';
 import {i18n} from '../../i18n';
 import {headlineOf} from './news';
 import {momentText} from './text';
@@ -7,9 +13,19 @@ import {momentText} from './text';
 const at = (second, kind, facts) => ({t: second * 1000, lap: 1, kind, numbers: [], ...facts});
 
 test.each(LOCALES)('every kind, reason and penalty has whole words in %s', locale => {
-  const facts = {numbers: [1, 2], position: 3, gained: 2, part: 1, flag: 'scEnding', text: 'TEXT'};
+  const facts = {
+    numbers: [1, 2],
+    position: 3,
+    gained: 2,
+    part: 1,
+    flag: 'scEnding',
+    text: 'TEXT',
+    topic: 'drsOn',
+    percent: 40,
+  };
   const moments = [
     ...MOMENT_KINDS.map(kind => at(0, kind, facts)),
+    ...NOTICE_TOPICS.map(topic => at(0, 'notice', {...facts, topic})),
     ...REASONS.map(reason => at(0, 'investigation', {...facts, reason})),
     ...FLAG_CAUSES.map(cause => at(0, 'flag', {...facts, cause})),
     ...PENALTIES.map(penalty => at(0, 'penalty', {...facts, penalty, penaltyMs: 5000})),

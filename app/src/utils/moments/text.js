@@ -1,10 +1,11 @@
 /* Moments in the fan's language. `t` is i18next's. */
-import {FLAG_CAUSES, REASONS} from '../../../../core/schemas/moments';
+import {FLAG_CAUSES, NOTICE_TOPICS, REASONS} from '../../../../core/schemas/moments';
 import {isRace} from '../../../../core/sessions';
 import {formatDuration} from '../../../../core/times';
 import {SECOND_MS} from '../../constants/time';
 import {spoken} from '../phrases';
 
+const TACTICS = {earlier: 'moments.undercut', later: 'moments.overcut'};
 const STAGES = {noted: 'stewards.noted', afterSession: 'stewards.afterSession'};
 
 /** The time at a standstill or, where the feed has none, the time in the pit lane. */
@@ -60,6 +61,11 @@ const WORDINGS = {
     t('moments.retired', {name}),
     position && t('moments.was', {position}),
   ],
+  stopOutcome: ({swapped, cause, gainedMs}, {t, name, other}) => [
+    t(swapped ? 'moments.jumped' : 'moments.gainedOn', {name, other}),
+    gainedMs && t('moments.gainedTime', {seconds: formatDuration(gainedMs, 1)}),
+    TACTICS[cause] && t(TACTICS[cause]),
+  ],
   fastestLap: (moment, {t, about}) => [about(t('tower.fastestLap')), lapText(moment)],
   flag: ({flag, cause}, {t, names}) => [
     t(`liveStatus.${flag}`, {defaultValue: flag}),
@@ -93,11 +99,16 @@ const WORDINGS = {
     causeText(moment.reason, t),
   ],
   lapReinstated: (moment, {t, about}) => [about(t('stewards.lapReinstated')), lapText(moment)],
+  notice: ({topic, percent, reason}, {t, about}) => [
+    about(t(`notice.${topic}`, {percent})),
+    causeText(reason, t),
+  ],
   message: ({text}) => [text],
 };
 
 /** Whether this version of the app has words for a moment. A later backend may have more kinds. */
-export const isWorded = ({kind}) => kind in WORDINGS;
+export const isWorded = ({kind, topic}) =>
+  kind in WORDINGS && (kind !== 'notice' || NOTICE_TOPICS.includes(topic));
 
 /** A moment's `{title, details}`, in a session of that `type`. `nameOf` takes a car's number. */
 export const momentText = (moment, {t, type, nameOf}) => {

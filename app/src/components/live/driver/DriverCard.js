@@ -20,8 +20,7 @@ import {SideCard} from '../SideCard';
 import {TyreCell} from '../tower/TowerCells';
 import {TowerText} from '../tower/TowerText';
 import {Fact, Facts} from './Facts';
-import {RecentLaps} from './RecentLaps';
-import {Strategy} from './Strategy';
+import {RaceHistory, RunHistory} from './History';
 
 /** The running cars just ahead of a row and just behind it, where there are any. */
 const neighboursOf = (row, rows) => {
@@ -72,11 +71,18 @@ export const DriverCard = ({row, rows, timeline, part, onChoose}) => {
         <Fact name={t('tower.last')} value={timeText(row.lastLapMs)} />
         <Fact name={t('tower.best')} value={timeText(row.bestLapMs)} />
       </Facts>
-      {session && row.driverId && (
-        <>
-          <Strategy session={session} driverId={row.driverId} race={row.race} />
-          <RecentLaps session={session} race={row.race} cars={[ahead, row, behind]} />
-        </>
+      {row.race && (
+        <RaceHistory
+          timeline={timeline}
+          number={row.number}
+          compound={row.compound}
+          laps={row.laps}
+          ahead={ahead?.number}
+          behind={behind?.number}
+        />
+      )}
+      {!row.race && session && (
+        <RunHistory session={session} driverId={row.driverId} code={row.code} />
       )}
     </SideCard>
   );

@@ -11,8 +11,8 @@ import {TowerText} from '../tower/TowerText';
 const SHORT_DETAIL = 18;
 
 /** A key that a moment keeps while others are added. */
-export const keyOf = ({t, kind, numbers, text, reason, timeMs}) =>
-  [t, kind, numbers, text, reason, timeMs].join();
+export const keyOf = ({t, kind, numbers, text, topic, reason, timeMs}) =>
+  [t, kind, numbers, text, topic, reason, timeMs].join();
 
 // A line may end between two short details, but not within one.
 const unbroken = text => (text.length <= SHORT_DETAIL ? text.replaceAll(' ', '\u00a0') : text);
@@ -26,7 +26,7 @@ export const MomentIcon = ({moment}) => {
 export const MomentRow = memo(({moment, textOf, narrow, onReplay}) => {
   const {t} = useTranslation();
   const {title, details} = textOf(moment);
-  const isQuote = moment.kind === 'message';
+  const isAside = moment.kind === 'message' || moment.kind === 'notice';
   const Row = onReplay ? Touchable : View;
   const button = onReplay && {
     accessibilityHint: t('moments.replay'),
@@ -37,9 +37,9 @@ export const MomentRow = memo(({moment, textOf, narrow, onReplay}) => {
       {!narrow && <MomentIcon moment={moment} />}
       <View style={styles.texts}>
         <TowerText
-          variant={isQuote || narrow ? 'meta' : 'value'}
-          colour={isQuote ? 'muted' : 'text'}
-          style={[styles.words, !isQuote && styles.title]}
+          variant={isAside || narrow ? 'meta' : 'value'}
+          colour={isAside ? 'muted' : 'text'}
+          style={[styles.words, !isAside && styles.title]}
         >
           {title}
         </TowerText>
