@@ -49,8 +49,12 @@ describe('episodes in the preview', needs('chromium'), () => {
     await untilPlaying(page);
     assert.match(await subtitlesAt(page, 2), /Grand Prix 2026: the story of the race\.$/);
 
+    await subtitlesAt(page, 43);
     await page.getByRole('button', {name: 'See the results'}).click();
     await page.locator('iframe').waitFor({state: 'detached'});
+    await page.getByRole('button', {name: 'Back', exact: true}).click();
+    await untilPlaying(page);
+    assert.ok((await videoOf(page).evaluate(video => video.currentTime)) >= 43);
     assert.deepEqual(page.faults, []);
     await page.close();
   });

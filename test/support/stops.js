@@ -80,6 +80,11 @@ const walksIn = text => {
       [null, close, back, back, tap(button(text.agenda.round.replace('{{round}}', '2')))],
       ...detail('2026-china-race'),
       ['Standings', back, tap(button(text.more.standings))],
+      [
+        "A driver's season",
+        tap(button(`${text.home.position}, `)),
+        see(words(text.entrant.podiums)),
+      ],
     ],
     quiz: [
       ['Quiz', openTab(text.tabs.quiz)],
