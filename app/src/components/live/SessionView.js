@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {isRace} from '../../../../core/sessions';
 import {useBottomInset} from '../../hooks/useBottomInset';
 import {useFavouriteCars} from '../../hooks/useFavouriteCars';
+import {useOutlook} from '../../hooks/useOutlook';
 import {useShape} from '../../hooks/useShape';
 import {useSwitch} from '../../hooks/useSwitch';
 import {warningOf} from '../../utils/liveStatus';
@@ -37,13 +38,14 @@ export const SessionView = ({playback, back = false, children}) => {
   );
 
   const race = isRace(timeline.type);
-  const rows = towerRows(frame, timeline);
+  const outlook = useOutlook(playback, towerRows(frame, timeline), picked);
+  const {rows, fights, ghost, reference, onReference} = outlook;
   const row = rows.find(({number}) => number === picked);
   const chosen = row ? picked : null;
   const warning = warningOf(frame);
   // A replay is about its cars, so the map goes to the first of them.
   const star = replaying?.numbers[0];
-  const onMap = star ? {chosen: star, following: true} : {chosen, following, onFollow};
+  const onMap = star ? {chosen: star, following: true} : {chosen, following, ghost, onFollow};
   const Layout = layoutFor(shape);
 
   const parts = {
@@ -53,14 +55,23 @@ export const SessionView = ({playback, back = false, children}) => {
     moments: <MomentsPanel {...{timeline, onOpen}} />,
     weather: frame.weather && <Weather {...frame.weather} />,
     card: row ? (
-      <DriverCard {...{row, rows, timeline, onChoose}} part={frame.part} />
+      <DriverCard {...{row, rows, timeline, outlook, onChoose, onFollow}} part={frame.part} />
     ) : (
       away.length > 0 && <AwayCard timeline={timeline} moments={away} />
     ),
     controls: children,
-    tower: {rows, race, warning, chosen: onMap.chosen, favourites, onChoose},
+    tower: {
+      rows,
+      race,
+      warning,
+      chosen: onMap.chosen,
+      favourites,
+      reference,
+      onChoose,
+      onReference,
+    },
     tools: {sessionId, driverId: row?.driverId},
-    dock: {race, frame, rows, favourites, onChoose},
+    dock: {race, frame, rows, fights, favourites, onChoose},
     stage: {track, frame, roster, warning, onChoose, ...onMap},
   };
 

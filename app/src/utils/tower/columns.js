@@ -3,7 +3,7 @@
  * and `colour`. One that is `saidAnyway` is in every row's label for a screen reader.
  */
 import {colours} from '../../theme';
-import {NO_VALUE, timeText} from '../timeText';
+import {deltaText, NO_VALUE, timeText} from '../timeText';
 import {intervalText, raceGapText, toLeaderText} from './text';
 
 const {purple} = colours.sectors;
@@ -64,6 +64,12 @@ const TIMED = {
   inOrder: [best, toLeader, soFar, ...sectors, last, laps],
   byWorth: [...sectors, soFar, toLeader, best, last, laps],
 };
+
+/** Each car's gap to the one with that code. */
+export const gapsTo = code =>
+  column('toReference', 60, row => (row.race ? raceGapText : deltaText)(row.toReferenceMs), {
+    head: t => t('forecast.toCar', {name: code}),
+  });
 
 /** The figures that can stand beside a car's code, the usual one first. */
 export const figuresFor = race => (race ? RACE : TIMED).figures;

@@ -1,7 +1,7 @@
 import {SECOND_MS} from '../../constants/time';
 import {colours, palettes} from '../../theme';
 
-const {good, bad, muted, warning} = palettes.dark;
+const {good, bad, link, muted, warning} = palettes.dark;
 const {purple} = colours.sectors;
 const PENALTY_MARKS = {driveThrough: 'DT', stopGo: 'SG'};
 
@@ -23,6 +23,7 @@ export const markOf = (row, t) => {
   // called in afterwards for a slow out-lap.
   if (row.stage === 'investigating' || (row.race && row.stage === 'afterSession'))
     return {text: '!', colour: warning};
+  if (row.closing) return {text: '↑≈', colour: link, bare: true};
   if (row.race && row.fastest) return {text: t('tower.fastestMark'), colour: purple, bare: true};
   return null;
 };

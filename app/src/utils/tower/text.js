@@ -55,6 +55,7 @@ export const rowLabel = (row, {figure, columns}, t) => {
     valueOf(figure),
     row.status && t(`tower.${row.status}`),
     ...stewardsTexts(row, t),
+    row.closing && t('forecast.closing'),
     row.belowCut && t('tower.belowCut'),
     row.fastLap != null && headingText(row, t),
     tyreText(row, t),

@@ -11,8 +11,11 @@ import {TowerText} from '../tower/TowerText';
 import {Dock, Tile} from './Dock';
 import {Penalties} from './Penalties';
 
-/** Every fight on the track, best first, after any penalties. A tap opens it in Battle. */
-export const Battles = ({frame, rows, favourites, strip}) => {
+/**
+ * Every fight on the track, best first, after any penalties. A tap opens it in Battle.
+ * Then come the `fights` that are forecast, where a tap chooses the chasing car.
+ */
+export const Battles = ({frame, rows, fights, favourites, strip, onChoose}) => {
   const t = useWords();
   const battles = listBattles(frame, favourites.all);
   const penalised = rows.filter(row => row.penalty);
@@ -32,6 +35,13 @@ export const Battles = ({frame, rows, favourites, strip}) => {
           cars={rows.filter(row => battle.numbers.includes(row.number))}
           ours={favourites.all.includes(battle.focus)}
           {...{battle, strip, t}}
+        />
+      ))}
+      {fights.map(fight => (
+        <FightToCome
+          key={`to come ${fight.numbers[0]}`}
+          cars={rows.filter(row => fight.numbers.includes(row.number))}
+          {...{fight, strip, onChoose, t}}
         />
       ))}
     </Dock>
@@ -62,21 +72,53 @@ const Fight = memo(
         onPress={() => navigation.navigate('Battle', {source, battle})}
         {...{ours, strip}}
       >
-        <View style={styles.line}>
-          <TowerText colour="muted">{title}</TowerText>
-          <TowerText colour="link">{gap}</TowerText>
-        </View>
-        <View style={styles.cars}>
-          {cars.map(({number, code, colour}) => (
-            <TowerText key={number} style={[styles.code, {borderColor: colour}]}>
-              {code}
-            </TowerText>
-          ))}
-        </View>
+        <Contest title={title} figure={gap} cars={cars} />
       </Tile>
     );
   },
   (before, now) => before.t === now.t && looksOf(before) === looksOf(now),
+);
+
+const FightToCome = memo(
+  ({fight: {numbers, position, lap}, cars, strip, onChoose, t}) => {
+    const title = t('battle.forPosition', {position});
+    return (
+      <Tile
+        forecast
+        strip={strip}
+        label={spoken(
+          t('forecast.title'),
+          title,
+          ...cars.map(car => car.name),
+          t('forecast.catches', {lap}),
+        )}
+        onPress={() => onChoose(numbers[0])}
+      >
+        <Contest
+          title={t('home.position', {position})}
+          figure={t('forecast.onLap', {lap})}
+          cars={cars}
+        />
+      </Tile>
+    );
+  },
+  (before, now) => ['fight', 'strip', 't'].every(name => before[name] === now[name]),
+);
+
+const Contest = ({title, figure, cars}) => (
+  <>
+    <View style={styles.line}>
+      <TowerText colour="muted">{title}</TowerText>
+      <TowerText colour="link">{figure}</TowerText>
+    </View>
+    <View style={styles.cars}>
+      {cars.map(({number, code, colour}) => (
+        <TowerText key={number} style={[styles.code, {borderColor: colour}]}>
+          {code}
+        </TowerText>
+      ))}
+    </View>
+  </>
 );
 
 const styles = StyleSheet.create({

@@ -2,6 +2,7 @@ import {Children} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {radii, space, TOUCH_SIZE, usePalette} from '../../../theme';
 import {Touchable} from '../../Touchable';
+import {FORECAST_LOOK} from '../forecast/Outlook';
 import {TowerText} from '../tower/TowerText';
 
 const STRIP_TILE_WIDTH = 128;
@@ -42,10 +43,12 @@ export const Dock = ({title, note, empty, strip, lead, children}) => {
   );
 };
 
-/** One entry of a dock. That of a favourite is `ours`. */
-export const Tile = ({label, ours, strip, onPress, children}) => {
+/** One entry of a dock. That of a favourite is `ours`, and one that has yet to happen is a `forecast`. */
+export const Tile = ({label, ours, strip, forecast, onPress, children}) => {
   const palette = usePalette();
-  const look = {backgroundColor: ours ? palette.highlight : palette.surface};
+  const look = forecast
+    ? FORECAST_LOOK
+    : {backgroundColor: ours ? palette.highlight : palette.surface};
   return (
     <Touchable
       aria-label={label}

@@ -15,7 +15,9 @@ import {
   tallyText,
   tyreText,
 } from '../../../utils/tower/text';
+import {Chip} from '../../Chip';
 import {aimText} from '../dock/FastLaps';
+import {Outlook} from '../forecast/Outlook';
 import {SideCard} from '../SideCard';
 import {TyreCell} from '../tower/TowerCells';
 import {TowerText} from '../tower/TowerText';
@@ -29,7 +31,7 @@ const neighboursOf = (row, rows) => {
 };
 
 /** How the session has gone for the chosen car's `row`, out of the tower's `rows`. */
-export const DriverCard = ({row, rows, timeline, part, onChoose}) => {
+export const DriverCard = ({row, rows, timeline, outlook, part, onChoose, onFollow}) => {
   const t = useWords();
   const {session} = useSession(timeline.sessionId);
   const [ahead, behind] = neighboursOf(row, rows);
@@ -37,6 +39,7 @@ export const DriverCard = ({row, rows, timeline, part, onChoose}) => {
     ? [row.gridPosition && t('followed.grid', {position: row.gridPosition}), gainedText(row, t)]
     : [tallyText(row, t)];
 
+  const isReference = outlook.reference === row;
   const stewards = stewardsTexts(row, t);
   const head = (
     <>
@@ -67,6 +70,7 @@ export const DriverCard = ({row, rows, timeline, part, onChoose}) => {
         </TowerText>
       </View>
       {row.race ? <Gaps {...{row, ahead, behind, t}} /> : <ThisLap {...{row, part, t}} />}
+      <Outlook outlook={outlook} t={t} onShowGhost={() => onFollow(false)} />
       <Facts>
         <Fact name={t('tower.last')} value={timeText(row.lastLapMs)} />
         <Fact name={t('tower.best')} value={timeText(row.bestLapMs)} />
@@ -84,6 +88,11 @@ export const DriverCard = ({row, rows, timeline, part, onChoose}) => {
       {!row.race && session && (
         <RunHistory session={session} driverId={row.driverId} code={row.code} />
       )}
+      <Chip
+        label={t('forecast.gapsTo', {name: row.code})}
+        selected={isReference}
+        onPress={() => outlook.onReference(isReference ? null : row.number)}
+      />
     </SideCard>
   );
 };

@@ -1,11 +1,11 @@
-import {useMemo, useReducer} from 'react';
+import {useCallback, useMemo, useReducer} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Animated, {useAnimatedScrollHandler, useSharedValue} from 'react-native-reanimated';
 import {useFirstRows} from '../../../hooks/useFirstRows';
 import {useSize} from '../../../hooks/useSize';
 import {useWords} from '../../../hooks/useWords';
 import {radii, usePalette} from '../../../theme';
-import {columnsFor, figuresFor} from '../../../utils/tower/columns';
+import {columnsFor, figuresFor, gapsTo} from '../../../utils/tower/columns';
 import {pinnedCars} from '../../../utils/tower/rows';
 import {TowerHeader} from './TowerHeader';
 import {TowerRow} from './TowerRow';
@@ -29,9 +29,12 @@ const planFor = (race, figure, width) => {
 
 /**
  * The leaderboard, with as many columns as its `width` holds. Rows share its height, and where
- * they must scroll, the `chosen` car, the favourite and the cut stay in view.
+ * they must scroll, the `chosen` car, the favourite and the cut stay in view. While there is a
+ * `reference` row, the figure beside each car is its gap to that one.
  */
-export const Tower = ({rows, race, width, warning, chosen, favourites, onChoose, onMap}) => {
+export const Tower = props => {
+  const {rows, race, width, warning, chosen, favourites, reference, onChoose, onReference, onMap} =
+    props;
   const t = useWords();
   const palette = usePalette();
   const scale = useTowerScale();
@@ -40,7 +43,11 @@ export const Tower = ({rows, race, width, warning, chosen, favourites, onChoose,
   const onScroll = useAnimatedScrollHandler(({contentOffset}) => offset.set(contentOffset.y));
   const [turns, turn] = useReducer(count => count + 1, 0);
   const figures = figuresFor(race);
-  const [figure, next] = [turns, turns + 1].map(index => figures[index % figures.length]);
+  const [usual, after] = [turns, turns + 1].map(index => figures[index % figures.length]);
+  const datum = reference?.code;
+  const figure = useMemo(() => (datum ? gapsTo(datum) : usual), [datum, usual]);
+  const dropReference = useCallback(() => onReference(null), [onReference]);
+  const [next, onTurn] = datum ? [usual, dropReference] : [after, turn];
   const plan = useMemo(
     () => ({...planFor(race, figure, width / scale), scale}),
     [race, figure, width, scale],
@@ -63,7 +70,7 @@ export const Tower = ({rows, race, width, warning, chosen, favourites, onChoose,
       aria-label={t('tower.title')}
       style={[styles.tower, {width, backgroundColor: palette.surface}]}
     >
-      <TowerHeader {...{plan, next, warning, onMap}} onTurn={turn} />
+      <TowerHeader {...{plan, next, warning, onMap, onTurn}} />
       <Animated.ScrollView
         testID="tower-rows"
         onScroll={onScroll}
