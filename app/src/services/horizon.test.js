@@ -101,7 +101,9 @@ test('while Live is paused, other tabs hold the result back until the fan return
 
 test('a moment is played again from just before it, and Live then returns by itself', async () => {
   const {feed} = await openLive({from: 300});
-  act(() => livePlayer.replay({kind: 'pass', fromT: timeAt(100), t: timeAt(103)}));
+  act(() =>
+    livePlayer.replay({kind: 'pass', numbers: [1, 16], fromT: timeAt(100), t: timeAt(103)}),
+  );
   await settle();
   expect(shownSecond()).toBe(96);
   await waitInSteps(10_000);
@@ -123,16 +125,17 @@ test('after time away, Live knows what the fan missed', async () => {
 
 test('spoiler-free asks before Live shows a session, and again after a long time away', async () => {
   const frameAt = at => makeFrame(at, {intervals: []});
-  await openLive({from: 100, frameAt, settings: {spoilerFree: true}});
+  const {backend} = await openLive({from: 100, frameAt, settings: {spoilerFree: true}});
   expect(screen.queryByTestId('row-NOR')).toBeNull();
   await press('Follow live');
   await settle();
   expect(screen.getByTestId('row-NOR')).toBeVisible();
 
   await press(/^More, tab/);
-  await wait(11 * 60_000);
+  await wait(100);
+  jest.setSystemTime(Date.now() + 11 * 60_000);
+  backend.offline = true;
   await press(/^Live, tab/);
-  await settle();
   expect(screen.queryByTestId('row-NOR')).toBeNull();
   expect(screen.getByRole('button', {name: 'Continue watching'})).toBeVisible();
 });

@@ -1,4 +1,3 @@
-import {clamp} from 'react-native-reanimated';
 import {store, watchStore} from '../../store';
 import {playbackChanged} from '../../store/live';
 import {selectTvDelayMs} from '../../store/settings';
@@ -11,22 +10,15 @@ import {connectLive} from './connection';
 import {LONGEST_STEP_MS} from './frameBuffer';
 import {beginReplay} from './replay';
 import {createRunner} from './runner';
+import {JUMP_OVER_MS, statusAt, steer} from './steering';
 import {delaysToMatchTv} from './tvMatch';
-
-// A playhead that is off its target runs a little fast or slow. One that is far off jumps.
-const CATCH_UP_MS = 4000;
-const MOST_RATE_CHANGE = 0.25;
-const JUMP_OVER_MS = 4000;
-// A backend that has just restarted says that nothing is on air until its feed is back.
-const OFF_AIR_AFTER_MS = 30_000;
 
 // The airing on screen, and the one on air. They differ while the fan's TV finishes the first.
 let airing = null;
 let onAir = null;
 let offAir = false;
 let connectedAt = 0;
-// `live` keeps to the target, and `joining` is about to jump there. `paused` and `behind` are the
-// fan's doing.
+// As `steer` has it.
 let mode = 'joining';
 // A moment being played again, with the `mode` to go back to.
 let replay = null;
@@ -42,35 +34,15 @@ const leaveReplay = () => {
   replay = null;
 };
 
-/** Where to run from, and how fast, to be at `targetT` or to get there gently. */
-const steer = targetT => {
-  const {playhead, newest} = airing;
-  const t = playhead.position();
-  if (mode === 'paused') return {t, rate: 0};
-  if (mode === 'behind' && playhead.onward() < targetT) {
-    return {t: playhead.onward(), rate: newest.speed};
-  }
-
-  const offMs = (targetT - t) / Math.max(1, newest.speed);
-  const isHeldUp = playhead.starvedMs() !== null && offMs > 0;
-  const jumps = mode === 'joining' || isHeldUp || Math.abs(offMs) > JUMP_OVER_MS;
-  mode = 'live';
-  if (jumps) return {t: targetT, rate: newest.speed};
-  const change = clamp(offMs / CATCH_UP_MS, -MOST_RATE_CHANGE, MOST_RATE_CHANGE);
-  return {t, rate: newest.speed * (1 + change)};
-};
-
-const statusAt = t => {
-  const {playhead, newest, patienceMs} = airing;
-  const starvedMs = playhead.starvedMs();
-  if (starvedMs === null) return 'playing';
-  if (t < newest.frame.t) return starvedMs > patienceMs ? 'reconnecting' : 'playing';
-  if (newest.ended || (offAir && airing.silentMs() > OFF_AIR_AFTER_MS)) return 'idle';
-  return airing.silentMs() > patienceMs ? 'reconnecting' : 'playing';
+/** Takes everything off the screen if the fan has yet to agree to see this airing. */
+const ifHidden = () => {
+  const timeline = airing?.header()?.timeline;
+  if (!timeline || !isHidden(timeline, airing.newest.kind)) return null;
+  mode = 'joining';
+  return {...nothing('hidden'), hiddenId: timeline.sessionId};
 };
 
 const beforeFirstPacket = () => {
-  if (offAir) return nothing('idle');
   const isLate = steadyNow() - connectedAt > LONGEST_STEP_MS;
   return isLate ? {status: 'reconnecting', motion: null} : {motion: null};
 };
@@ -82,7 +54,7 @@ const step = () => {
     mode = 'joining';
     replay = null;
   }
-  if (!airing?.clock.isSet()) return beforeFirstPacket();
+  if (!airing?.clock.isSet()) return offAir ? nothing('idle') : (ifHidden() ?? beforeFirstPacket());
   if (replay && airing.playhead.position() >= Math.min(replay.toT, replay.backT())) leaveReplay();
   const {kind, speed, ended} = airing.newest;
   const isOver = (ended || offAir) && !airing.isAheadOfTv(delayMs);
@@ -94,18 +66,16 @@ const step = () => {
     airing.playhead.prepare(targetT, airing.newest.frame.t);
     return nothing(airing.silentMs() > airing.patienceMs ? 'reconnecting' : 'loading');
   }
-  const {timeline} = header;
-  if (isHidden(timeline, kind)) {
-    mode = 'joining';
-    return {...nothing('hidden'), hiddenId: timeline.sessionId};
-  }
+  const hidden = ifHidden();
+  if (hidden) return hidden;
   const span = airing.span();
   if (span.fromT - targetT > JUMP_OVER_MS) return nothing('early');
   if (span.fromT > targetT) return nothing('loading');
 
-  const {t, rate} = steer(targetT);
-  const shown = airing.playhead.runFrom(t, rate, span);
-  const status = statusAt(shown.motion.t);
+  const course = steer(airing, mode, targetT);
+  mode = course.mode;
+  const shown = airing.playhead.runFrom(course.t, course.rate, span);
+  const status = statusAt(airing, shown.motion.t, offAir);
   if (status === 'idle') return nothing(status);
   return {
     ...header,
@@ -117,7 +87,7 @@ const step = () => {
     behind: mode !== 'live',
     atEnd: shown.frame?.phase === 'final',
     replaying: replay?.moment ?? null,
-    missed: attendance.note(airing, timeline, shown.frame),
+    missed: attendance.note(airing, header.timeline, shown.frame),
   };
 };
 
