@@ -5,6 +5,7 @@ import {APP} from '../support/native.js';
 import {bytecodeSizeOf, releaseBundle} from './phone/bundle.js';
 
 const NOT_FOR_PHONES = /^(server|test|app\/(preview|test))\/|^app\/.*\.web\.js$|react-native-web\//;
+const NOT_NEEDED = /node_modules.+node_modules\/@tanstack|zod\/v4\/locales\/(?!en\.)|\/PieChart\//;
 
 for (const platform of ['android', 'ios']) {
   describe(`the release bundle for ${platform}`, () => {
@@ -20,6 +21,13 @@ for (const platform of ['android', 'ios']) {
       assert.ok(files.includes('app/src/services/push/notifier.js'));
       assert.deepEqual(
         files.filter(file => NOT_FOR_PHONES.test(file)),
+        [],
+      );
+    });
+
+    test('holds one query library, and no unused part of zod or the charts', () => {
+      assert.deepEqual(
+        bundle.files.filter(file => NOT_NEEDED.test(file)),
         [],
       );
     });
