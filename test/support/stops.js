@@ -64,7 +64,8 @@ const walksIn = text => {
     live: [
       ['Live', openTab(text.tabs.live), see(button(text.battle.forPosition))],
       ['TV delay', tap(button(text.tvDelay.title))],
-      ['Race control', close, tap(button(text.live.pause)), tap(button(text.live.raceControl))],
+      ['Moments', close, tap(button(text.live.pause)), tap(id('news'))],
+      ['Race control', tap(role('radio', text.live.raceControl))],
       ['Projected standings', close, tap(button(text.projection.title))],
       ['Battle', close, tap(button(text.battle.forPosition)), see(id('battle-gap'))],
       ['Followed car', back, tap(id('row-NOR'))],

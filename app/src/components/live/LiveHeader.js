@@ -1,6 +1,7 @@
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
+import {shallowEqual} from 'react-redux';
 import {isRace} from '../../../../core/sessions';
 import {formatClock} from '../../../../core/times';
 import {useSession} from '../../hooks/useSession';
@@ -14,14 +15,23 @@ import {HeaderRow} from '../PageHeader';
 import {StatusPill} from '../StatusPill';
 
 /** Which session this is, how far it has got and its flag. */
-export const LiveHeader = ({timeline, frame, replay, back}) => (
-  <HeaderRow back={back} style={styles.header}>
-    <View style={styles.texts}>
-      <Title {...{timeline, replay}} provisional={isProvisional(timeline, frame)} />
-      <Progress timeline={timeline} frame={frame} />
-    </View>
-  </HeaderRow>
+export const LiveHeader = memo(
+  ({timeline, frame, replay, back}) => (
+    <HeaderRow back={back} style={styles.header}>
+      <View style={styles.texts}>
+        <Title {...{timeline, replay}} provisional={isProvisional(timeline, frame)} />
+        <Progress timeline={timeline} frame={frame} />
+      </View>
+    </HeaderRow>
+  ),
+  (before, now) => shallowEqual(shownOf(before), shownOf(now)),
 );
+
+const shownOf = ({timeline, frame, replay}) => {
+  const {phase, flag, lap, totalLaps, part} = frame;
+  const remainingMs = isRace(timeline.type) ? null : frame.remainingMs;
+  return {timeline, replay, phase, flag, lap, totalLaps, part, remainingMs};
+};
 
 /** The lap or the clock, and the flag. */
 export const Progress = ({timeline, frame}) => (

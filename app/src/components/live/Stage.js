@@ -6,16 +6,7 @@ import {TrackMap} from './map/TrackMap';
 import {TowerText} from './tower/TowerText';
 
 /** The map, with what must be said about it and the switch for following the chosen car. */
-export const Stage = ({
-  track,
-  frame,
-  chosen,
-  following,
-
-  onChoose,
-  onFollow,
-  ...map
-}) => {
+export const Stage = ({track, frame, chosen, following, onChoose, onFollow, ...map}) => {
   const {t} = useTranslation();
   return (
     <View style={styles.stage}>

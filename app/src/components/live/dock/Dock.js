@@ -1,6 +1,7 @@
 import {Children} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {radii, space, TOUCH_SIZE, usePalette} from '../../../theme';
+import {steady} from '../../steady';
 import {Touchable} from '../../Touchable';
 import {FORECAST_LOOK} from '../forecast/Outlook';
 import {TowerText} from '../tower/TowerText';
@@ -15,33 +16,39 @@ const STRIP_TILE_WIDTH = 128;
 export const Dock = ({title, note, empty, strip, lead, children}) => {
   const isEmpty = Children.count(children) === 0;
   return (
-    <View role="group" aria-label={title} style={styles.dock}>
-      {!strip && (
-        <View style={styles.head}>
-          <TowerText variant="caps" colour="muted">
-            {title}
-          </TowerText>
-          <TowerText variant="caps" colour="muted">
-            {note}
-          </TowerText>
-        </View>
+    <Frame {...{title, note, strip, isEmpty}} sideways={strip && (!isEmpty || Boolean(lead))}>
+      {lead}
+      {children}
+      {isEmpty && !(strip && lead) && (
+        <TowerText variant={strip ? 'small' : 'meta'} colour="muted" style={styles.empty}>
+          {empty}
+        </TowerText>
       )}
-      <ScrollView
-        horizontal={strip && (!isEmpty || Boolean(lead))}
-        tabIndex={isEmpty ? 0 : undefined}
-        contentContainerStyle={styles.tiles}
-      >
-        {lead}
-        {children}
-        {isEmpty && !(strip && lead) && (
-          <TowerText variant={strip ? 'small' : 'meta'} colour="muted" style={styles.empty}>
-            {empty}
-          </TowerText>
-        )}
-      </ScrollView>
-    </View>
+    </Frame>
   );
 };
+
+const Frame = steady(({title, note, strip, sideways, isEmpty, children}) => (
+  <View role="group" aria-label={title} style={styles.dock}>
+    {!strip && (
+      <View style={styles.head}>
+        <TowerText variant="caps" colour="muted">
+          {title}
+        </TowerText>
+        <TowerText variant="caps" colour="muted">
+          {note}
+        </TowerText>
+      </View>
+    )}
+    <ScrollView
+      horizontal={sideways}
+      tabIndex={isEmpty ? 0 : undefined}
+      contentContainerStyle={styles.tiles}
+    >
+      {children}
+    </ScrollView>
+  </View>
+));
 
 /** One entry of a dock. That of a favourite is `ours`, and one that has yet to happen is a `forecast`. */
 export const Tile = ({label, ours, strip, forecast, onPress, children}) => {

@@ -7,6 +7,7 @@ import {useWords} from '../../../hooks/useWords';
 import {radii, usePalette} from '../../../theme';
 import {columnsFor, figuresFor, gapsTo} from '../../../utils/tower/columns';
 import {pinnedCars} from '../../../utils/tower/rows';
+import {steady} from '../../steady';
 import {TowerHeader} from './TowerHeader';
 import {TowerRow} from './TowerRow';
 import {useTowerScale} from './TowerText';
@@ -22,9 +23,11 @@ const MOST_ROW_HEIGHT = 54;
 const ROWS_LEFT_TO_SCROLL = 3;
 
 const planFor = (race, figure, width) => {
-  const ages = width >= NARROW && (width < 2 * NARROWEST ? race : true);
+  // Outside races, lap and sector times need the room more.
+  const ages = width >= (race ? NARROW : 2 * NARROW);
   const {columns, left} = columnsFor(race, figure, width - (ages ? NARROW : NARROWEST));
-  return {figure, columns, ages, names: left >= NAME_WIDTH};
+  const showsToLeader = [figure, ...columns].some(({key}) => key === 'toLeader');
+  return {figure, columns, ages, showsToLeader, names: left >= NAME_WIDTH};
 };
 
 /**
@@ -40,7 +43,6 @@ export const Tower = props => {
   const scale = useTowerScale();
   const [size, onLayout] = useSize();
   const offset = useSharedValue(0);
-  const onScroll = useAnimatedScrollHandler(({contentOffset}) => offset.set(contentOffset.y));
   const [turns, turn] = useReducer(count => count + 1, 0);
   const figures = figuresFor(race);
   const [usual, after] = [turns, turns + 1].map(index => figures[index % figures.length]);
@@ -71,14 +73,11 @@ export const Tower = props => {
       style={[styles.tower, {width, backgroundColor: palette.surface}]}
     >
       <TowerHeader {...{plan, next, warning, onMap, onTurn}} />
-      <Animated.ScrollView
-        testID="tower-rows"
-        onScroll={onScroll}
-        onLayout={onLayout}
-        scrollEnabled={!fits}
-        style={styles.rows}
-        tabIndex={onChoose ? undefined : 0}
-        contentContainerStyle={{height: rows.length * height}}
+      <Scroller
+        height={rows.length * height}
+        scrolls={!fits}
+        focusable={!onChoose}
+        {...{offset, onLayout}}
       >
         {useFirstRows(rows).map(row => {
           const pin = pinned.indexOf(row.number);
@@ -94,10 +93,27 @@ export const Tower = props => {
             />
           );
         })}
-      </Animated.ScrollView>
+      </Scroller>
     </View>
   );
 };
+
+const Scroller = steady(({height, scrolls, focusable, offset, onLayout, children}) => {
+  const onScroll = useAnimatedScrollHandler(({contentOffset}) => offset.set(contentOffset.y));
+  return (
+    <Animated.ScrollView
+      testID="tower-rows"
+      onScroll={onScroll}
+      onLayout={onLayout}
+      scrollEnabled={scrolls}
+      tabIndex={focusable ? 0 : undefined}
+      style={styles.rows}
+      contentContainerStyle={{height}}
+    >
+      {children}
+    </Animated.ScrollView>
+  );
+});
 
 const styles = StyleSheet.create({
   tower: {

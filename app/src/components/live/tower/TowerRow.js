@@ -6,27 +6,31 @@ import Animated, {
   useDerivedValue,
   withTiming,
 } from 'react-native-reanimated';
-import {shallowEqual} from 'react-redux';
 import {colours, palettes, radii, space, tint} from '../../../theme';
 import {spoken} from '../../../utils/phrases';
 import {markOf} from '../../../utils/tower/marks';
 import {rowLabel} from '../../../utils/tower/text';
+import {steady} from '../../steady';
 import {Cell, CutLine, FastLapCell, Mark, Rank, TYRE_WIDTH, TyreCell} from './TowerCells';
 
 const SLIDE = {duration: 450};
 const palette = palettes.dark;
 
-const isSame = ({row: oldRow, ...before}, {row, ...now}) =>
-  shallowEqual(oldRow, row) && shallowEqual(before, now);
+// The gap to the leader changes most often of all, and is mostly not on show.
+const isSame = (before, now) => {
+  for (const name in now) if (name !== 'row' && before[name] !== now[name]) return false;
+  for (const name in now.row) {
+    const isShown = name !== 'gapToLeaderMs' || now.plan.showsToLeader;
+    if (isShown && before.row[name] !== now.row[name]) return false;
+  }
+  return true;
+};
 
 /**
- * One of `towerRows`, which slides to its position. A pinned row goes no further up the scrolling
- * tower's window than `highest`, and no further down than `lowest`. Without `onChoose` it is no button.
+ * A row's place in the tower, to which it slides. A pinned one goes no further up the scrolling
+ * tower's window than `highest`, and no further down than `lowest`.
  */
-export const TowerRow = memo(props => {
-  const {row, plan, height, offset, highest, lowest, chosen, ourDriver, ourTeam, onChoose, t} =
-    props;
-  const index = row.position - 1;
+const Slot = steady(({code, index, height, offset, highest, lowest, children}) => {
   const slot = useDerivedValue(() => withTiming(index, SLIDE));
   const place = useAnimatedStyle(() => {
     const top = slot.get() * height;
@@ -34,13 +38,24 @@ export const TowerRow = memo(props => {
       highest === null ? top : clamp(top, offset.get() + highest, offset.get() + lowest);
     return {transform: [{translateY}]};
   });
+  return (
+    <Animated.View
+      testID={`slot-${code}`}
+      style={[styles.slot, {height}, highest !== null && styles.pinned, place]}
+    >
+      {children}
+    </Animated.View>
+  );
+});
+
+/** One of `towerRows`, with the columns of a `plan`. Without `onChoose` it is no button. */
+export const TowerRow = memo(props => {
+  const {row, plan, height, offset, highest, lowest, chosen, ourDriver, ourTeam, onChoose, t} =
+    props;
   const label = spoken(rowLabel(row, plan, t), (ourDriver || ourTeam) && t('common.favourite'));
 
   return (
-    <Animated.View
-      testID={`slot-${row.code}`}
-      style={[styles.slot, {height}, highest !== null && styles.pinned, place]}
-    >
+    <Slot code={row.code} index={row.position - 1} {...{height, offset, highest, lowest}}>
       <View
         aria-hidden
         testID={`cells-${row.code}`}
@@ -77,7 +92,7 @@ export const TowerRow = memo(props => {
       ) : (
         <View accessible role="group" aria-label={label} style={StyleSheet.absoluteFill} />
       )}
-    </Animated.View>
+    </Slot>
   );
 }, isSame);
 

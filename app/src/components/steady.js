@@ -1,0 +1,21 @@
+import {createContext, memo, useContext} from 'react';
+
+const Content = createContext(null);
+const Outlet = () => useContext(Content);
+
+/**
+ * A container that is not rendered again when only its children change. A scroll view or animated
+ * view costs far more to render than the figure that changes inside it each second.
+ */
+export const steady = Container => {
+  const Shell = memo(props => (
+    <Container {...props}>
+      <Outlet />
+    </Container>
+  ));
+  return ({children, ...props}) => (
+    <Content value={children}>
+      <Shell {...props} />
+    </Content>
+  );
+};
