@@ -4,6 +4,7 @@ import {Id} from '../../core/schemas/common.js';
 import {DotdPoll, Episode, FanVote, QuizQuestion, Vote} from '../../core/schemas/content.js';
 import {seasonOf} from '../../core/sessions.js';
 import {officialFanVotes} from '../season/queries.js';
+import {calendarRoute} from './calendarFeed.js';
 import {listEpisodes} from './episodes/library.js';
 import {localeNamed} from './languages.js';
 import {serveMedia} from './media.js';
@@ -13,6 +14,7 @@ import {readPack} from './quiz/packs.js';
 import {castVote} from './votes.js';
 
 export const contentRoutes = [
+  calendarRoute,
   {
     path: '/quiz/:locale',
     summary: 'The quiz questions in a language; English ones fill any gap',

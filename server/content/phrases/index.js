@@ -1,4 +1,4 @@
-/* Model-written quiz prompts, episode titles and subtitles, a file for each language. */
+/* Model-written quiz prompts, episode titles, subtitles and calendar entries, a file for each language. */
 import {createRequire} from 'node:module';
 import {LOCALES} from '../../../core/locales.js';
 
