@@ -1,4 +1,5 @@
 import {useEffect} from 'react';
+import {StyleSheet} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import {useFocusEffect} from '@react-navigation/native';
 import {EmptyState} from '../components/EmptyState';
@@ -8,6 +9,7 @@ import {SessionView} from '../components/live/SessionView';
 import {Waiting} from '../components/live/Waiting';
 import {Page} from '../components/Page';
 import {PageHeader} from '../components/PageHeader';
+import {PageScroll} from '../components/PageScroll';
 import {QueryView} from '../components/QueryView';
 import {Player, usePlayback} from '../hooks/usePlayback';
 import {useSession} from '../hooks/useSession';
@@ -24,7 +26,9 @@ export const WatchScreen = ({route}) => {
       {session?.gridLock ? (
         <>
           <PageHeader back title={t('live.replay')} />
-          <HiddenGrid qualifyingId={session.gridLock} />
+          <PageScroll tabIndex={0} contentContainerStyle={styles.body}>
+            <HiddenGrid qualifyingId={session.gridLock} />
+          </PageScroll>
         </>
       ) : (
         <Playing key={sessionId} sessionId={sessionId} growing={session?.state === 'live'} />
@@ -80,3 +84,5 @@ const Recording = ({query}) => {
     </>
   );
 };
+
+const styles = StyleSheet.create({body: {flexGrow: 1}});

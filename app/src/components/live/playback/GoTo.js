@@ -48,7 +48,7 @@ export const GoTo = ({onMatch, onDone}) => {
       </View>
       {isRace(type) && (
         <LapPicker
-          title={t('live.lap')}
+          title={t('detail.laps')}
           onPick={go(startT => watchPlayer.playFrom(startT + INTO_LAP_MS))}
         />
       )}
