@@ -8,13 +8,15 @@ export const Player = createContext(null);
 export const usePlayer = () => useContext(Player);
 
 const unchanged = () => true;
+const withoutMotion = playback => ({...playback, motion: null});
 
 /**
  * What the player has at its playhead (see store/live.js), without the motion, which goes straight
  * to the UI thread. A screen that is covered keeps what it had, and so does not render.
+ * `pick(playback)` narrows it to an object of a few values, which renders only when they change.
  */
-export const usePlayback = () => {
+export const usePlayback = (pick = withoutMotion) => {
   const {source} = usePlayer();
-  const select = state => ({...selectPlayback(state, source), motion: null});
+  const select = state => pick(selectPlayback(state, source));
   return useSelector(select, useIsFocused() ? shallowEqual : unchanged);
 };

@@ -26,14 +26,19 @@ const latest = new Map();
 export const currentHorizon = source => {
   const state = store.getState();
   const {revealed, joined} = state.watched;
-  const horizon = replaceEqualDeep(latest.get(source), {
+  const joinedId = trueNow() - joined?.at < JOINED_FOR_MS ? joined.sessionId : null;
+  const known = latest.get(source);
+  // Every data hook asks at each frame, and all but the first get the answer here.
+  if (known?.state === state && known.horizon.joinedId === joinedId) return known.horizon;
+
+  const horizon = replaceEqualDeep(known?.horizon, {
     delayMs: selectTvDelayMs(state),
     playingId: bindingPlayback(state, source)?.timeline.sessionId ?? null,
     spoilerFree: state.settings.spoilerFree,
     revealed,
-    joinedId: trueNow() - joined?.at < JOINED_FOR_MS ? joined.sessionId : null,
+    joinedId,
   });
-  latest.set(source, horizon);
+  latest.set(source, {state, horizon});
   return horizon;
 };
 

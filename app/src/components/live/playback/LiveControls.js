@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {isRace} from '../../../../../core/sessions';
 import {usePlayback} from '../../../hooks/usePlayback';
@@ -6,13 +7,14 @@ import {BarButton} from './BarButton';
 import {PlaybackBar} from './PlaybackBar';
 import {TvDelayButton} from './TvDelay';
 
+const pick = ({timeline, paused, behind}) => ({type: timeline?.type, paused, behind});
+
 /** The row of controls under Live. */
-export const LiveControls = ({onTvDelay}) => {
+export const LiveControls = memo(({onTvDelay}) => {
   const {t} = useTranslation();
-  const {timeline, paused, behind} = usePlayback();
-  if (!timeline) return null;
+  const {type, paused, behind} = usePlayback(pick);
   return (
-    <PlaybackBar paused={paused} race={isRace(timeline.type)}>
+    <PlaybackBar paused={paused} race={isRace(type)}>
       {behind ? (
         <BarButton main icon="live" label={t('live.backToLive')} onPress={livePlayer.backToLive} />
       ) : (
@@ -20,4 +22,4 @@ export const LiveControls = ({onTvDelay}) => {
       )}
     </PlaybackBar>
   );
-};
+});

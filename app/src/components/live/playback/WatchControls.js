@@ -29,13 +29,23 @@ const actionFor = ({timeline, frame, replaying, inHighlights, caughtUp}) => {
   return frame && frame.t - (timeline.startT ?? frame.t) < OPENING_MS ? 'start' : 'match';
 };
 
+const pick = playback => {
+  const {timeline, paused, speed} = playback;
+  return {
+    sessionId: timeline?.sessionId,
+    type: timeline?.type,
+    paused,
+    speed,
+    action: actionFor(playback),
+  };
+};
+
 /** The two rows of controls under Watch. */
-export const WatchControls = () => {
+export const WatchControls = memo(() => {
   const {t} = useTranslation();
-  const playback = usePlayback();
+  const {sessionId, type, paused, speed, action} = usePlayback(pick);
   const [sheet, setSheet] = useState(null);
   const close = useCallback(() => setSheet(null), []);
-  const {timeline, paused, speed} = playback;
 
   return (
     <>
@@ -44,14 +54,9 @@ export const WatchControls = () => {
         <SpeedButton speed={speed} />
         <GoToButton onOpen={setSheet} />
       </View>
-      <PlaybackBar paused={paused} race={isRace(timeline.type)}>
+      <PlaybackBar paused={paused} race={isRace(type)}>
         <SkipButton />
-        <Action
-          name={actionFor(playback)}
-          sessionId={timeline.sessionId}
-          type={timeline.type}
-          onOpen={setSheet}
-        />
+        <Action name={action} sessionId={sessionId} type={type} onOpen={setSheet} />
       </PlaybackBar>
       {sheet === 'goTo' && (
         <Sheet visible title={t('watch.goTo')} onClose={close}>
@@ -65,7 +70,7 @@ export const WatchControls = () => {
       )}
     </>
   );
-};
+});
 
 const GoToButton = memo(({onOpen}) => {
   const {t} = useTranslation();
