@@ -6,6 +6,11 @@ const PHONE_CODE = ['app/index.js', 'app/App.js', 'app/src/**/*.js', 'core/**/*.
 const TESTS = ['**/*.test.js', 'app/test/**'];
 const notOnHermes = name => `Hermes has no ${name}; Node and Chromium would hide that.`;
 const NOT_ON_A_PHONE = {group: ['node:*', '**/server/**']};
+const SVG_TEXT = {
+  group: ['react-native-svg'],
+  importNames: ['Text', 'TSpan', 'TextPath'],
+  message: 'Android loads the font again for each SVG text: lay an AppText over the drawing.',
+};
 const PAST_THE_HORIZON = {
   group: ['@tanstack/react-query', '**/services/api', '**/services/calendar'],
   importNames: ['useQuery', 'useQueries', 'requestJson', 'requestBytes', 'cachedSessions'],
@@ -121,12 +126,14 @@ export default [
           ['AbortSignal', 'any'],
         ].map(([object, property]) => ({object, property, message: notOnHermes(property)})),
       ],
-      'no-restricted-imports': ['error', {patterns: [NOT_ON_A_PHONE]}],
+      'no-restricted-imports': ['error', {patterns: [NOT_ON_A_PHONE, SVG_TEXT]}],
     },
   },
   {
     files: ['app/src/{components,screens}/**/*.js'],
     ignores: TESTS,
-    rules: {'no-restricted-imports': ['error', {patterns: [NOT_ON_A_PHONE, PAST_THE_HORIZON]}]},
+    rules: {
+      'no-restricted-imports': ['error', {patterns: [NOT_ON_A_PHONE, SVG_TEXT, PAST_THE_HORIZON]}],
+    },
   },
 ];

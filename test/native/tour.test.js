@@ -57,26 +57,31 @@ const filesInView = phone => {
   return [...screens, ...shown.filter(isSheet).flatMap(phone.filesAround)];
 };
 
+/** Yields each fault at the first stop that shows it, and last what the tour has left out. */
+async function* faultsOnTour(phone, locale) {
+  const layoutFaults = layoutCheckOf(phone);
+  const [known, visited] = [new Set(), new Set()];
+  for await (const stop of stopsOf(fanOf(phone), locale, ONLY)) {
+    for (const fault of [...layoutFaults(), ...phone.faults]) {
+      if (!known.has(fault)) yield `${stop}: ${fault}`;
+      known.add(fault);
+    }
+    filesInView(phone).forEach(file => visited.add(file));
+  }
+  if (ONLY) return;
+  const missed = phone.bundle.files.filter(file => !visited.has(file) && hasScreenOrSheet(file));
+  yield* missed.map(file => `${file} has no stop in test/support/stops.js`);
+}
+
 for (const [platform, size, locale] of TOURS) {
   test(`every screen and sheet works on ${platform} at ${size} in ${locale}`, async t => {
     const phone = await startApp(t, {platform, size, locale});
-    const layoutFaults = layoutCheckOf(phone);
-    const firstSeenAt = new Map();
-    const visited = new Set();
-    for await (const stop of stopsOf(fanOf(phone), locale, ONLY)) {
-      for (const fault of [...layoutFaults(), ...phone.faults]) {
-        if (!firstSeenAt.has(fault)) firstSeenAt.set(fault, stop);
-      }
-      filesInView(phone).forEach(file => visited.add(file));
+    const found = [];
+    try {
+      for await (const fault of faultsOnTour(phone, locale)) found.push(fault);
+    } catch (error) {
+      found.push(`The tour could not go on: ${error.stack}`);
     }
-
-    const missed = ONLY
-      ? []
-      : phone.bundle.files.filter(file => !visited.has(file) && hasScreenOrSheet(file));
-    const found = [
-      ...[...firstSeenAt].map(([fault, stop]) => `${stop}: ${fault}`),
-      ...missed.map(file => `${file} has no stop in test/support/stops.js`),
-    ];
     if (found.length > 0) throw new Error(`\n${found.join('\n')}`);
   });
 }

@@ -1,7 +1,8 @@
-/* What is wrong with the layout of the screen that a phone shows. */
+/* What is wrong with the views and layout of the screen that a phone shows. */
 import {basename} from 'node:path';
 import {isSheet, textOf} from './fabric.js';
 import {createLayout} from './layout.js';
+import {propFaultOf} from './propFaults.js';
 import {widestWordOf} from './text.js';
 
 // In points. Text is measured nearly, not exactly.
@@ -46,14 +47,8 @@ const scrollerFault = (view, frame, spans) => {
 };
 
 const faultOf = (view, frame, spans) => {
-  // Only View, Text, Image and the pressables turn aria-label into what a phone reads.
-  if (view.props['aria-label']) return 'has an aria-label that is lost: use accessibilityLabel';
   if (view.name === 'RCTText') return textOf(view).trim() && textFault(view, frame, spans);
-  if (scrollingAxisOf(view)) return textOf(view) && scrollerFault(view, frame, spans);
-  // iOS applies the padding of a view from before Fabric twice, and misplaces its children.
-  const isPadded = Object.keys(view.props).some(name => name.startsWith('padding'));
-  const isFilled = view.children.length > 0 || isPadded;
-  return view.name === 'BVLinearGradient' && isFilled && 'is a gradient with padding or children';
+  return scrollingAxisOf(view) && textOf(view) && scrollerFault(view, frame, spans);
 };
 
 // On a phone, a box that is sized by its content takes all the room if a child of it may grow.
@@ -82,7 +77,10 @@ export const layoutCheckOf = phone => {
     if (opacity === 0 || role === 'img' || view.name.startsWith('RNSVG')) return [];
     const frame = fabric.frames.get(view.tag);
     const spans = isSheet(view) ? screen : spansIn(view, frame, transform, outer);
-    const fault = faultOf(view, frame, spans) || stretchFault(frame, browserFrames.get(view.tag));
+    const fault =
+      propFaultOf(view) ||
+      faultOf(view, frame, spans) ||
+      stretchFault(frame, browserFrames.get(view.tag));
     if (fault) return [describe(view, fault)];
     if (view.name === 'RCTText') return [];
     return fabric.shownIn(view).flatMap(child => faultsIn(child, spans));
