@@ -23,6 +23,7 @@ const tap = target => fan => fan.tap(target);
 const see = target => fan => fan.see(target);
 const openTab = label => fan => fan.openTab(label);
 const sheetGone = fan => fan.sheetGone();
+const ifUpright = step => fan => fan.screen.height > fan.screen.width && step(fan);
 
 const walksIn = text => {
   const back = tap(button(text.common.back));
@@ -69,7 +70,7 @@ const walksIn = text => {
       ['Projected standings', close, tap(button(text.projection.title))],
       ['Battle', close, tap(button(text.battle.forPosition)), see(id('battle-gap'))],
       ['Followed car', back, tap(id('row-NOR'))],
-      ['Full timing', tap(button(text.tower.timing))],
+      ['Full timing', ifUpright(tap(button(text.tower.timing)))],
     ],
     sessions: [
       ['Sessions', openTab(text.tabs.sessions)],
@@ -116,8 +117,8 @@ export const stringsOf = locale =>
   JSON.parse(readFileSync(join(ROOT, `app/src/i18n/${locale}.json`)));
 
 /**
- * Leads `fan`, which has `tap`, `see`, `openTab`, `sheetGone` and `look`, and yields each stop's name
- * once it has loaded. With `only`, it takes that one walk, or the way to that one stop.
+ * Leads `fan`, which has `screen`, `tap`, `see`, `openTab`, `sheetGone` and `look`, and yields each
+ * stop's name once it has loaded. With `only`, it takes that one walk, or the way to that one stop.
  */
 export async function* stopsOf(fan, locale, only) {
   const walks = Object.entries(walksIn(stringsOf(locale)));

@@ -12,6 +12,7 @@ const fanOf = (page, text) => {
   const find = target => locate(page, target).filter({visible: true}).first();
   const spinner = page.getByLabel(text.common.loading).filter({visible: true}).first();
   return {
+    screen: page.viewportSize(),
     tap: target => find(target).click(),
     see: target => find(target).waitFor(),
     openTab: label => openTab(page, label),

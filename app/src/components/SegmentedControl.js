@@ -35,7 +35,8 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     flexShrink: 1,
     justifyContent: 'center',
-    paddingHorizontal: space.m,
+    // Little, since a phone shrinks a segment even below its longest word.
+    paddingHorizontal: space.xs,
     borderRadius: radii.pill,
   },
   chosen: {backgroundColor: colours.accent},

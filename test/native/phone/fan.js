@@ -56,6 +56,7 @@ export const fanOf = phone => {
   };
 
   return {
+    screen: phone.device.screen,
     see,
     tap: async target => touch(await see(target)),
     openTab: async words => touch(await until(words, () => inReach().findLast(matches({words})))),
