@@ -1,5 +1,4 @@
 /* How much of a session its laps cover. Each rule gives null for a session that is all there. */
-import {perDriver} from './laps.js';
 import {sum} from './maths.js';
 
 // The official count of laps outside races differs from timing's by a lap or so for each driver.
@@ -8,7 +7,11 @@ const WHOLE_SHARE = 0.9;
 /** A recording that begins late still has each car's best lap, but only as a number and a time. */
 const wasSeen = lap => lap.endedAt !== null || lap.s3Ms !== null;
 
-const lastLaps = laps => perDriver(laps, own => ({last: own.at(-1).lap})).map(({last}) => last);
+const lastLaps = laps => {
+  const lasts = new Map();
+  for (const {driverId, lap} of laps) if (!(lasts.get(driverId) > lap)) lasts.set(driverId, lap);
+  return [...lasts.values()];
+};
 
 /**
  * `{ranges: [[from, to]], total}`: the laps of a race that were seen for most of the cars that

@@ -3,11 +3,6 @@
 export const SECTOR_FIELDS = ['s1Ms', 's2Ms', 's3Ms'];
 export const Q_SEGMENTS = ['Q1', 'Q2', 'Q3'];
 
-const least = values => {
-  const known = values.filter(value => value !== null);
-  return known.length > 0 ? Math.min(...known) : null;
-};
-
 const byLap = (a, b) => a.lap - b.lap;
 const byTime = (a, b) => a.timeMs - b.timeMs || a.endedAt - b.endedAt || byLap(a, b);
 
@@ -34,24 +29,32 @@ export const perDriver = (laps, summarise) => {
 };
 
 /** The quickest counting lap, or null. Of equal times, the one set first ranks ahead. */
-export const bestLap = laps => laps.filter(isCounting).sort(byTime)[0] ?? null;
+export const bestLap = laps =>
+  laps.reduce(
+    (best, lap) => (isCounting(lap) && !(best && byTime(best, lap) <= 0) ? lap : best),
+    null,
+  );
+
+// A pit lane can be a short cut to the line, and an out-lap may be timed from its exit.
+const PIT_FLAGS = {s1Ms: 'pitOut', s3Ms: 'pitIn'};
+
+const bestSector = (laps, field, best) => {
+  const pitFlag = PIT_FLAGS[field];
+  let leastMs = best?.[field] ?? Infinity;
+  for (const lap of laps) {
+    const ms = lap[field];
+    if (ms !== null && ms < leastMs && !lap.deleted && !(pitFlag && lap[pitFlag])) leastMs = ms;
+  }
+  return leastMs === Infinity ? null : leastMs;
+};
 
 /**
  * The best lap, the best [S1, S2, S3] and their sum, the ideal lap, of any laps. A sum over the best
  * lap's time shows that quicker sectors went unrecorded, and is no ideal lap.
  */
 export const bestsOf = laps => {
-  const standing = laps.filter(lap => !lap.deleted);
-  // A pit lane can be a short cut to the line, and an out-lap may be timed from its exit.
-  const onTrack = [
-    standing.filter(lap => !lap.pitOut),
-    standing,
-    standing.filter(lap => !lap.pitIn),
-  ];
   const best = bestLap(laps);
-  const sectorsMs = SECTOR_FIELDS.map((field, index) =>
-    least([best ? best[field] : null, ...onTrack[index].map(lap => lap[field])]),
-  );
+  const sectorsMs = SECTOR_FIELDS.map(field => bestSector(laps, field, best));
   const sumMs = sectorsMs.includes(null) ? null : sectorsMs[0] + sectorsMs[1] + sectorsMs[2];
   return {best, sectorsMs, idealMs: sumMs > best?.timeMs ? null : sumMs};
 };

@@ -1,4 +1,4 @@
-import {Fragment, memo} from 'react';
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {LineChart} from 'react-native-gifted-charts';
 import {Path} from 'react-native-svg';
@@ -65,12 +65,13 @@ export const Lines = memo(({plot, lines}) => {
       points: withoutLevelRuns(points),
       dashes: dashed ? DASHES : undefined,
       colour: faint ? tint(colour, 0.42) : colour,
-      plain: faint || plain || points.length === 1 || points.some(point => point.afterGap),
+      broken: points.length === 1 || points.some(point => point.afterGap),
+      plain: faint || plain,
       width,
     }));
-  const plain = drawn.filter(line => line.plain);
+  const plain = drawn.filter(line => line.plain || line.broken);
   const sets = drawn
-    .filter(line => !line.plain)
+    .filter(line => !plain.includes(line))
     .map(({points, colour, dashes, width}) => ({
       data: dataOf(points, plot),
       startIndex: 1,
@@ -84,22 +85,26 @@ export const Lines = memo(({plot, lines}) => {
       {plain.length > 0 && (
         <Layer plot={{...plot, height: plot.bottom + DOT_GROWTH}}>
           {plain.map(({points, colour, dashes, width}, index) => (
-            <Fragment key={index}>
-              <Path
-                d={pathThrough(points, plot)}
-                fill="none"
-                stroke={colour}
-                strokeWidth={width}
-                strokeDasharray={dashes}
-              />
+            <Path
+              key={index}
+              d={pathThrough(points, plot)}
+              fill="none"
+              stroke={colour}
+              strokeWidth={width}
+              strokeDasharray={dashes}
+            />
+          ))}
+          {plain
+            .filter(line => line.broken)
+            .map(({points, colour, width}, index) => (
               <Dots
+                key={index}
                 plot={plot}
                 points={lonePoints(points)}
                 colour={colour}
                 size={width + DOT_GROWTH}
               />
-            </Fragment>
-          ))}
+            ))}
         </Layer>
       )}
       {sets.length > 0 && (

@@ -1,11 +1,14 @@
 import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useIsDrawn} from '../../hooks/useIsDrawn';
+import {useLaps} from '../../hooks/useLaps';
 import {Pager} from '../Pager';
 import {WordTabs} from '../WordTabs';
 import {LapsTab} from './laps/LapsTab';
 import {PitsTab} from './pits/PitsTab';
 import {ResultsTab} from './results/ResultsTab';
 import {SectorsTab} from './sectors/SectorsTab';
+import {useSessionScope} from './SessionScope';
 import {TelemetryTab} from './telemetry/TelemetryTab';
 
 const TABS = ['results', 'laps', 'sectors', 'pits', 'telemetry'];
@@ -23,6 +26,7 @@ export const DetailTabs = ({opening}) => {
     setOpened(opening);
     setIndex(indexOf(opening.tab));
   }
+  const isDrawn = useIsDrawn();
   const [traced, setTraced] = useState(null);
   const openLap = useCallback(lap => {
     setTraced(lap);
@@ -38,6 +42,7 @@ export const DetailTabs = ({opening}) => {
 
   return (
     <>
+      {isDrawn && <RefreshSavedLaps />}
       <WordTabs options={options} value={index} onChange={setIndex} />
       <Pager index={index} onChange={setIndex}>
         <ResultsTab />
@@ -48,4 +53,12 @@ export const DetailTabs = ({opening}) => {
       </Pager>
     </>
   );
+};
+
+/** Brings a saved copy of the laps up to date now, so that reading the answer slows no tab later. */
+const RefreshSavedLaps = () => {
+  const {session} = useSessionScope();
+  const {data: saved} = useLaps(session, {enabled: false});
+  useLaps(session, {enabled: Boolean(saved) && session.state === 'finished'});
+  return null;
 };

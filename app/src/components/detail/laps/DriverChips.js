@@ -1,18 +1,19 @@
-import {useContext} from 'react';
+import {memo, useContext} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 import {useTranslation} from 'react-i18next';
-import {useFirstRows} from '../../../hooks/useFirstRows';
+import {useIsDrawn} from '../../../hooks/useIsDrawn';
 import {space} from '../../../theme';
 import {spoken} from '../../../utils/phrases';
 import {Chip} from '../../Chip';
 import {SwipeLock} from '../../SwipeLock';
 
-const IN_VIEW = 6;
+const IN_VIEW = 5;
 
 /** A chip for each driver, on for those `picked`. Scrolling them does not turn the page. */
-export const DriverChips = ({drivers, onToggle}) => {
+export const DriverChips = memo(({drivers, onToggle}) => {
   const {t} = useTranslation();
   const lockSwipe = useContext(SwipeLock);
+  const shown = useIsDrawn() ? drivers : drivers.slice(0, IN_VIEW);
   return (
     <ScrollView
       horizontal
@@ -25,7 +26,7 @@ export const DriverChips = ({drivers, onToggle}) => {
       style={styles.scroller}
       contentContainerStyle={styles.chips}
     >
-      {useFirstRows(drivers, IN_VIEW).map(({id, code, name, colour, picked}) => (
+      {shown.map(({id, code, name, colour, picked}) => (
         <Chip
           key={id}
           label={code}
@@ -37,7 +38,7 @@ export const DriverChips = ({drivers, onToggle}) => {
       ))}
     </ScrollView>
   );
-};
+});
 
 const styles = StyleSheet.create({
   scroller: {flexGrow: 0},

@@ -1,18 +1,15 @@
-import {useMemo} from 'react';
+import {memo, useMemo} from 'react';
 import {StyleSheet} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import {bestsOf, lapsOf} from '../../../../../core/laps';
-import {useFirstRows} from '../../../hooks/useFirstRows';
 import {space} from '../../../theme';
 import {driverOption} from '../../../utils/entrants';
 import {PickerButton} from '../../PickerButton';
 import {Footnote} from '../Footnote';
 import {LapHeads, LapRow} from './LapRow';
 
-const IN_VIEW = 4;
-
 /** Every lap of one driver, who is picked above it. */
-export const LapList = ({laps, drivers, driverId, onChangeDriver, onOpenLap}) => {
+export const LapList = memo(({laps, drivers, driverId, onChangeDriver, onOpenLap}) => {
   const {t} = useTranslation();
   const own = useMemo(() => lapsOf(laps, driverId), [laps, driverId]);
   const bests = useMemo(() => ({purple: bestsOf(laps), green: bestsOf(own)}), [laps, own]);
@@ -26,12 +23,12 @@ export const LapList = ({laps, drivers, driverId, onChangeDriver, onOpenLap}) =>
         style={styles.picker}
       />
       <LapHeads />
-      {useFirstRows(own, IN_VIEW).map(lap => (
+      {own.map(lap => (
         <LapRow key={lap.lap} lap={lap} bests={bests} onOpen={onOpenLap} />
       ))}
       {own[0]?.timeEstimated && <Footnote text={t('laps.workedOut')} />}
     </>
   );
-};
+});
 
 const styles = StyleSheet.create({picker: {marginHorizontal: space.gutter, marginTop: space.m}});

@@ -1,6 +1,7 @@
-import {memo, useMemo, useState} from 'react';
+import {memo, useCallback, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {sessionKind} from '../../../../../core/sessions';
+import {useIsDrawn} from '../../../hooks/useIsDrawn';
 import {rankingOf} from '../../../utils/classification';
 import {driversIn, favouritesFirst, withDashes} from '../../../utils/entrants';
 import {ScrubProvider} from '../../charts/ScrubProvider';
@@ -49,12 +50,17 @@ const Laps = memo(({laps, firstId, onOpenLap}) => {
   const [picks, setPicks] = useState(null);
   const [listedId, setListedId] = useState(null);
   const drivers = useDrivers(laps, firstId, picks);
+  // The list begins near the foot of the screen, so the chart does not wait for it.
+  const isChartDrawn = useIsDrawn();
 
-  const toggle = driverId => {
-    const ids = drivers.filter(({id, picked}) => picked !== (id === driverId)).map(({id}) => id);
-    setPicks(ids);
-    if (ids.includes(driverId)) setListedId(driverId);
-  };
+  const toggle = useCallback(
+    driverId => {
+      const ids = drivers.filter(({id, picked}) => picked !== (id === driverId)).map(({id}) => id);
+      setPicks(ids);
+      if (ids.includes(driverId)) setListedId(driverId);
+    },
+    [drivers],
+  );
   const showOnly = driverId => {
     setPicks([driverId]);
     setListedId(driverId);
@@ -71,13 +77,15 @@ const Laps = memo(({laps, firstId, onOpenLap}) => {
           <ScrubProvider>
             <LapChart laps={laps} drivers={drivers} onPick={toggle} />
           </ScrubProvider>
-          <LapList
-            laps={laps}
-            drivers={drivers}
-            driverId={(drivers.find(({id}) => id === listedId) ?? drivers[0]).id}
-            onChangeDriver={setListedId}
-            onOpenLap={onOpenLap}
-          />
+          {isChartDrawn && (
+            <LapList
+              laps={laps}
+              drivers={drivers}
+              driverId={(drivers.find(({id}) => id === listedId) ?? drivers[0]).id}
+              onChangeDriver={setListedId}
+              onOpenLap={onOpenLap}
+            />
+          )}
         </>
       ) : (
         <LongRuns laps={laps} onOpen={showOnly} />

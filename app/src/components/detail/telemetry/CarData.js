@@ -2,6 +2,7 @@ import {memo, useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {deltaCurve} from '../../../../../core/delta';
 import {compareLaps} from '../../../../../core/duel';
+import {useIsDrawn} from '../../../hooks/useIsDrawn';
 import {useTelemetry} from '../../../hooks/useTelemetry';
 import {space} from '../../../theme';
 import {rankingOf} from '../../../utils/classification';
@@ -40,6 +41,7 @@ export const CarData = memo(({laps, choice, onChoose, secondChoice, onChooseSeco
     () => (runs[0].samples && runs[1]?.samples ? deltaCurve(...runs) : []),
     [runs],
   );
+  const isDrawn = useIsDrawn();
   const chooser = {laps: traced, drivers};
 
   return (
@@ -61,7 +63,7 @@ export const CarData = memo(({laps, choice, onChoose, secondChoice, onChooseSeco
           <>
             <FasterWhere runs={runs} curve={curve} />
             <Traces runs={runs} curve={curve} />
-            <LapSpeeds runs={runs} />
+            {isDrawn && <LapSpeeds runs={runs} />}
           </>
         )}
       </QueryView>

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import {bestLap, lapsOf} from '../../../../../core/laps';
@@ -9,7 +10,7 @@ import {lapName, lapRemarks, lapTimeText} from '../lapText';
 import {useSessionScope} from '../SessionScope';
 
 /** Picks the driver and lap of a `run`. The `second` run is optional. The other run's lap is `taken`. */
-export const LapChooser = ({laps, drivers, run, taken, second = false, onChoose}) => {
+export const LapChooser = memo(({laps, drivers, run, taken, second = false, onChoose}) => {
   const {t} = useTranslation();
   const {type} = useSessionScope().session;
   const driverId = run?.lap.driverId ?? null;
@@ -56,7 +57,7 @@ export const LapChooser = ({laps, drivers, run, taken, second = false, onChoose}
       )}
     </View>
   );
-};
+});
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', gap: 6},
