@@ -11,6 +11,7 @@ export const colours = {
   tabBar: 'rgba(23, 23, 23, 0.98)',
   tabIdle: '#A8A8A8',
   demo: '#F5A11E',
+  road: '#3A3C44',
   flags: {
     green: '#34D399',
     yellow: '#FACC15',
@@ -102,6 +103,15 @@ export const tint = (colour, opacity) =>
   Math.round(opacity * 255)
     .toString(16)
     .padStart(2, '0');
+
+const luminanceOf = colour =>
+  [0.2126, 0.7152, 0.0722].reduce((total, weight, index) => {
+    const channel = parseInt(colour.slice(1 + 2 * index, 3 + 2 * index), 16) / 255;
+    return total + weight * ((channel + 0.055) / 1.055) ** 2.4;
+  }, 0);
+
+/** Black or white, whichever has 4.5:1 on a #RRGGBB colour such as a team's. */
+export const inkOn = colour => (luminanceOf(colour) > 0.18 ? '#000000' : colours.white);
 
 /** `<Tone value="dark">` sets the palette of everything inside it. */
 export const Tone = createContext('light');

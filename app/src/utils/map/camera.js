@@ -2,50 +2,19 @@
 import {clamp} from 'react-native-reanimated';
 import {boundsOf, fitToBox} from '../../../../core/track';
 
-// The map's shape beside the tower on an upright phone. It is fixed, so that the track keeps its
-// bearing when a card opens, and in Battle.
-const USUAL_BOX = {width: 230, height: 440};
-const TURN_STEP_DEGREES = 5;
-const EDGE = 16;
+const EDGE = 14;
 const EASE_MS = 160;
 const AT_REST_POINTS = 0.05;
 const AT_REST_SCALE = 0.0005;
+const PACK_MARGIN = 40;
 const CLOSE_UP = {mostScale: 1.6, marginM: 45};
 
-const turned = (points, degrees) => {
-  const cos = Math.cos((degrees * Math.PI) / 180);
-  const sin = Math.sin((degrees * Math.PI) / 180);
-  return points.map(({x, y}) => ({x: x * cos - y * sin, y: x * sin + y * cos}));
-};
-
-/** The track, turned to the bearing at which it is drawn largest. */
-export const turnToFit = track => {
-  let best = {degrees: 0, scale: 0};
-  for (let degrees = -90; degrees < 90; degrees += TURN_STEP_DEGREES) {
-    const {scale} = fitToBox(turned(track.outline, degrees), USUAL_BOX);
-    if (scale > best.scale) best = {degrees, scale};
-  }
-  const {outline, pitLane} = track;
-  return {
-    ...track,
-    outline: turned(outline, best.degrees),
-    pitLane: pitLane && {...pitLane, points: turned(pitLane.points, best.degrees)},
-  };
-};
-
-/** The camera that shows the whole track above `foot`, and how far from there it may move. */
-export const overviewOf = (track, {width, height}, foot) => {
-  const {minX, maxX, minY, maxY} = boundsOf(track.outline);
-  const box = {width, height: Math.max(4 * EDGE, height - foot), padding: EDGE};
-  const {scale} = fitToBox(track.outline, box);
-  const lift = foot / 2 / scale;
-  return {
-    x: (minX + maxX) / 2,
-    y: (minY + maxY) / 2 - lift,
-    scale,
-    reachX: (maxX - minX) / 2,
-    reachY: (maxY - minY) / 2 + lift,
-  };
+/** The camera that shows all the points in a `box`, and how far from there it may move. */
+export const overviewOf = (points, {width, height}) => {
+  const {minX, maxX, minY, maxY} = boundsOf(points);
+  const {scale} = fitToBox(points, {width, height: Math.max(4 * EDGE, height), padding: EDGE});
+  const [x, y] = [(minX + maxX) / 2, (minY + maxY) / 2];
+  return {x, y, scale, reachX: maxX - x, reachY: maxY - y};
 };
 
 /** The overview zoomed towards a point. The less the zoom, the nearer it stays to the middle. */
@@ -71,6 +40,25 @@ export const closeUpOf = (points, size) => {
   );
   const scale = Math.min(size.width, size.height) / 2 / (reach + CLOSE_UP.marginM);
   return {x, y, scale: Math.min(CLOSE_UP.mostScale, scale)};
+};
+
+/** As close as keeps a pack in view, with room for its labels, or the overview if that is closer. */
+export const packViewOf = (points, box, overview) => {
+  'worklet';
+  const xs = points.map(point => point.x);
+  const ys = points.map(point => point.y);
+  const [minX, maxX, minY, maxY] = [
+    Math.min(...xs),
+    Math.max(...xs),
+    Math.min(...ys),
+    Math.max(...ys),
+  ];
+  const scale = Math.min(
+    CLOSE_UP.mostScale,
+    (box.width - 2 * PACK_MARGIN) / (maxX - minX),
+    (box.height - 2 * PACK_MARGIN) / (maxY - minY),
+  );
+  return scale > overview.scale ? {x: (minX + maxX) / 2, y: (minY + maxY) / 2, scale} : overview;
 };
 
 /** A step towards `goal`, or no step once the rest of the way could not be seen. */

@@ -1,111 +1,180 @@
 /*
- * Where the drivers' codes go, so that those of a train of cars can all be read. Each label takes
- * one of a fixed set of slots around its dot, and keeps it until another is clearly better.
+ * Where the drivers' codes go. A label rides beside its dot, square to the track, so that those of
+ * cars in line run parallel and none lies on the road. A key car is always named, further out if need
+ * be. Any other is named only while its label is clear of everything and plainly its own.
+ *
+ * A spot is a dot on screen: `{number, x, y, left, ahead}`. `left` is the unit vector across the track
+ * there, and `ahead` is how far the dot will have moved when it next looks for a slot.
  */
+import {LABEL_HEIGHT} from './roles';
 
-export const LABEL = {width: 29, height: 14};
+const GAP = 2;
+const STEP_OUT = LABEL_HEIGHT + 3;
+// The distance to the nearest other dot, in points, at which a car gains its name and loses it.
+const ROOM_TO_NAME = 12;
+const ROOM_TO_KEEP = 8;
+// Cars bunch in every corner, so that distance is averaged over a few seconds.
+const ROOM_MEMORY = 0.15;
+const MOST_ROOM = 30;
+// Turns for which a label stays away once it has had to go.
+const REST_TURNS = 8;
+const SIGN_REACH = {x: 22, y: 10};
+const OTHER_DOT = {size: 20, width: 0, layer: 0};
 
-const DOT_SIZE = 13;
-const BESIDE = (LABEL.width + DOT_SIZE) / 2 + 3;
-const COLUMNS = [BESIDE, -BESIDE, 0, BESIDE + LABEL.width, -BESIDE - LABEL.width];
-const ROWS = [0, -1, 1, -2, 2, -3, 3, -4, 4].map(row => row * (LABEL.height + 2));
-// Costs, as square points of overlap: of each point away from the dot, of changing slots, of each
-// point of the glide there, and of a tether that strikes through another label.
-const DISTANCE_COST = 1.5;
-const MOVE_COST = 60;
-const GLIDE_COST = 1;
-const STRIKE_COST = 30;
-const LABEL_WEIGHT = 16;
-const EDGE_WEIGHT = 40;
-// A label heading for the map's edge moves before it gets there.
-const EDGE_MARGIN = 3;
-const TRACK_SIZE = 5;
+// Costs, as square points of overlap.
+const CLEAR_UNDER = 6;
+const STAYS_UNDER = 60;
+const MOVE_COST = 50;
+const TRACK_MARK_COST = 6;
+const LABEL_WEIGHT = 3;
+const CUT_OFF_WEIGHT = 4;
 
-/** The offsets from a dot at which its label can be, nearest first. */
-export const SLOTS = COLUMNS.flatMap(x => ROWS.map(y => ({x, y})))
-  .filter(({x, y}) => x !== 0 || y !== 0)
-  .map(({x, y}) => ({x, y, cost: Math.hypot(0.6 * x, y) * DISTANCE_COST}))
-  .sort((a, b) => a.cost - b.cost);
+/** `side` is 1 for the left; `out` counts steps away from the track, and `along` labels along it. */
+export const SLOTS = [
+  [0, 0, 0],
+  [1, 0, 55],
+  [0, 1, 70],
+  [0, -1, 70],
+  [1, 1, 110],
+  [1, -1, 110],
+  [2, 0, 110],
+].flatMap(([out, along, cost]) => [1, -1].map(side => ({side, out, along, cost})));
+export const NEAR_SLOTS = 2;
+const FAST_LAP_SLOTS = 4;
 
-const REACH = Math.max(...COLUMNS) + LABEL.width;
-
-const overlapOf = (x, y, box) => {
+/** The offset of a label's middle from its dot. `clear` is the track's half width. */
+export const offsetOf = ({left}, {side, out, along}, {size, width}, clear) => {
   'worklet';
-  const across = (LABEL.width + box.width) / 2 - Math.abs(x - box.x);
-  const down = (LABEL.height + box.height) / 2 - Math.abs(y - box.y);
+  // To the edge of the oval that fills the label: its corners are empty.
+  const across = Math.hypot(left.x * width, left.y * LABEL_HEIGHT) / 2;
+  const away = side * (Math.max(size / 2, clear) + GAP + across + out * STEP_OUT);
+  const on = along * (Math.abs(left.y) * width + Math.abs(left.x) * LABEL_HEIGHT + GAP);
+  return {x: left.x * away - left.y * on, y: left.y * away + left.x * on};
+};
+
+/** The area shared by a label and a box whose middle is at `x`, `y` from its own. */
+const overlapOf = (width, x, y, boxWidth, boxHeight) => {
+  'worklet';
+  const across = (width + boxWidth) / 2 - Math.abs(x);
+  const down = (LABEL_HEIGHT + boxHeight) / 2 - Math.abs(y);
   if (across <= 0 || down <= 0) return 0;
-  return Math.min(across, LABEL.width, box.width) * Math.min(down, LABEL.height, box.height);
+  return Math.min(across, width, boxWidth) * Math.min(down, LABEL_HEIGHT, boxHeight);
 };
 
-/** The cost of a box to the label of `dot` at a point. To spoil another label is the worst. */
-const clashOf = (dot, x, y, box) => {
+/** The dots and labels that a spot's label must keep off, each with its movement as seen from it. */
+const obstaclesOf = (spot, {spots, labels, needs}) => {
   'worklet';
-  if (!box.isLabel) return overlapOf(x, y, box);
-  const isStruck =
-    Math.abs((x + dot.x) / 2 - box.x) < box.width / 2 &&
-    Math.abs((y + dot.y) / 2 - box.y) < box.height / 2;
-  return LABEL_WEIGHT * overlapOf(x, y, box) + (isStruck ? STRIKE_COST : 0);
-};
-
-/** What a dot's label should not cover: other labels, dots and the track, as far as it can reach. */
-const obstaclesNear = (dot, {dots, labels, trackPoints}) => {
-  'worklet';
+  const own = needs[spot.number];
+  const reach = (own.isKey ? 3 : 2) * own.width + 2 * MOST_ROOM;
   const boxes = [];
-  const add = (x, y, width, height, isLabel = false) => {
-    if (Math.abs(x - dot.x) < REACH && Math.abs(y - dot.y) < REACH)
-      boxes.push({x, y, width, height, isLabel});
-  };
-  for (const other of dots) {
-    add(other.x, other.y, DOT_SIZE, DOT_SIZE);
-    const slot = other !== dot && SLOTS[labels[other.number]];
-    if (!slot) continue;
-    // A label takes up all that it will pass over, as seen from `dot`.
-    const across = other.ahead.x - dot.ahead.x;
-    const down = other.ahead.y - dot.ahead.y;
-    const x = other.x + slot.x + across / 2;
-    const y = other.y + slot.y + down / 2;
-    add(x, y, LABEL.width + Math.abs(across), LABEL.height + Math.abs(down), true);
+  let room = MOST_ROOM;
+  for (const other of spots) {
+    const x = other.x - spot.x;
+    const y = other.y - spot.y;
+    if (other === spot || Math.abs(x) > reach || Math.abs(y) > reach) continue;
+    room = Math.min(room, Math.hypot(x, y));
+    const {size, width, layer, isKey} = needs[other.number] ?? OTHER_DOT;
+    const dx = other.ahead.x - spot.ahead.x;
+    const dy = other.ahead.y - spot.ahead.y;
+    boxes.push({x, y, dx, dy, width: size, height: size, weight: 1});
+    const label = labels[other.number];
+    if (label && label.slot !== null && (isKey || layer >= own.layer)) {
+      const [height, weight] = [LABEL_HEIGHT + 1, LABEL_WEIGHT];
+      boxes.push({
+        x: x + label.goal.x,
+        y: y + label.goal.y,
+        dx,
+        dy,
+        width: width + 1,
+        height,
+        weight,
+      });
+    }
   }
-  for (const point of trackPoints) add(point.x, point.y, TRACK_SIZE, TRACK_SIZE);
-  return boxes;
+  return {boxes, room};
+};
+
+/** How much of a label at an offset is hidden or cut off, now or by its next turn. */
+const clashOf = (spot, offset, width, boxes, box) => {
+  'worklet';
+  const middleX = box.width / 2 - spot.x - offset.x;
+  const middleY = box.height / 2 - spot.y - offset.y;
+  const inside = Math.min(
+    overlapOf(width, middleX, middleY, box.width, box.height),
+    overlapOf(width, middleX - spot.ahead.x, middleY - spot.ahead.y, box.width, box.height),
+  );
+  let clash = CUT_OFF_WEIGHT * (width * LABEL_HEIGHT - inside);
+  for (let index = 0; index < boxes.length; index++) {
+    const other = boxes[index];
+    const x = other.x - offset.x;
+    const y = other.y - offset.y;
+    clash +=
+      other.weight *
+      Math.max(
+        overlapOf(width, x, y, other.width, other.height),
+        overlapOf(width, x + other.dx, y + other.dy, other.width, other.height),
+      );
+  }
+  return clash;
+};
+
+/** How many of the track's marks a label would cover. */
+const marksUnder = (x, y, width, {marks, fit}) => {
+  'worklet';
+  const [middleX, middleY] = [(x - fit.left) / fit.scale, (fit.top - y) / fit.scale];
+  const [reachX, reachY] = [(width / 2 + GAP) / fit.scale, (LABEL_HEIGHT / 2 + GAP) / fit.scale];
+  let count = 0;
+  for (let index = 0; index < marks.length; index++) {
+    const mark = marks[index];
+    if (Math.abs(mark.x - middleX) < reachX && Math.abs(mark.y - middleY) < reachY) count++;
+  }
+  return count;
 };
 
 /**
- * The index of the slot where the label of `dot` hides least. `map` is `{size, dots, labels,
- * trackPoints}`, all on screen; `labels` holds the slots taken so far, by car number. A dot's
- * `ahead` is how far it will move before this label can change slots again.
+ * A spot's next `{slot, room, rest}`, where `slot` indexes SLOTS or is null for no label. `map` is
+ * `{spots, labels, needs, marks, fit, box, clear}`; `labels` has what each car last chose.
  */
-export const bestSlot = (dot, map) => {
+export const chooseSlot = (spot, map) => {
   'worklet';
-  const {width, height} = map.size;
-  const whole = {
-    x: width / 2,
-    y: height / 2,
-    width: width - 2 * EDGE_MARGIN,
-    height: height - 2 * EDGE_MARGIN,
-  };
-  const taken = map.labels[dot.number];
-  // A car that is out of view would otherwise send its label in alone.
-  if (dot.x < 0 || dot.y < 0 || dot.x > width || dot.y > height) return 0;
+  const need = map.needs[spot.number];
+  const before = map.labels[spot.number];
+  const taken = before?.slot ?? null;
+  const near = obstaclesOf(spot, map);
+  const room = before ? before.room + (near.room - before.room) * ROOM_MEMORY : near.room;
+  const rest = Math.max(0, (before?.rest ?? 0) - 1);
+  const none = {slot: null, room, rest: taken === null ? rest : REST_TURNS};
 
-  const boxes = obstaclesNear(dot, map);
-  const costOf = index => {
-    const x = dot.x + SLOTS[index].x;
-    const y = dot.y + SLOTS[index].y;
-    const cutOff = LABEL.width * LABEL.height - overlapOf(x, y, whole);
-    const from = SLOTS[taken ?? index];
-    const glide = Math.hypot(SLOTS[index].x - from.x, SLOTS[index].y - from.y);
-    let cost = SLOTS[index].cost + EDGE_WEIGHT * cutOff + GLIDE_COST * glide;
-    for (let each = 0; each < boxes.length; each++) cost += clashOf(dot, x, y, boxes[each]);
-    return cost;
-  };
+  const isInView = spot.x > 0 && spot.y > 0 && spot.x < map.box.width && spot.y < map.box.height;
+  const hasRoom = taken === null ? rest === 0 && room > ROOM_TO_NAME : room > ROOM_TO_KEEP;
+  if (!isInView || !(need.isKey || need.insists || hasRoom)) return none;
 
-  let best = taken;
-  let least = taken === undefined ? Infinity : costOf(taken) - MOVE_COST;
-  for (let index = 0; index < SLOTS.length && SLOTS[index].cost < least; index++) {
-    const cost = costOf(index);
-    if (cost < least) best = index;
-    least = Math.min(least, cost);
+  let best = {slot: null, cost: Infinity};
+  const count = need.insists ? FAST_LAP_SLOTS : NEAR_SLOTS;
+  for (let slot = 0; slot < (need.isKey ? SLOTS.length : count); slot++) {
+    let cost = SLOTS[slot].cost + (taken === null || slot === taken ? 0 : MOVE_COST);
+    if (cost >= best.cost) continue;
+    const offset = offsetOf(spot, SLOTS[slot], need, map.clear);
+    const clash = clashOf(spot, offset, need.width, near.boxes, map.box);
+    if (!need.isKey && clash > (slot === taken ? STAYS_UNDER : CLEAR_UNDER)) continue;
+    cost += clash;
+    if (cost >= best.cost) continue;
+    cost += TRACK_MARK_COST * marksUnder(spot.x + offset.x, spot.y + offset.y, need.width, map);
+    if (cost < best.cost) best = {slot, cost};
   }
-  return best;
+  return best.slot === null ? none : {slot: best.slot, room, rest: 0};
+};
+
+/** How far the nearest label that shows is from a small sign at a point; 0 or less if it covers it. */
+export const roomAround = ({spots, labels}, x, y) => {
+  'worklet';
+  let room = Infinity;
+  for (const number in labels) {
+    const label = labels[number];
+    if (label.opacity === 0) continue;
+    const across = Math.abs(spots[number].x + label.x - x) - SIGN_REACH.x;
+    const down = Math.abs(spots[number].y + label.y - y) - SIGN_REACH.y;
+    room = Math.min(room, Math.max(across, down));
+  }
+  return room;
 };

@@ -3,7 +3,7 @@
  * moving a drawing is not, so one reaches past the map's edges and is slid along until it runs out.
  * Coordinates are whole numbers of PATH_UNITS to a point, which are quick to print.
  */
-import {toScreen} from '../../../../core/track';
+import {pointAt, toScreen} from '../../../../core/track';
 
 export const PATH_UNITS = 10;
 export const OVERSCAN = 80;
@@ -57,13 +57,33 @@ export const visiblePath = (points, closed, fit, size) => {
   return path;
 };
 
-/** A line of `length` points across the track at the timing line. */
-export const startLinePath = ({outline}, fit, length) => {
+/** Strokes through points given as `[along, across]` the track from a share of the lap, on screen. */
+const strokeAt = (track, fit, share, points) => {
   'worklet';
-  const {x, y} = toScreen(fit, outline[0]);
-  const next = toScreen(fit, outline[1]);
+  const {x, y} = toScreen(fit, pointAt(track, share));
+  const next = toScreen(fit, pointAt(track, share + 1 / track.outline.length));
   const heading = Math.atan2(next.y - y, next.x - x);
-  const dx = (Math.sin(heading) * length) / 2;
-  const dy = (Math.cos(heading) * length) / 2;
-  return stepTo('M', x - dx, y + dy) + stepTo('L', x + dx, y - dy);
+  const [cos, sin] = [Math.cos(heading), Math.sin(heading)];
+  const step = ([along, across], index) =>
+    stepTo(index ? 'L' : 'M', x + along * cos - across * sin, y + along * sin + across * cos);
+  return points.map(step).join('');
+};
+
+/** Lines of `length` points across the track, at these shares of the lap. */
+export const crossingPath = (track, fit, shares, length) => {
+  'worklet';
+  const ends = [-length / 2, length / 2].map(across => [0, across]);
+  return shares.map(share => strokeAt(track, fit, share, ends)).join('');
+};
+
+/** An arrow from the timing line, `aside` points to the right of it, that points the cars' way. */
+export const arrowPath = (track, fit, aside) => {
+  'worklet';
+  return strokeAt(track, fit, 0, [
+    [4, aside],
+    [15, aside],
+    [12, aside - 2.5],
+    [15, aside],
+    [12, aside + 2.5],
+  ]);
 };

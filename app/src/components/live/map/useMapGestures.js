@@ -13,7 +13,7 @@ import {carNear} from '../../../utils/map/scene';
 const MOST_ZOOM = 10;
 
 /** Pinch to zoom, drag to look around, and tap for `onTap(number)`: a car's, or null. */
-export const useMapGestures = ({overview, size}, {scene, zoom, centre}, onTap) => {
+export const useMapGestures = ({overview, box}, {scene, zoom, centre}, onTap) => {
   /** Moves the middle of the view by points on screen. */
   const shift = (across, down) => {
     'worklet';
@@ -22,12 +22,13 @@ export const useMapGestures = ({overview, size}, {scene, zoom, centre}, onTap) =
   };
 
   const pinch = usePinchGesture({
+    testID: 'map-pinch',
     onUpdate: ({scaleChange, focalX, focalY}) => {
       'worklet';
       const next = clamp(zoom.get() * scaleChange, 1, MOST_ZOOM);
       // What is under the fingers stays there.
       const share = 1 - zoom.get() / next;
-      shift((focalX - size.width / 2) * share, (focalY - size.height / 2) * share);
+      shift((focalX - box.width / 2) * share, (focalY - box.height / 2) * share);
       zoom.set(next);
     },
   });

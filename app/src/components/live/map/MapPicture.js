@@ -1,0 +1,14 @@
+import {CarDots} from './CarDots';
+import {CarLabels} from './CarLabels';
+import {Signs} from './Signs';
+import {TrackLines} from './TrackLines';
+
+/** A map's layers, on a `ground` of that colour. Dots are on top, so that no text can hide a car. */
+export const MapPicture = ({stage, map, markers, warning, ghost, trackWidth, ground}) => (
+  <>
+    <TrackLines {...{stage, map, warning}} width={trackWidth} />
+    <Signs signs={stage.signs} scene={map.scene} />
+    <CarLabels markers={markers} scene={map.scene} />
+    <CarDots {...{markers, ghost, ground}} scene={map.scene} />
+  </>
+);
