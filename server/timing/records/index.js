@@ -1,5 +1,4 @@
 import {LATE_MS} from '../state/carLog.js';
-import {inTimingOrder} from '../state/order.js';
 import {classifyByTime} from './classification.js';
 import {settlePositions} from './lapPositions.js';
 import {lapsOf, pitStopsOf, stintsOf} from './laps.js';
@@ -8,7 +7,7 @@ import {rosterOf} from './roster.js';
 import {createTelemetry, spanOfLaps} from './telemetry.js';
 
 const lapRows = ({number, laps}) =>
-  laps.map(({crossedAt, leftPitAt, visit, ...lap}) => ({number, ...lap}));
+  laps.map(({wasCounted, crossedAt, leftPitAt, visit, ...lap}) => ({number, ...lap}));
 
 /** False for a car that was already out when a recording without a snapshot began. */
 const isRankable = car => Boolean(car.position || car.laps);
@@ -28,7 +27,7 @@ export const createRecords = state => {
 
   const classification = () => {
     if (!course.isFinal() || !hasLaps()) return null;
-    const order = inTimingOrder(cars.all().filter(isRankable), session);
+    const order = cars.inOrder().filter(isRankable);
     if (order.length === 0) return null;
     return session.isRace ? classifyRace(order, state) : classifyByTime(order, type);
   };
@@ -57,7 +56,14 @@ export const createRecords = state => {
     }),
     /** As the header's messages, with their `scope`, `sector` and car `number`. */
     controlMessages: control.messages,
-    laps: () => settlePositions(lapsByCar().flatMap(lapRows)),
+    laps: () => {
+      const byCar = lapsByCar();
+      settlePositions(
+        byCar.flatMap(({laps}) => laps),
+        cars.all(),
+      );
+      return byCar.flatMap(lapRows);
+    },
     stints: () => cars.all().flatMap(car => stintsOf(car, state)),
     pitStops: () => cars.all().flatMap(pitStopsOf),
     telemetrySpan: () => spanOfLaps(lapsByCar(), course.startT()),

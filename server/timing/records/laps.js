@@ -9,6 +9,7 @@ const UNSEEN_LAP = {
   pitIn: false,
   pitOut: false,
   endedAt: null,
+  wasCounted: false,
   crossedAt: null,
   leftPitAt: null,
   visit: null,
@@ -39,8 +40,7 @@ export const lapsOf = (car, {type, control}, settledAt) => {
 
 /** A car's stints. Until the session is over, they include a set that is on its out-lap. */
 export const stintsOf = (car, {course}) => {
-  const {laps, stints} = car.sheet.read();
-  const lastLap = laps.at(-1)?.lap ?? 0;
+  const {lastLap, stints} = car.sheet.read();
   const isFitted = set => lastLap > 0 && !set.isPending && !course.isOver();
   return stints
     .filter(set => set.fromLap <= lastLap || isFitted(set))

@@ -37,17 +37,19 @@ const lapOf = (entry, before, session) => {
   const times = completeTimes(entry.times, {before, mayIncludeGarage});
   // Outside races, the count after an in-lap rises only when the car goes out again.
   const countedAt = pitIn && !race ? null : entry.countedAt;
+  const wasCounted = entry.countedAt !== null;
   const crossedAt = crossingOf({arrivals: entry.arrivals, countedAt}, times, before);
   return {
     lap: entry.lap,
     ...times,
     ...(race && entry.lap === 1 && times.timeMs === null && firstLapTime(crossedAt, startT)),
-    speedsKph: speedsOf(entry, before, !pitIn && !pitOut && Boolean(times.s1Ms && times.s3Ms)),
+    speedsKph: speedsOf(entry, before, !pitIn && !pitOut && before?.wasCounted && wasCounted),
     qSegment: Q_SEGMENTS[(entry.part ?? session.firstPart) - 1] ?? null,
     position: race ? entry.position : null,
     pitIn,
     pitOut,
     endedAt: crossedAt ?? entry.visit?.inAt ?? null,
+    wasCounted,
     crossedAt,
     leftPitAt: pitOut ? (entry.leftPitAt ?? before?.visit?.outAt ?? null) : null,
     visit: entry.visit,
@@ -56,8 +58,8 @@ const lapOf = (entry, before, session) => {
 
 /**
  * Returns `laps(firstPart, startT, isOver)`: one car's laps so far, as the same list until one of
- * them changes. Beside a Lap's fields, each has `crossedAt`, `leftPitAt` and its pit `visit`. As in
- * official lap counts, an unfinished lap is left out of a race and kept elsewhere.
+ * them changes. Beside a Lap's fields, each has `crossedAt`, `leftPitAt`, its pit `visit` and whether
+ * it `wasCounted` as it ended. As in official lap counts, an unfinished lap is left out of a race and kept elsewhere.
  */
 export const createLapList = (log, type) => {
   const race = isRace(type);

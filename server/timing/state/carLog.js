@@ -1,49 +1,9 @@
-import {positionIn, snapshotTimes, speedsIn, timesIn} from './shownTimes.js';
 import {countOf, entriesOf} from '../values.js';
+import {adopt, beginInPit, blankEntry, fillIn, isOfLaterLap} from './lapEntry.js';
+import {positionIn, snapshotTimes, speedsIn, timesIn} from './shownTimes.js';
 
 /** How long after the event a time may still come. */
 export const LATE_MS = 10_000;
-const SHORTEST_LAP_MS = 50_000;
-
-const blankEntry = lap => ({
-  lap,
-  times: {s1Ms: null, s2Ms: null, s3Ms: null, timeMs: null},
-  arrivals: {},
-  speeds: null,
-  part: null,
-  position: null,
-  countedAt: null,
-  leftPitAt: null,
-  visit: null,
-});
-
-const fillIn = (target, source) => {
-  for (const key in source) target[key] ??= source[key];
-};
-
-/** Adds what arrived while a lap had no number, which outranks what a snapshot showed of it. */
-const adopt = (entry, unnumbered) => {
-  for (const field in unnumbered.arrivals) {
-    if (!entry.arrivals[field]) entry.times[field] = unnumbered.times[field];
-  }
-  fillIn(entry.arrivals, unnumbered.arrivals);
-  fillIn(entry, unnumbered);
-};
-
-/** When the stretch that a time measures began, as nearly as the lap so far tells. */
-const stretchBeganAt = (field, arrivals, lapBeganAt) => {
-  const s2Ms = arrivals.s1Ms ?? lapBeganAt + SHORTEST_LAP_MS;
-  const s3Ms = arrivals.s2Ms ?? s2Ms + SHORTEST_LAP_MS;
-  return {s2Ms, s3Ms}[field] ?? lapBeganAt;
-};
-
-/** Whether a time comes a lap too late for an entry, or for a sector that the car is past. */
-const isOfLaterLap = ({times, arrivals}, {field, ms, time, lapBeganAt}) => {
-  if (times[field] === ms) return false;
-  if (field !== 'timeMs' && times[field] !== null && times.s2Ms !== null) return true;
-  if (lapBeganAt === null) return false;
-  return time - (stretchBeganAt(field, arrivals, lapBeganAt) + ms) > SHORTEST_LAP_MS;
-};
 
 /**
  * Files one car's timing updates under the laps that they belong to. Lap numbers come from the
@@ -57,16 +17,12 @@ export class CarLog {
   #isUnderWay = true;
   #visit = null;
   #changedFrom = Infinity;
-  #countedVisits = 0;
 
   /** The lap that the car is on by the feed's count, or null before any count. */
   currentLap = null;
 
   /** The feed's `BestLapTimes`, which it sometimes wipes by mistake between qualifying's parts. */
   segmentBests = {};
-
-  /** The visits to the pit lane that timing counted while the feed was not there. */
-  missedVisits = 0;
 
   constructor({race}) {
     this.#race = race;
@@ -105,7 +61,6 @@ export class CarLog {
     if (update.InPit === true) this.#enterPit(time);
     if (countOf(update.NumberOfLaps) !== null) this.#count(line, time);
     if (update.InPit === false) this.#leavePit(time);
-    if (update.NumberOfPitStops) this.#countVisits(line, 1);
     const times = (update.Sectors || update.LastLapTime) && timesIn(update);
     for (const field in times) {
       if (times[field] !== null) this.#setTime(field, times[field], time);
@@ -118,7 +73,6 @@ export class CarLog {
   /** Takes a snapshot, which holds the latest times but not when they were set. */
   restore({line, part}) {
     this.#keepBests(line, line);
-    this.#countVisits(line, 0);
     this.#touch(1);
     if (countOf(line.NumberOfLaps) === null) return;
     if (this.#lapOf(line) !== this.#open.lap) {
@@ -133,17 +87,10 @@ export class CarLog {
     const isStale = current.s1Ms && current.s1Ms === this.#previous().times.s1Ms;
     if (!isStale) fillIn(this.#open.times, current);
     fillIn(this.#previous().times, previous);
-    if (previous.s3Ms) this.#previous().position ??= positionIn(line);
   }
 
   #touch(lap) {
     this.#changedFrom = Math.min(this.#changedFrom, lap ?? Infinity);
-  }
-
-  #countVisits(line, seen) {
-    const counted = countOf(line.NumberOfPitStops) ?? 0;
-    this.missedVisits += Math.max(0, counted - this.#countedVisits - seen);
-    this.#countedVisits = Math.max(this.#countedVisits, counted);
   }
 
   #setSpeeds(speeds, time) {
@@ -188,6 +135,8 @@ export class CarLog {
     this.#moveTo(this.#lapOf(line), time);
     const ended = this.#previous();
     if (unnumbered) adopt(ended, unnumbered);
+    const leftAt = this.#race && ended.countedAt === null && ended.visit?.outAt;
+    if (leftAt && time - leftAt > LATE_MS) beginInPit(ended);
     fillIn(ended, {countedAt: time, position: positionIn(line)});
   }
 
@@ -215,8 +164,7 @@ export class CarLog {
       this.#open = blankEntry(null);
       this.#countedAt = null;
     } else if (visit?.outAt && countedAt === null && (field === 's1Ms' || field === 's2Ms')) {
-      // The lap went on after the pit lane, so it began there: on the way to the grid, say.
-      Object.assign(this.#open, {visit: null, leftPitAt: visit.outAt});
+      beginInPit(this.#open);
       this.#touch(this.currentLap - 1);
     }
     return this.#open;

@@ -1,14 +1,13 @@
 import {byCar, carNumberOf} from '../values.js';
 import {CarLog} from './carLog.js';
 import {noteFinishers} from './finish.js';
+import {inTimingOrder} from './order.js';
 import {createPitReports} from './pitReports.js';
 import {createSheet} from './sheet.js';
 import {NO_GAP, readLine, showsRacing} from './timingLine.js';
 
 const MOST_CARS = 40;
 const NO_LINES = [];
-// Whether a visit to the pits was a stop depends on these.
-const COURSE_TOPICS = new Set(['SessionStatus', 'SessionData', 'TrackStatus']);
 
 const createCar = (number, context) => {
   const car = {
@@ -43,15 +42,18 @@ const createCar = (number, context) => {
 
 /** Every car that timing lists. Course cars, which have three digits, are left out. */
 export const createCars = sources => {
-  const {topics, course, session} = sources;
+  const {topics, course, control, session} = sources;
   const context = {...sources, reports: createPitReports(topics)};
   const byNumber = new Map();
   let all = [];
   let numbers = [];
+  let order = null;
+  let saidBefore = 0;
 
   const relist = () => {
     all = [...byNumber.values()].sort((a, b) => a.number - b.number);
     numbers = all.map(car => car.number);
+    order = null;
   };
 
   const carNumbered = number => {
@@ -82,7 +84,9 @@ export const createCars = sources => {
     car.line = topics.TimingData.Lines?.[car.number] ?? update;
     if (snapshot) car.log.restore({line: car.line, part});
     else car.log.update(update, {line: car.line, time, part});
+    const {position} = car;
     const change = readLine(car, update, message, session);
+    if (car.position !== position || !position || change.isNewLap) order = null;
     if (session.isRace) followStart(car, update, time);
     if (snapshot || update.BestLapTime || update.BestLapTimes) car.sheet.expire();
     return change;
@@ -101,11 +105,13 @@ export const createCars = sources => {
   };
 
   const pushOther = message => {
-    const {topic, data, snapshot} = message;
+    const {data, snapshot} = message;
     context.reports.push(message);
-    const isOfAll = snapshot || COURSE_TOPICS.has(topic) || topic === 'RaceControlMessages';
+    // Whether a visit to the pits was a stop, and whether a lap counts, can depend on these.
+    const said = course.changes() + control.decisions();
     const named = byCar(data.Lines ?? data.PitTimes).map(([number]) => byNumber.get(number));
-    for (const car of isOfAll ? all : named) car?.sheet.expire();
+    for (const car of snapshot || said !== saidBefore ? all : named) car?.sheet.expire();
+    saidBefore = said;
     return NO_LINES;
   };
 
@@ -113,6 +119,11 @@ export const createCars = sources => {
     /** The cars, and their numbers, in order of number. Each is a new list when a car comes or goes. */
     all: () => all,
     numbers: () => numbers,
+    /** In timing's order. In a race it is kept until a position changes, as every frame needs it. */
+    inOrder: () => {
+      const mayBeStale = !session.isRace || session.chequeredAt !== null;
+      return order && !mayBeStale ? order : (order = inTimingOrder(all, session));
+    },
 
     push: message => {
       const changes = (message.topic === 'TimingData' ? pushTiming : pushOther)(message);

@@ -30,6 +30,7 @@ export const createCourse = () => {
   const signalledStarts = new Set();
   let finalised = false;
   let startT = null;
+  let signalT = null;
   let isOver = false;
 
   const noteStatus = (t, status, {isChange = true} = {}) => {
@@ -58,6 +59,7 @@ export const createCourse = () => {
     if (topic === 'LapCount') noteLap(time, data.CurrentLap);
     if (topic === 'SessionData') noteSeries(data);
     startT = findStart();
+    signalT = signalledStarts.has(startT) ? startT : null;
     isOver = ['Finalised', 'Ends'].includes(statuses.at(Infinity));
   };
 
@@ -87,7 +89,7 @@ export const createCourse = () => {
     push,
     startT: () => startT,
     /** As `startT`, but null where a snapshot only showed that it had started by then. */
-    signalT: () => (signalledStarts.has(startT) ? startT : null),
+    signalT: () => signalT,
     isBeforeStart,
     isOver: () => isOver,
     isFinal: () => finalised && isOver,
@@ -99,6 +101,8 @@ export const createCourse = () => {
     /** How often it was stopped once under way. */
     suspensions: () =>
       statuses.list().filter(({t, value}) => value === 'Aborted' && !isBeforeStart(t)).length,
+    /** Rises with each change of status or flag. */
+    changes: () => statuses.list().length + flags.list().length,
     statusAt: statuses.at,
     flagAt: flags.at,
     flagPeriods: now =>

@@ -11,7 +11,7 @@ const firstFinishOf = (cars, session) => {
   const first = cars.reduce((best, car) => (isFurther(car, best) ? car : best));
   const hasFinished =
     first.lineAt >= session.chequeredAt - FLAG_ARRIVES_WITHIN_MS ||
-    first.laps >= (session.totalLaps() ?? Infinity);
+    first.laps >= (session.totalLaps ?? Infinity);
   // A feed that was joined after that crossing did not see it, and every crossing since is later.
   return hasFinished ? Math.max(first.lineAt, 0) : Infinity;
 };

@@ -1,3 +1,4 @@
+import {countOf} from '../values.js';
 import {isStopLength} from './stopLength.js';
 
 const SLACK_MS = 2000;
@@ -6,18 +7,19 @@ const BACK_ON_TRACK = /USE (THE )?START\/FINISH STRAIGHT|SAFETY CAR DEPLOYED/;
 
 /** One car's times in the pit lane. Each report, in order, replaces what was known of its visit. */
 const visitsOf = (laps, reports) => {
-  const seen = laps
-    .filter(({visit}) => visit?.inAt && visit.outAt)
-    .map(({lap, visit: {inAt, outAt}}) => ({
-      lap,
-      inAt,
-      durationMs: Math.round(outAt - inAt),
-      stationaryMs: null,
-    }));
+  const seen = [];
+  for (const {lap, visit} of laps) {
+    if (!visit?.inAt || !visit.outAt) continue;
+    const durationMs = Math.round(visit.outAt - visit.inAt);
+    seen.push({lap, inAt: visit.inAt, durationMs, stationaryMs: null});
+  }
   const visits = new Map(seen.map(visit => [visit.lap, visit]));
   for (const {at, durationMs, stationaryMs, ...report} of reports) {
     // A report can come minutes late and without its lap.
-    const isSame = visit => visit.inAt < at && Math.abs(visit.durationMs - durationMs) < SLACK_MS;
+    const isSame = visit =>
+      visit.inAt < at &&
+      !visits.get(visit.lap).stationaryMs &&
+      Math.abs(visit.durationMs - durationMs) < SLACK_MS;
     const lap = visits.has(report.lap) ? report.lap : (seen.findLast(isSame)?.lap ?? report.lap);
     if (!lap || !durationMs) continue;
     const inAt = visits.get(lap)?.inAt ?? at - durationMs;
@@ -50,13 +52,13 @@ export const stopsOf = ({laps, stints, reports}, session) => {
 
 /**
  * How many stops a car made that have no record, because the feed was not there to see them. Timing
- * counts every visit to the lane, and each red flag accounts for one.
+ * counts every entry to the lane, and each red flag accounts for one.
  */
-export const unlistedStopsOf = ({laps, stops, log}, course) => {
-  const seen = laps.filter(({visit}) => visit?.inAt);
+export const unlistedStopsOf = ({line, inPit}, {laps, stops}, course) => {
+  const seen = laps.filter(({visit}) => visit?.inAt && visit.outAt);
   const reported = stops.filter(stop => !seen.some(({lap}) => lap === stop.lap));
-  const missed = log.missedVisits - reported.length;
-  if (missed <= 0) return 0;
   const seenWaits = seen.filter(({visit}) => course.isSuspendedAt(visit.inAt));
-  return Math.max(0, missed - Math.max(0, course.suspensions() - seenWaits.length));
+  const unseenWaits = Math.max(0, course.suspensions() - seenWaits.length);
+  const explained = seen.length + reported.length + unseenWaits + Number(inPit);
+  return Math.max(0, countOf(line.NumberOfPitStops) - explained);
 };

@@ -28,6 +28,7 @@ export const createRaceControl = () => {
   const messages = new Map();
   const rulings = [];
   let calledOff = false;
+  let decisions = 0;
   let inOrder = null;
 
   const add = (item, time) => {
@@ -47,6 +48,7 @@ export const createRaceControl = () => {
     inOrder = null;
     const ruling = rulingOf(text);
     if (ruling) rulings.push(ruling);
+    if (ruling || /SAFETY CAR|PIT ?LANE|STRAIGHT/.test(text)) decisions++;
     calledOff ||= CANCELLATION.test(text);
   };
 
@@ -57,6 +59,8 @@ export const createRaceControl = () => {
     /** `{t, lap, category, flag, scope, sector, number, text}`; a new list whenever one is added. */
     messages: () => (inOrder ??= [...messages.values()].sort((a, b) => a.t - b.t)),
     rulingsFor: number => rulings.filter(ruling => ruling.number === number),
+    /** Rises with each message that rules on a lap or on the safety car's route. */
+    decisions: () => decisions,
     isCalledOff: () => calledOff,
   };
 };

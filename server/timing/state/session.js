@@ -66,6 +66,7 @@ export const createSession = ({type, topics, course}) => {
   };
 
   const followCourse = message => {
+    session.totalLaps = (session.isRace && countOf(topics.LapCount?.TotalLaps)) || null;
     session.flag = course.flagAt(Infinity) ?? 'green';
     if (course.statusAt(Infinity) === status) return;
     status = course.statusAt(Infinity);
@@ -87,7 +88,7 @@ export const createSession = ({type, topics, course}) => {
     /** True for a session that ended while it was suspended. */
     wasCutShort: false,
     remainingAt: clock.remainingAt,
-    totalLaps: () => (session.isRace && countOf(topics.LapCount?.TotalLaps)) || null,
+    totalLaps: null,
     isSuspended: () =>
       session.phase === 'suspended' || (session.phase === 'running' && session.flag === 'red'),
     /** True for a feed that began in mid-session with no snapshot: what came before is unknown. */

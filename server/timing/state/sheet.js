@@ -9,24 +9,26 @@ import {stintsOf} from './stints.js';
  */
 export const createSheet = (car, {type, topics, course, control, session, reports}) => {
   const {number, log} = car;
+  const {isRace} = session;
   const lapList = createLapList(log, type);
   let kept = null;
 
   const workOut = laps => {
-    const stints = stintsOf(topics.TimingAppData?.Lines?.[number]?.Stints, {
-      ...log.lapStarts(),
-      lastLap: laps.at(-1)?.lap ?? 0,
-      currentLap: log.currentLap ?? 1,
-    });
-    const {isRace} = session;
+    const currentLap = log.currentLap ?? 1;
+    const lastLap = Math.max(laps.at(-1)?.lap ?? 0, currentLap - 1);
+    const {outLaps, unseenLaps} = log.lapStarts();
+    const runs = topics.TimingAppData?.Lines?.[number]?.Stints;
+    const stints = stintsOf(runs, {outLaps, unseenLaps, lastLap, currentLap});
     const stops = stopsOf({laps, stints, reports: reports.of(number)}, {isRace, course, control});
+    const mayLackStops = isRace && unseenLaps.length > 0;
     const timed = officialBests(type, car.line, log.segmentBests);
     return {
       laps,
+      lastLap,
       bests: withReinstated(timed, laps, {type, rulings: control.rulingsFor(number)}),
       stints,
       stops,
-      stopCount: stops.length + (isRace ? unlistedStopsOf({laps, stops, log}, course) : 0),
+      stopCount: stops.length + (mayLackStops ? unlistedStopsOf(car, {laps, stops}, course) : 0),
     };
   };
 
@@ -35,7 +37,7 @@ export const createSheet = (car, {type, topics, course, control, session, report
       kept = null;
     },
 
-    /** `{laps, bests, stints, stops, stopCount}`. The count includes stops that were not seen. */
+    /** `{laps, lastLap, bests, stints, stops, stopCount}`. Counts include what was not seen. */
     read: () => {
       const laps = lapList(session.parts.first, course.signalT(), course.isOver());
       if (kept?.laps !== laps) kept = workOut(laps);

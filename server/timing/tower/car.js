@@ -1,6 +1,8 @@
 import {createCrossings} from './crossings.js';
 import {applySegments, GRID_MINI_SECTORS, isInPitLane} from './segments.js';
 
+const BURST_MS = 300;
+
 /**
  * A car's way round the track, beside the `facts` that the session's state has of it.
  * `marks` is the queue that places are made from: each says when the
@@ -21,6 +23,7 @@ export const createCar = facts => ({
   way: createCrossings(),
   marks: [],
   fastLap: null,
+  shown: null,
 });
 
 /** Whether a car's crossings are counted from the start of the race, and so compare with others'. */
@@ -84,7 +87,12 @@ const readSegments = (car, sectors, {time, snapshot}, context) => {
   if (snapshot) return restart(car, time, context);
   // On entering the pit lane a car is given all the rest of the lap at once.
   const isPitEntry = isInPitLane(car.statuses[reached]) && reached >= context.layout.count / 2;
-  if (reached >= 0 && !isPitEntry) cross(car, reached, time, context);
+  if (reached < 0 || isPitEntry) return;
+  // On leaving it, those that it passed in the lane come together, and only the last is on time.
+  const {way, statuses} = car;
+  const isBurst = time - way.passedAt < BURST_MS && reached === way.miniSector + 1;
+  if (isBurst && isInPitLane(statuses[way.miniSector])) way.untime();
+  cross(car, reached, time, context);
 };
 
 /** The lap count may rise before the last mini-sector is set, and is all there is in the pit lane. */

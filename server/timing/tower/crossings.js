@@ -50,6 +50,11 @@ export const createCrossings = () => {
       return steps;
     },
 
+    /** Takes back the time of the latest crossing. */
+    untime: () => {
+      times[slot(way.passed)] = NaN;
+    },
+
     /** Starts again from a mini-sector (or null) that the car completed at an unknown time. */
     restartAt: miniSector => {
       times.fill(NaN);

@@ -23,7 +23,7 @@ export const frameAt = (t, field) => {
     phase: phaseAt(t, field),
     flag: session.flag,
     lap: raceLapOf(cars[0], state),
-    totalLaps: session.totalLaps(),
+    totalLaps: session.totalLaps,
     part: session.parts.current,
     cutoff: session.parts.cutoff(),
     remainingMs: session.remainingAt(t),

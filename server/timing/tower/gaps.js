@@ -2,6 +2,7 @@
  * A race's gaps. Each car is timed against one just ahead, where the times are freshest, and its gap
  * to the leader is the sum of those. An interval is the difference of two gaps, so the two agree.
  */
+import {sum} from '../maths.js';
 import {isTimed} from './car.js';
 import {keepInOrder} from './inOrder.js';
 
@@ -10,6 +11,8 @@ const FEED_ARRIVES_WITHIN_MS = 500;
 const FEED_AGREES_WITHIN_MS = 500;
 const LONGEST_MINI_SECTOR_MS = 10_000;
 const JUST_PASSED_MS = 1000;
+const VOTES = 3;
+const VOTES_AGREE_WITHIN_MS = 1500;
 
 const hasFinished = car => car.state === 'finished';
 
@@ -50,39 +53,52 @@ const hasPittedSince = (car, passed) =>
   lastOf(car) > passed && (car.facts.inPit || car.facts.pitAt > car.way.timeAt(passed));
 
 /**
- * A car's gap to the leader at its last crossing, by way of the nearest car ahead that was there
- * first and has lost no time since, in the pits or by being overtaken. Null if there is none.
+ * A car's gap to the leader at its last crossing, by way of the nearest cars ahead that were there
+ * first and have lost no time since. The nearest is used unless the others outvote it, so that one
+ * misreported crossing does not move every car behind. Null if nothing says.
  */
 const gapByWayOf = (car, fronts) => {
   const passed = isTimed(car) ? lastOf(car) : null;
-  for (let index = fronts.length - 1; index >= 0 && passed !== null; index--) {
-    const {car: front, gapMs, isOvertaken} = fronts[index];
-    if (gapMs === null || isOvertaken || !isTimed(front) || hasPittedSince(front, passed)) continue;
+  if (passed === null) return null;
+  const votes = [];
+  for (let index = fronts.length - 1; index >= 0 && votes.length < VOTES; index--) {
+    const {car: front, gapMs, isSound} = fronts[index];
+    const isLastResort = index === 0 && votes.length === 0;
+    if (!isSound || !isTimed(front) || (hasPittedSince(front, passed) && !isLastResort)) continue;
     const isNext = index === fronts.length - 1;
     const behindMs = (isNext ? intervalAt : differenceAt)(passed, car, front);
-    if (behindMs >= 0) return gapMs + behindMs;
+    if (behindMs >= 0) votes.push(gapMs + behindMs);
   }
-  return null;
+  if (votes.length < VOTES) return votes[0] ?? null;
+  const middle = sum(votes) - Math.min(...votes) - Math.max(...votes);
+  return Math.abs(votes[0] - middle) < VOTES_AGREE_WITHIN_MS ? votes[0] : middle;
 };
 
 const plus = (a, b) => (a === null || b === null ? null : a + b);
 
-/** `{intervalMs, gapMs, isOvertaken}` for a car on the road, given the same of the cars ahead. */
+/**
+ * `{intervalMs, gapMs, isSound}` for a car on the road, given the same of the cars ahead. Only a gap
+ * that was timed is sound enough to time others by.
+ */
 const measure = (car, fronts, {t, count}) => {
   const {car: ahead, gapMs: aheadMs} = fronts.at(-1);
   const {gap, interval} = car.facts;
   const passed = commonCrossing(car, ahead, count);
-  if (passed === null) {
-    const gapMs = gapByWayOf(car, fronts) ?? gap.ms ?? plus(aheadMs, interval.ms);
-    return {intervalMs: interval.ms, gapMs, isOvertaken: false};
-  }
-  const timedMs = intervalAt(passed, car, ahead);
+  const timedMs = passed === null ? interval.ms : intervalAt(passed, car, ahead);
   // It was in front there and has been passed since, so it is as far behind as it is overdue.
-  const isOvertaken = timedMs < 0 && lastOf(ahead) > lastOf(car);
-  const justPassedMs = timedMs < 0 ? Math.min(-timedMs, JUST_PASSED_MS) : timedMs;
-  const intervalMs = isOvertaken ? overdueMs(car, ahead, t) : justPassedMs;
-  const byWayMs = isOvertaken ? null : gapByWayOf(car, fronts);
-  return {intervalMs, gapMs: byWayMs ?? plus(aheadMs, intervalMs) ?? gap.ms, isOvertaken};
+  if (timedMs < 0 && lastOf(ahead) > lastOf(car)) {
+    const intervalMs = overdueMs(car, ahead, t);
+    return {intervalMs, gapMs: plus(aheadMs, intervalMs), isSound: false};
+  }
+  const intervalMs = timedMs < 0 ? Math.min(-timedMs, JUST_PASSED_MS) : timedMs;
+  const gapMs = gapByWayOf(car, fronts);
+  if (gapMs !== null) return {intervalMs, gapMs, isSound: true};
+  const summedMs = plus(aheadMs, intervalMs);
+  return {
+    intervalMs,
+    gapMs: (passed === null ? gap.ms : null) ?? summedMs ?? gap.ms,
+    isSound: false,
+  };
 };
 
 /** After the flag the feed's figures are official, and may hold a penalty as its order does. */
@@ -93,7 +109,12 @@ const officialGapOf = ({facts}, above) => {
 };
 
 const lapsDown = (car, leader, count) => {
-  if (!isTimed(car) || !isTimed(leader)) return car.facts.gap.laps;
+  if (!isTimed(car) || !isTimed(leader)) {
+    return Math.max(
+      car.facts.gap.laps,
+      car.facts.laps ? leader.facts.laps - car.facts.laps - 1 : 0,
+    );
+  }
   if (hasFinished(car)) return Math.max(0, leader.facts.laps - car.facts.laps);
   const leaderWasFirst = hasFinished(leader) || leader.way.passedAt <= car.way.passedAt;
   const behind = leader.way.passed - car.way.passed - (leaderWasFirst ? 0 : 1);
@@ -110,12 +131,12 @@ export const addRaceGaps = (cars, rows, now) => {
     if (row.state !== 'notStarted') row.lapsDown = Math.max(0, lapsDown(car, cars[0], now.count));
     if (row.state !== 'running' && row.state !== 'finished') return;
     const above = running.at(-1);
-    const {intervalMs, gapMs, isOvertaken} = above
+    const {intervalMs, gapMs, isSound} = above
       ? measure(car, fronts, now)
-      : {intervalMs: null, gapMs: 0, isOvertaken: false};
+      : {intervalMs: null, gapMs: 0, isSound: true};
     row.gapToAheadMs = intervalMs;
     row.gapToLeaderMs = (above && hasFinished(car) ? officialGapOf(car, above) : null) ?? gapMs;
-    fronts.push({car, gapMs, isOvertaken});
+    fronts.push({car, gapMs, isSound});
     running.push(row);
   });
   keepInOrder(running.filter(row => row.gapToLeaderMs !== null));

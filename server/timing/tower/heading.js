@@ -4,7 +4,6 @@
  * its last few crossings.
  */
 import {clamp, median, sum} from '../maths.js';
-import {bestOf} from './shownLaps.js';
 
 const STEADYING_CROSSINGS = 3;
 // So much of a small gain or loss on the usual pace goes on. A large one is the track, and all does.
@@ -73,10 +72,10 @@ export const headingOf = (car, {cars, durations}, field) => {
 
   const timed = cars
     .filter(({state}) => state !== 'knockedOut')
-    .map(each => ({car: each, best: bestOf(each.facts, session)}))
+    .map(each => ({car: each, best: each.shown.best}))
     .filter(({best}) => best?.timeMs);
   const rivals = timed.filter(each => each.car !== car);
-  const ownMs = Math.min(lapMs, bestOf(car.facts, session)?.timeMs ?? Infinity);
+  const ownMs = Math.min(lapMs, car.shown.best?.timeMs ?? Infinity);
   const gapTo = other =>
     other ? Math.round(elapsedMs - elapsedOn(sectorsOfBest(other, shape), sector, share)) : null;
   return {

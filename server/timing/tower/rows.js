@@ -1,4 +1,3 @@
-import {inTimingOrder} from '../state/order.js';
 import {coloursOf, followFastLap} from './fastLap.js';
 import {addBestLapGaps, addRaceGaps} from './gaps.js';
 import {headingOf} from './heading.js';
@@ -12,7 +11,7 @@ const lapOf = ({state, facts}, session) => {
   if (state === 'notStarted') return 0;
   const isRacing = session.isRace && state !== 'finished' && session.phase !== 'notStarted';
   // In races the feed counts laps done, and otherwise laps begun.
-  return isRacing && laps !== session.totalLaps() ? laps + 1 : laps;
+  return isRacing && laps !== session.totalLaps ? laps + 1 : laps;
 };
 
 const pathOf = car => {
@@ -20,11 +19,30 @@ const pathOf = car => {
   return car.facts.inPit ? 'pit' : 'track';
 };
 
-const rowOf = (car, {state, session, layout}) => {
-  const {facts} = car;
-  const {laps, stints, stopCount} = facts.sheet.read();
-  const tyres = stints.at(-1);
+/** What a row takes from the car's sheet, which changes a few times a lap. */
+const shownOf = (car, state) => {
+  const {facts, shown} = car;
+  const sheet = facts.sheet.read();
+  const {knockedOut} = facts;
+  const part = state.session.parts.current;
+  if (shown?.sheet === sheet && shown.part === part && shown.knockedOut === knockedOut)
+    return shown;
+  const tyres = sheet.stints.at(-1);
   const compound = tyres?.compound ?? null;
+  car.shown = {
+    sheet,
+    part,
+    knockedOut,
+    best: bestOf(facts, state.session),
+    lastLapMs: lastLapMsOf(facts, state),
+    compound,
+    tyreAge: compound && tyres.startAge + Math.max(0, sheet.lastLap + 1 - tyres.fromLap),
+  };
+  return car.shown;
+};
+
+const rowOf = (car, {state, session, layout}) => {
+  const {sheet, best, lastLapMs, compound, tyreAge} = shownOf(car, state);
   return {
     number: car.number,
     place: null,
@@ -35,15 +53,15 @@ const rowOf = (car, {state, session, layout}) => {
     gapToAheadMs: null,
     gapToLeaderMs: null,
     lapsDown: 0,
-    lastLapMs: lastLapMsOf(facts, state),
-    bestLapMs: bestOf(facts, session)?.timeMs ?? null,
+    lastLapMs,
+    bestLapMs: best?.timeMs ?? null,
     compound,
-    tyreAge: compound && tyres.startAge + Math.max(0, (laps.at(-1)?.lap ?? 0) + 1 - tyres.fromLap),
-    stops: stopCount,
+    tyreAge,
+    stops: sheet.stopCount,
     onFastLap: false,
     segments: session.isRace ? [] : coloursOf(car, layout),
     crossings: car.way.takeFresh(),
-    sectorsMs: session.isRace ? [] : sectorsOf(facts),
+    sectorsMs: session.isRace ? [] : sectorsOf(car.facts),
     heading: null,
   };
 };
@@ -63,7 +81,7 @@ const bestLapRows = (cars, t, field) => {
   const {session, pace} = field;
   const rows = cars.map(car => rowOf(car, field));
   addBestLapGaps(
-    cars.map(car => bestOf(car.facts, session)),
+    cars.map(car => car.shown.best),
     rows,
   );
   if (session.isSuspended()) return rows;
@@ -81,7 +99,8 @@ const bestLapRows = (cars, t, field) => {
 /** A frame's cars as they stand now, in order, still without places. */
 export const rowsAt = (t, field) => {
   const {state, session, cars} = field;
-  const order = inTimingOrder(state.cars.all(), session).map(({number}) => cars.get(number));
-  for (const car of order) followState(car, {t, leaderLaps: order[0].facts.laps ?? 0}, field);
+  const order = state.cars.inOrder().map(({number}) => cars.get(number));
+  const now = {t, leaderLaps: order[0]?.facts.laps ?? 0};
+  for (const car of order) followState(car, now, field);
   return (session.isRace ? raceRows : bestLapRows)(order, t, field);
 };
