@@ -17,6 +17,7 @@ export class CarLog {
   #isUnderWay = true;
   #visit = null;
   #changedFrom = Infinity;
+  #visitsKnownTo = 0;
 
   /** The lap that the car is on by the feed's count, or null before any count. */
   currentLap = null;
@@ -45,13 +46,17 @@ export class CarLog {
     return lap;
   }
 
-  /** The laps on which tyres can be new: `outLaps`, and `unseenLaps`, whose start was missed. */
+  /**
+   * The laps on which tyres can be new: `outLaps`, and `unseenLaps`, before which a stop may have
+   * been missed. It `hasGaps` if the start of any lap was not seen.
+   */
   lapStarts() {
-    const starts = {outLaps: [], unseenLaps: []};
+    const starts = {outLaps: [], unseenLaps: [], hasGaps: false};
     for (let lap = 2; lap <= this.currentLap; lap++) {
       const before = this.#entries[lap - 1];
+      starts.hasGaps ||= !before?.countedAt;
       if (before?.visit || this.#entries[lap]?.leftPitAt) starts.outLaps.push(lap);
-      else if (!before?.countedAt) starts.unseenLaps.push(lap);
+      else if (!before?.countedAt && lap > this.#visitsKnownTo) starts.unseenLaps.push(lap);
     }
     return starts;
   }
@@ -79,6 +84,8 @@ export class CarLog {
       this.#moveTo(this.#lapOf(line), null);
       this.#previous().part ??= part;
     }
+    const visits = this.entries().filter(({visit}) => visit?.inAt).length;
+    if (this.#race && countOf(line.NumberOfPitStops) <= visits) this.#visitsKnownTo = this.currentLap;
     if (line.InPit !== true) this.#visit = null;
     else if (!this.#race) this.#open.visit ??= {inAt: null, outAt: null};
 
@@ -87,6 +94,11 @@ export class CarLog {
     const isStale = current.s1Ms && current.s1Ms === this.#previous().times.s1Ms;
     if (!isStale) fillIn(this.#open.times, current);
     fillIn(this.#previous().times, previous);
+  }
+
+  /** A race has started, so any time in the pits until now was no part of its first lap. */
+  startRace() {
+    if (this.currentLap === null && this.#open.visit) beginInPit(this.#open);
   }
 
   #touch(lap) {
@@ -135,8 +147,6 @@ export class CarLog {
     this.#moveTo(this.#lapOf(line), time);
     const ended = this.#previous();
     if (unnumbered) adopt(ended, unnumbered);
-    const leftAt = this.#race && ended.countedAt === null && ended.visit?.outAt;
-    if (leftAt && time - leftAt > LATE_MS) beginInPit(ended);
     fillIn(ended, {countedAt: time, position: positionIn(line)});
   }
 

@@ -4,7 +4,7 @@ import {noteFinishers} from './finish.js';
 import {inTimingOrder} from './order.js';
 import {createPitReports} from './pitReports.js';
 import {createSheet} from './sheet.js';
-import {NO_GAP, readLine, showsRacing} from './timingLine.js';
+import {hasOnlyGaps, hasOnlySegments, NO_GAP, readGaps, readLine, showsRacing} from './timingLine.js';
 
 const MOST_CARS = 40;
 const NO_LINES = [];
@@ -48,6 +48,7 @@ export const createCars = sources => {
   let all = [];
   let numbers = [];
   let order = null;
+  let hasStarted = false;
   let saidBefore = 0;
 
   const relist = () => {
@@ -80,6 +81,13 @@ export const createCars = sources => {
 
   const pushLine = (car, update, message) => {
     const {time, snapshot} = message;
+    // Nine updates in ten are only these, and have nothing for the log.
+    const isRoutine = !snapshot && (car.tookStart || !session.isRace) && car.laps !== null;
+    if (isRoutine && hasOnlySegments(update)) return {car, update};
+    if (isRoutine && car.position && hasOnlyGaps(update)) {
+      readGaps(car, update, time);
+      return {car, update};
+    }
     const part = session.parts.current;
     car.line = topics.TimingData.Lines?.[car.number] ?? update;
     if (snapshot) car.log.restore({line: car.line, part});
@@ -126,6 +134,10 @@ export const createCars = sources => {
     },
 
     push: message => {
+      if (!hasStarted && session.isRace && course.startT() !== null) {
+        hasStarted = true;
+        for (const car of all) car.log.startRace();
+      }
       const changes = (message.topic === 'TimingData' ? pushTiming : pushOther)(message);
       if (session.isRace) noteFinishers(all, session, message);
       return changes;

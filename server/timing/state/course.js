@@ -1,6 +1,7 @@
 import {createHistory} from './history.js';
 import {countOf, itemsOf, parseUtc, textOf} from '../values.js';
 
+const TOPICS = ['SessionStatus', 'TrackStatus', 'LapCount', 'SessionData'];
 const TRACK_STATUSES = [
   {code: 1, name: 'AllClear', flag: 'green'},
   {code: 2, name: 'Yellow', flag: 'yellow'},
@@ -53,7 +54,7 @@ export const createCourse = () => {
   };
 
   const push = ({topic, data, time, snapshot}) => {
-    if (topic === 'TimingData') return;
+    if (!TOPICS.includes(topic)) return;
     if (topic === 'SessionStatus') noteStatus(time, data.Status, {isChange: !snapshot});
     if (topic === 'TrackStatus') flags.note(time, flagBy('code', countOf(data.Status)));
     if (topic === 'LapCount') noteLap(time, data.CurrentLap);

@@ -16,11 +16,11 @@ export const createSheet = (car, {type, topics, course, control, session, report
   const workOut = laps => {
     const currentLap = log.currentLap ?? 1;
     const lastLap = Math.max(laps.at(-1)?.lap ?? 0, currentLap - 1);
-    const {outLaps, unseenLaps} = log.lapStarts();
+    const {outLaps, unseenLaps, hasGaps} = log.lapStarts();
     const runs = topics.TimingAppData?.Lines?.[number]?.Stints;
     const stints = stintsOf(runs, {outLaps, unseenLaps, lastLap, currentLap});
     const stops = stopsOf({laps, stints, reports: reports.of(number)}, {isRace, course, control});
-    const mayLackStops = isRace && unseenLaps.length > 0;
+    const mayLackStops = isRace && hasGaps;
     const timed = officialBests(type, car.line, log.segmentBests);
     return {
       laps,

@@ -29,7 +29,9 @@ const nearest = (laps, lap) =>
 const distance = (laps, lap) => Math.abs(nearest(laps, lap) - lap);
 
 /** A set with no laps and no stop of its own was changed again before the car set off. */
-const withoutUnused = (runs, outLaps) => {
+const withoutUnused = (runs, {outLaps, unseenLaps}) => {
+  // The feed has been known to wipe every length, and a stop that was not seen may then explain it.
+  if (unseenLaps.length > 0 && runs[1]?.length === 0) return runs;
   const spare = runs.length - 1 - outLaps.length;
   const from = runs.findIndex((run, index) => run.length > 0 || index >= spare);
   return [{...runs[from], isFirst: runs[0].isFirst}, ...runs.slice(from + 1)];
@@ -47,18 +49,18 @@ const firstLapOf = (runs, {outLaps, lastLap}) => {
  * The lap on which a run began, which can only be an out-lap or a lap whose start was not seen.
  * Undefined for a run that was never driven: the feed lists some that have no stop.
  */
-const lapOfRun = (run, {expected, runsLeft, outLaps, unseenLaps}) => {
+const lapOfRun = (run, {expected, isSure, runsLeft, outLaps, unseenLaps}) => {
   const spare = outLaps.length - runsLeft;
   if (spare >= 0) {
     // Each of the runs still to come needs an out-lap of its own.
     const seen = outLaps.slice(0, spare + 1);
     const wasUnseen = distance(unseenLaps, expected) + NEAR_LAPS < distance(seen, expected);
-    return nearest(wasUnseen ? unseenLaps : seen, expected);
+    return nearest(isSure && wasUnseen ? unseenLaps : seen, expected);
   }
   const choices = [...outLaps, ...unseenLaps];
   const nextFitsBetter =
     runsLeft > 1 &&
-    (run.length === 0 || unseenLaps.length === 0) &&
+    ((isSure && run.length === 0) || unseenLaps.length === 0) &&
     distance(choices, expected + run.length) <= distance(choices, expected);
   return nextFitsBetter ? undefined : nearest(choices, expected);
 };
@@ -71,6 +73,7 @@ const placeRuns = (runs, laps) => {
     const after = placed.at(-1).fromLap;
     const fromLap = lapOfRun(run, {
       expected: after + Math.max(1, length),
+      isSure: length > 0,
       runsLeft: rest.length - index,
       outLaps: laps.outLaps.filter(lap => lap > after),
       unseenLaps: laps.unseenLaps.filter(lap => lap > after),
@@ -90,7 +93,7 @@ export const stintsOf = (sent, laps) => {
   const listed = runsOf(sent);
   if (listed.length === 0) return [];
   const isPending = run => run.compound === null && run.fromLap > laps.lastLap;
-  return placeRuns(withoutUnused(listed, laps.outLaps), laps)
+  return placeRuns(withoutUnused(listed, laps), laps)
     .filter(run => run.fromLap <= laps.currentLap)
     .filter((run, index, runs) => index === 0 || isPending(run) || !isSameSet(run, runs[index - 1]))
     .map(run => {

@@ -42,21 +42,33 @@ export const settleStanding = car => {
   car.interval = interval;
 };
 
-const readStanding = (car, update, {time, snapshot}) => {
+const hasKeyBeside = (object, ...keys) => {
+  for (const key in object) if (!keys.includes(key)) return true;
+  return false;
+};
+
+export const hasOnlyGaps = update => !hasKeyBeside(update, 'GapToLeader', 'IntervalToPositionAhead');
+
+export const hasOnlySegments = update => {
+  if (hasKeyBeside(update, 'Sectors')) return false;
+  for (const sector in update.Sectors) if (hasKeyBeside(update.Sectors[sector], 'Segments')) return false;
+  return true;
+};
+
+export const readGaps = (car, update, time) => {
   const {latest} = car;
   const interval = update.IntervalToPositionAhead?.Value;
-  const gap = update.GapToLeader;
   if (interval !== undefined) latest.interval = gapOf(interval, time);
-  if (gap !== undefined) latest.gap = gapOf(gap, time);
-  const isUnplaced = gap !== undefined && car.line.Position === undefined;
-  if (snapshot || isUnplaced || update.Position !== undefined || update.Line !== undefined) {
-    const position = positionIn(car.line);
-    if (position < (latest.position ?? Infinity)) car.gainedPlaceAt = time;
-    if (position > latest.position) car.lostPlaceAt = time;
-    latest.position = position;
-  }
+  if (update.GapToLeader !== undefined) latest.gap = gapOf(update.GapToLeader, time);
   if (time - car.lineAt <= AT_LINE_MS) car.atLine = {...latest};
   settleStanding(car);
+};
+
+const readPosition = (car, time) => {
+  const position = positionIn(car.line);
+  if (position < (car.latest.position ?? Infinity)) car.gainedPlaceAt = time;
+  if (position > car.latest.position) car.lostPlaceAt = time;
+  car.latest.position = position;
 };
 
 /** Takes an update that is already merged into `car.line`, and returns what it did to the car. */
@@ -74,6 +86,7 @@ export const readLine = (car, update, message, {isRace}) => {
   }
   car.isCalledOut = car.line.Stopped === true || car.line.Retired === true;
   car.knockedOut = car.line.KnockedOut === true;
-  readStanding(car, update, message);
+  readPosition(car, time);
+  readGaps(car, update, time);
   return {car, update, isNewLap, changesLane};
 };
