@@ -85,7 +85,8 @@ export class CarLog {
       this.#previous().part ??= part;
     }
     const visits = this.entries().filter(({visit}) => visit?.inAt).length;
-    if (this.#race && countOf(line.NumberOfPitStops) <= visits) this.#visitsKnownTo = this.currentLap;
+    if (this.#race && countOf(line.NumberOfPitStops) <= visits)
+      this.#visitsKnownTo = this.currentLap;
     if (line.InPit !== true) this.#visit = null;
     else if (!this.#race) this.#open.visit ??= {inAt: null, outAt: null};
 

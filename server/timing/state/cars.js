@@ -4,7 +4,14 @@ import {noteFinishers} from './finish.js';
 import {inTimingOrder} from './order.js';
 import {createPitReports} from './pitReports.js';
 import {createSheet} from './sheet.js';
-import {hasOnlyGaps, hasOnlySegments, NO_GAP, readGaps, readLine, showsRacing} from './timingLine.js';
+import {
+  hasOnlyGaps,
+  hasOnlySegments,
+  NO_GAP,
+  readGaps,
+  readLine,
+  showsRacing,
+} from './timingLine.js';
 
 const MOST_CARS = 40;
 const NO_LINES = [];

@@ -47,11 +47,13 @@ const hasKeyBeside = (object, ...keys) => {
   return false;
 };
 
-export const hasOnlyGaps = update => !hasKeyBeside(update, 'GapToLeader', 'IntervalToPositionAhead');
+export const hasOnlyGaps = update =>
+  !hasKeyBeside(update, 'GapToLeader', 'IntervalToPositionAhead');
 
 export const hasOnlySegments = update => {
   if (hasKeyBeside(update, 'Sectors')) return false;
-  for (const sector in update.Sectors) if (hasKeyBeside(update.Sectors[sector], 'Segments')) return false;
+  for (const sector in update.Sectors)
+    if (hasKeyBeside(update.Sectors[sector], 'Segments')) return false;
   return true;
 };
 

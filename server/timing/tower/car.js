@@ -17,6 +17,8 @@ export const createCar = facts => ({
   garagedOnLap: null,
   /** For how many seconds the field has gone on since this car was last seen to move. */
   stillS: 0,
+  /** Its gap to the leader on the road, a second ago. */
+  gapMs: NaN,
   linePassed: null,
   countsLaps: false,
   statuses: [],

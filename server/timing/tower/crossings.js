@@ -4,7 +4,7 @@
  */
 import {wrap} from '../maths.js';
 
-// More crossings than the longest race has.
+// More crossings than the longest race has, and a power of two.
 const KEPT_CROSSINGS = 4096;
 // A status for one of the last few mini-sectors, this soon, came late and is no new crossing.
 const LATE_MINI_SECTORS = 3;
@@ -13,7 +13,7 @@ const LONGEST_FILL_MS = 10_000;
 
 export const createCrossings = () => {
   const times = new Float64Array(KEPT_CROSSINGS).fill(NaN);
-  const slot = passed => wrap(passed, KEPT_CROSSINGS);
+  const slot = passed => passed & (KEPT_CROSSINGS - 1);
   let fresh = [];
 
   /** Skipped mini-sectors go into frames at even steps, but are never used for a gap. */

@@ -5,6 +5,9 @@ import {colourOf} from './segments.js';
 const SETS_OUT = {within: 1.06, slackMs: 400, crossingsDue: 1};
 // A feed may be late with a crossing, or lose one.
 const KEEPS_UP = {within: 1.06, slackMs: 700, crossingsDue: 2};
+// In qualifying the lap after a fast one is seldom another, but looks like one down the straight.
+const COASTED_MINI_SECTORS = 5;
+const FOLLOWS_WITHIN_MS = 3000;
 const OVERDUE_MS = 1500;
 
 /** The colours of the lap that a car is on. They stay up from the line to the next crossing. */
@@ -22,21 +25,22 @@ export const coloursOf = (car, {count}) => {
  * Whether a lap begun at speed is keeping up with the usual `durations` of the mini-sectors. It takes
  * more to end a fast lap than to show one, and it ends for good. Call it once for each second.
  */
-export const followFastLap = (car, t, {durations, flagAt}) => {
+export const followFastLap = (car, t, {durations, flagAt, coolsDown}) => {
   const {way, facts} = car;
   const done = way.miniSector + 1;
-  // Any lap after a fast one is quick for its first mini-sector.
   if (facts.inPit || done < 2 || !(done < durations?.length)) return false;
   const startedAt = way.timeAt(way.passed - done);
   if (!(startedAt > facts.pitAt) || startedAt > flagAt) return false;
   const before = car.fastLap?.startedAt === startedAt ? car.fastLap : null;
   if (before?.isOver) return false;
+  const followsFastLap = !before && startedAt - car.fastLap?.seenAt < FOLLOWS_WITHIN_MS;
+  if (coolsDown && followsFastLap && done < COASTED_MINI_SECTORS) return false;
 
   const {within, slackMs, crossingsDue} = before ? KEEPS_UP : SETS_OUT;
   const allowedMs = upTo => sum(durations.slice(0, upTo)) * within + slackMs;
   const isFast =
     way.passedAt - startedAt <= allowedMs(done) &&
     t - startedAt <= allowedMs(done + crossingsDue) + OVERDUE_MS;
-  if (isFast || before) car.fastLap = {startedAt, isOver: !isFast};
+  if (isFast || before) car.fastLap = {startedAt, seenAt: t, isOver: !isFast};
   return isFast;
 };

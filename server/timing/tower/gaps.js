@@ -11,6 +11,7 @@ const FEED_ARRIVES_WITHIN_MS = 500;
 const FEED_AGREES_WITHIN_MS = 500;
 const LONGEST_MINI_SECTOR_MS = 10_000;
 const JUST_PASSED_MS = 1000;
+const STEADY_WITHIN_MS = 500;
 const VOTES = 3;
 const VOTES_AGREE_WITHIN_MS = 1500;
 
@@ -54,8 +55,8 @@ const hasPittedSince = (car, passed) =>
 
 /**
  * A car's gap to the leader at its last crossing, by way of the nearest cars ahead that were there
- * first and have lost no time since. The nearest is used unless the others outvote it, so that one
- * misreported crossing does not move every car behind. Null if nothing says.
+ * first and have lost no time since. Where the nearest makes the gap jump, the others may outvote
+ * it, so that one misreported crossing does not move every car behind. Null if nothing says.
  */
 const gapByWayOf = (car, fronts) => {
   const passed = isTimed(car) ? lastOf(car) : null;
@@ -67,7 +68,9 @@ const gapByWayOf = (car, fronts) => {
     if (!isSound || !isTimed(front) || (hasPittedSince(front, passed) && !isLastResort)) continue;
     const isNext = index === fronts.length - 1;
     const behindMs = (isNext ? intervalAt : differenceAt)(passed, car, front);
-    if (behindMs >= 0) votes.push(gapMs + behindMs);
+    if (!(behindMs >= 0)) continue;
+    votes.push(gapMs + behindMs);
+    if (Math.abs(votes[0] - car.gapMs) < STEADY_WITHIN_MS) break;
   }
   if (votes.length < VOTES) return votes[0] ?? null;
   const middle = sum(votes) - Math.min(...votes) - Math.max(...votes);
@@ -136,6 +139,7 @@ export const addRaceGaps = (cars, rows, now) => {
       : {intervalMs: null, gapMs: 0, isSound: true};
     row.gapToAheadMs = intervalMs;
     row.gapToLeaderMs = (above && hasFinished(car) ? officialGapOf(car, above) : null) ?? gapMs;
+    car.gapMs = gapMs ?? NaN;
     fronts.push({car, gapMs, isSound});
     running.push(row);
   });

@@ -88,7 +88,8 @@ const bestLapRows = (cars, t, field) => {
   // The pace is that of the quickest laps of the session, which rain may have put out of reach.
   const slowing = Math.max(1, rows[0]?.bestLapMs / pace.lapMs);
   const durations = pace.durations?.map(ms => ms * slowing);
-  const par = {cars, durations, flagAt: lastStartOf(field.state)};
+  const coolsDown = session.parts.current !== null;
+  const par = {cars, durations, coolsDown, flagAt: lastStartOf(field.state)};
   rows.forEach((row, index) => {
     row.onFastLap = followFastLap(cars[index], t, par);
     if (row.onFastLap) row.heading = headingOf(cars[index], par, field);

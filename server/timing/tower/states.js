@@ -67,6 +67,10 @@ const stateOnTrack = (car, {t}, {session, layout, movedAt}) => {
   return isGone || session.phase === 'final' ? 'retired' : 'stopped';
 };
 
+/** Whether a car has just ended a lap on the track or come out of the pits. */
+const hasRejoined = ({facts}, t) =>
+  !facts.inPit && t - Math.max(facts.lineAt, facts.pitAt) < SILENT_MS;
+
 const stateOf = (car, now, field) => {
   const {session} = field;
   const {facts} = car;
@@ -75,7 +79,7 @@ const stateOf = (car, now, field) => {
   if (session.phase === 'notStarted') return 'running';
   if (!session.isRace) return isCalledAndSilent(car, now.t) && !facts.inPit ? 'stopped' : 'running';
   // The lorry that recovers a car may take it over the timing loops.
-  if (car.state === 'retired' && facts.isCalledOut) return 'retired';
+  if (car.state === 'retired' && !hasRejoined(car, now.t)) return 'retired';
   if (hasSetOff(car, session)) return (facts.inPit ? stateInPit : stateOnTrack)(car, now, field);
   if (!missedTheStart(car, now.t, field)) return 'running';
   return session.wasJoinedBlind() ? 'retired' : 'notStarted';
