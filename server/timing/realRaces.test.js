@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
+import {advanceBattle, listBattles} from '../../core/battle.js';
+import {isRace} from '../../core/sessions.js';
 import {parseDuration} from '../../core/times.js';
 import {
   assertDotsRise,
@@ -9,15 +11,15 @@ import {
   play,
   withoutPositions,
 } from '../../test/support/frames.js';
-import {changesOf, recording} from '../../test/support/recordedFrames.js';
-import {columns, officialRows} from '../../test/support/records.js';
+import {changesOf, otherRecordings, recording} from '../../test/support/recordedFrames.js';
+import {columns, officialRows, trueLaps} from '../../test/support/records.js';
 import {median, shareBetween} from './maths.js';
 
 const numbersOf = rows => rows.map(row => Number(row.driverNumber));
 
 const statesOf = ({frames}, number) => changesOf(frames, frame => carIn(frame, number)?.state);
 
-recording('recordings/2026-china-sprint', 'Sprint', run => {
+recording('2026-china-sprint', run => {
   test("the final order and gaps are F1DB's", () => {
     const official = officialRows('2026-china', 'sprint-race-results');
     assert.deepEqual(orderIn(run.last), numbersOf(official));
@@ -47,6 +49,22 @@ recording('recordings/2026-china-sprint', 'Sprint', run => {
     assert.deepEqual(statesOf(run, 41), ['running', 'stopped', 'retired']);
   });
 
+  test("Russell's tyres age with his laps, though the feed stops counting them", () => {
+    assert.deepEqual(columns([carIn(run.last, 63)], 'compound', 'tyreAge'), [['soft', 6]]);
+  });
+
+  test('the battle for the lead ends two laps after it was last within 1.5 s', () => {
+    const frames = run.frames.filter(({t}) => t >= run.at('03:10:00').t);
+    let [battle] = listBattles(frames[0]);
+    let lastClose;
+    const parted = frames.find(frame => {
+      battle = advanceBattle(battle, frame);
+      if (frame.cars[1].gapToAheadMs <= 1500) lastClose = frame;
+      return battle.end || !battle.numbers.includes(frame.cars[0].number);
+    });
+    assert.ok(Math.abs(parted.cars[1].place - lastClose.cars[1].place - 2) < 0.1);
+  });
+
   test("the learned outline is within 2% of the circuit's 5,451 m", () => {
     assert.ok(Math.abs(run.track.lengthM / 5451 - 1) < 0.02);
     assert.equal(run.track.miniSectorEnds.length, 24);
@@ -70,7 +88,7 @@ recording('recordings/2026-china-sprint', 'Sprint', run => {
   });
 });
 
-recording('recordings/2026-australia-race', 'Race', run => {
+recording('2026-australia-race', run => {
   test("the finishers, their laps down and the cars that are out are F1DB's", () => {
     assert.deepEqual(orderIn(run.last), numbersOf(officialRows('2026-australia', 'race-results')));
     assert.deepEqual(
@@ -91,6 +109,26 @@ recording('recordings/2026-australia-race', 'Race', run => {
     assert.deepEqual(statesOf(run, 18), ['running', 'stopped', 'running', 'finished']);
   });
 
+  test('a car in its garage is shown there, and its visit is no stop', () => {
+    const garaged = carIn(run.at('04:35:00'), 14);
+    assert.deepEqual(columns([garaged], 'state', 'path', 'gapToAheadMs'), [
+      ['stopped', 'garage', null],
+    ]);
+    assert.deepEqual(
+      [14, 18].map(number => carIn(run.last, number).stops),
+      [1, 3],
+    );
+  });
+
+  test("first laps, from the start signal, are within 0.4 s of Jolpica's", () => {
+    const laps = run.records.laps().filter(({lap}) => lap === 1);
+    assert.equal(laps.length, 20);
+    for (const {number, timeMs} of trueLaps('2026-australia-race').filter(({lap}) => lap === 1)) {
+      const lap = laps.find(each => each.number === number);
+      assert.ok(lap.timeEstimated && Math.abs(lap.timeMs - timeMs) < 400, `car ${number}`);
+    }
+  });
+
   test('Antonelli is ahead of Lindblad a minute before this feed says so', () => {
     const order = orderIn(run.at('04:09:45'));
     assert.equal(order.indexOf(41), order.indexOf(12) + 1);
@@ -106,7 +144,7 @@ recording('recordings/2026-australia-race', 'Race', run => {
   });
 });
 
-recording('recordings/2025-miami-sprint', 'Sprint', run => {
+recording('2025-miami-sprint', run => {
   test('through the red flag and the wait for the rain, the sprint has not started', () => {
     const heads = columns(['16:05:00', '16:28:00', '16:28:10'].map(run.at), 'phase', 'flag', 'lap');
     assert.deepEqual(heads, [
@@ -124,7 +162,7 @@ recording('recordings/2025-miami-sprint', 'Sprint', run => {
   });
 });
 
-recording('recorder-formats/fastf1-2026-japan-race-end.txt', 'Race', run => {
+recording('fastf1-2026-japan-race-end.txt', run => {
   test('joined after the flag, cars have finished, on the last lap and with their final gaps', () => {
     const secondPlace = ({lap, totalLaps, cars: [, car]}) =>
       `${lap}/${totalLaps} ${car.state} ${car.gapToLeaderMs}`;
@@ -132,7 +170,7 @@ recording('recorder-formats/fastf1-2026-japan-race-end.txt', 'Race', run => {
   });
 });
 
-recording('recorder-formats/fastf1-2025-sao-paulo-sprint-joined-late.txt', 'Sprint', run => {
+recording('fastf1-2025-sao-paulo-sprint-joined-late.txt', run => {
   test("joined with no snapshot, the top ten are F1DB's, and cars that crashed before are out", () => {
     const official = numbersOf(officialRows('2025-sao-paulo', 'sprint-race-results'));
     assert.deepEqual(orderIn(run.last).slice(0, 10), official.slice(0, 10));
@@ -143,4 +181,78 @@ recording('recorder-formats/fastf1-2025-sao-paulo-sprint-joined-late.txt', 'Spri
   });
 });
 
-recording('recorder-formats/fastf1-2023-qatar-sprint-start.txt', 'Sprint');
+const assertTimeIsNear = (run, eventId) => {
+  const [{time}] = officialRows(eventId, 'race-results');
+  assert.ok(Math.abs(run.records.classification()[0].time - parseDuration(time)) < 100);
+};
+
+recording('2026-austria-race.ndjson', run => {
+  test('a retirement into the garage is no stop', () => {
+    assert.deepEqual(
+      columns(
+        [11, 77].map(number => carIn(run.last, number)),
+        'state',
+        'stops',
+      ),
+      [
+        ['retired', 0],
+        ['retired', 0],
+      ],
+    );
+  });
+
+  test('the race time is right, though the flag is signalled late', () =>
+    assertTimeIsNear(run, '2026-austria'));
+});
+
+recording('2026-miami-race', run => {
+  test('a car that is recovered over the timing loops stays retired', () => {
+    assert.deepEqual(statesOf(run, 6), ['running', 'stopped', 'retired']);
+  });
+
+  test('a stop has its stationary time', () => {
+    const [stop] = run.records.pitStops().filter(({number}) => number === 3);
+    assert.deepEqual(stop, {number: 3, lap: 6, durationMs: 22_547, stationaryMs: 2400});
+  });
+});
+
+recording('2024-great-britain-race', run => {
+  test('the rain comes and goes', () => {
+    const spells = changesOf(run.frames, ({weather}) => (weather?.rain ? 'wet' : 'dry'));
+    assert.ok(spells.length > 2 && spells.at(-1) === 'dry');
+  });
+});
+
+recording('winner-demoted-after-flag', run => {
+  test('the order and gaps stand while timing goes on through the cool-down lap', () => {
+    const since = run.frames.filter(({t}) => t >= run.at('08:44:50').t);
+    const towerOf = ({cars}) => columns(cars, 'number', 'gapToLeaderMs').join(' ');
+    assert.deepEqual(changesOf(since, towerOf), ['1,0 4,13773 11,19160']);
+  });
+});
+
+recording('cool-down-lap-passes.txt', run => {
+  test('with no status the race still ends, and a penalty after the flag applies', () => {
+    assert.deepEqual([run.last.phase, orderIn(run.last)], ['finished', [1, 16, 63, 11, 4]]);
+  });
+});
+
+recording('lap-one-crash', run => {
+  test('cars that crash before any sector line did start', () => {
+    assert.deepEqual(columns(run.records.classification().slice(1), 'number', 'status'), [
+      [31, 'DNF'],
+      [35, 'DNF'],
+    ]);
+  });
+});
+
+recording('phantom-tyres-and-cars.jsonl', run => {
+  test('tyres listed with no stop are not fitted, and a course car is not in the race', () => {
+    assert.deepEqual(columns(run.at('05:04:00').cars, 'number', 'compound'), [
+      [1, 'hard'],
+      [4, 'hard'],
+    ]);
+  });
+});
+
+otherRecordings(isRace);

@@ -7,6 +7,7 @@ import {deflateRawSync} from 'node:zlib';
 import WebSocket from 'ws';
 import {decodePacket} from '../../core/frameCodec.js';
 import {MERGED_TOPICS} from '../../server/feed/formats/payloads.js';
+import {messagesFrom} from '../../server/feed/sources/messagesFrom.js';
 import {readRecordings} from '../../server/feed/sources/readRecordings.js';
 import {mergeUpdate} from '../../server/timing/merge.js';
 import {scratchFolder} from './backend.js';
@@ -19,6 +20,11 @@ export const recorderPath = name => join(DATA, 'recorder-formats', name);
 export const readRecording = async path => (await readRecordings(path))[0];
 
 export const messagesAt = async path => [...(await readRecording(path)).messages];
+
+/** A recording's messages without positions and car data, which take most of the time to read. */
+export const timingAt = async path => [
+  ...messagesFrom((await readRecording(path)).source, {topics: MERGED_TOPICS}),
+];
 
 /** A message as the feed sends it: `[topic, payload, utc]`. */
 export const entryOf = ({topic, data, time}) => {

@@ -1,8 +1,7 @@
 import assert from 'node:assert/strict';
 import {pointAt} from '../../core/track.js';
-import {createEngine, learnTrack} from '../../server/timing/engine.js';
+import {createEngine} from '../../server/timing/engine.js';
 import {withPitLane} from '../../server/timing/track/usable.js';
-import {recordedMessages} from './records.js';
 
 /** Runs the engine to the end. `lags` holds its lag as each frame came out. */
 export const play = ({type, track = null, messages}) => {
@@ -22,13 +21,7 @@ export const play = ({type, track = null, messages}) => {
   engine.finish();
   take();
   const learned = engine.learnedTrack();
-  return {frames, lags, learned, track: withPitLane(learned ?? track)};
-};
-
-/** A real recording, played as an import plays it. */
-export const playRecording = async (path, type) => {
-  const messages = [...(await recordedMessages(path))].filter(({topic}) => topic !== 'CarData');
-  return {...play({type, track: learnTrack({type, messages}), messages}), messages};
+  return {frames, lags, records: engine.records, learned, track: withPitLane(learned ?? track)};
 };
 
 export const withoutPositions = (messages, isWithheld = () => true) =>

@@ -48,6 +48,10 @@ const FORMATS = {
     json(STATE),
     [{type: 6}, ...entries.map(entry => ({type: 1, arguments: entry}))].map(json).join('\x1e'),
   ],
+  "undercut-f1's lower-case records": [
+    indentedState,
+    ...entries.map(([type, payload, dateTime]) => json({type, json: payload, dateTime})),
+  ],
   "undercut-f1's two files joined": [indentedState + linesOf(UPDATES)],
 };
 

@@ -64,7 +64,7 @@ export const createRecords = state => {
       );
       return byCar.flatMap(lapRows);
     },
-    stints: () => cars.all().flatMap(car => stintsOf(car, state)),
+    stints: () => cars.all().flatMap(stintsOf),
     pitStops: () => cars.all().flatMap(pitStopsOf),
     telemetrySpan: () => spanOfLaps(lapsByCar(), course.startT()),
     takeTelemetry: lengthM =>

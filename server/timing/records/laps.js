@@ -38,10 +38,10 @@ export const lapsOf = (car, {type, control}, settledAt) => {
   return laps.map(lap => ({...lap, deleted: deleted.has(lap)}));
 };
 
-/** A car's stints. Until the session is over, they include a set that is on its out-lap. */
-export const stintsOf = (car, {course}) => {
+/** A car's stints. They include a set whose out-lap it has not completed. */
+export const stintsOf = car => {
   const {lastLap, stints} = car.sheet.read();
-  const isFitted = set => lastLap > 0 && !set.isPending && !course.isOver();
+  const isFitted = set => lastLap > 0 && !set.isPending;
   return stints
     .filter(set => set.fromLap <= lastLap || isFitted(set))
     .map(({compound, fromLap, startAge}, index, sets) => {

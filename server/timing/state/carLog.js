@@ -48,13 +48,13 @@ export class CarLog {
 
   /**
    * The laps on which tyres can be new: `outLaps`, and `unseenLaps`, before which a stop may have
-   * been missed. It `hasGaps` if the start of any lap was not seen.
+   * been missed. It `hasGaps` if the start of any lap, or the end of any visit, was not seen.
    */
   lapStarts() {
     const starts = {outLaps: [], unseenLaps: [], hasGaps: false};
     for (let lap = 2; lap <= this.currentLap; lap++) {
       const before = this.#entries[lap - 1];
-      starts.hasGaps ||= !before?.countedAt;
+      starts.hasGaps ||= !before?.countedAt || before.visit?.outAt === null;
       if (before?.visit || this.#entries[lap]?.leftPitAt) starts.outLaps.push(lap);
       else if (!before?.countedAt && lap > this.#visitsKnownTo) starts.unseenLaps.push(lap);
     }

@@ -68,7 +68,7 @@ test("the feed's clock comes before the regulation length", () => {
 });
 
 test('a car is on a fast lap while it keeps up with the pace, and never under a red flag', () => {
-  const {at} = watched('Q', [
+  const {at} = watched('FP1', [
     [entered([1, 2], {SessionPart: 1}), status(0, 'Started'), status(210, 'Aborted')],
     [lapping({number: 1, laps: 4}), lapping({number: 2, lapS: 80, laps: 3})],
   ]);
@@ -78,4 +78,16 @@ test('a car is on a fast lap while it keeps up with the pace, and never under a 
     ...Array(8).fill('none'),
   ]);
   assert.equal(carIn(at(211), 1).onFastLap, false);
+});
+
+test('in qualifying, the lap after a fast one has to keep up for longer to show as one', () => {
+  const {at} = watched('Q', [
+    entered([1], {SessionPart: 1}),
+    status(0, 'Started'),
+    lapping({number: 1, laps: 4}),
+  ]);
+  assert.deepEqual(
+    [170, 195, 210].map(seconds => carIn(at(seconds), 1).onFastLap),
+    [true, false, true],
+  );
 });
