@@ -126,7 +126,7 @@ test('a fast lap shows its sectors, its gap so far and where it is heading', asy
     'Driver 17, Heading for P9, −0.2 to cut',
     'Charles Leclerc, Heading for P2, +0.4 to P1',
   ]);
-  expect(tiles[0]).toHaveTextContent(/D17→ P9−0\.217\.250/);
+  expect(screen.getByLabelText('On a fast lap')).toHaveTextContent(/D17→ P9−0\.217\.250/);
   expect(cellsOf('D17')).toHaveTextContent(/→9/);
   expect(screen.getByTestId('flag')).toHaveTextContent('Chequered flag');
 });

@@ -55,7 +55,7 @@ export const SessionView = ({playback, back = false, children}) => {
     moments: <MomentsPanel {...{timeline, onOpen}} />,
     weather: frame.weather && <Weather {...frame.weather} />,
     card: row ? (
-      <DriverCard {...{row, rows, timeline, outlook, onChoose, onFollow}} part={frame.part} />
+      <DriverCard {...{row, rows, timeline, frame, outlook, onChoose, onFollow}} />
     ) : (
       away.length > 0 && <AwayCard timeline={timeline} moments={away} />
     ),

@@ -65,27 +65,31 @@ const Upright = ({shape: {width, short}, parts}) => {
   );
 };
 
-/** Anything on its side: timing, map and moments in three columns. */
+/** Anything on its side: timing, map and moments in three columns. Timing can take two. */
 const OnSide = ({shape: {width, short}, parts}) => {
   const {header, notice, tower, tools, weather, stage, dock, card, moments, controls} = parts;
   const storyWidth = clamp(width * 0.28, 250, 380);
-  const towerWidth = clamp(width * 0.4, NARROWEST, width - storyWidth - LEAST_MAP_WIDTH);
+  const [timing, showTiming, showMap] = useSwitch();
+  const room = width - storyWidth;
+  const towerWidth = timing ? room : clamp(width * 0.42, NARROWEST, room - LEAST_MAP_WIDTH);
 
   return (
     <View style={styles.row}>
       <View>
-        <Tower {...tower} width={towerWidth} />
+        <Tower {...tower} width={towerWidth} onMap={timing ? showMap : null} />
       </View>
       <View style={styles.fill}>
         <View style={styles.beside}>
           <View style={styles.fill}>{header}</View>
-          <Tools {...tools} />
+          {!timing && <Tools {...tools} onTiming={showTiming} />}
         </View>
         <View style={styles.row}>
-          <View style={styles.fill}>
-            <Stage {...stage} />
-            <DockBox strip={short} {...dock} />
-          </View>
+          {!timing && (
+            <View style={styles.fill}>
+              <Stage {...stage} />
+              <DockBox strip={short} {...dock} />
+            </View>
+          )}
           <View style={{width: storyWidth}}>
             {!(card && short) && weather}
             {notice}

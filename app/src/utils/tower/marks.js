@@ -12,7 +12,7 @@ export const headingColour = ({headingFor, position, headingOut}) => {
   return headingFor < position ? good : muted;
 };
 
-/** The one mark beside a car's code, `{text, colour, filled, bare}`, or null. */
+/** The one mark beside a car's code, `{text, colour, filled, dashed, bare}`, or null. */
 export const markOf = (row, t) => {
   if (row.penalty) {
     const text = PENALTY_MARKS[row.penalty] ?? `+${row.penaltyMs / SECOND_MS}s`;
@@ -23,7 +23,7 @@ export const markOf = (row, t) => {
   // called in afterwards for a slow out-lap.
   if (row.stage === 'investigating' || (row.race && row.stage === 'afterSession'))
     return {text: '!', colour: warning};
-  if (row.closing) return {text: '↑≈', colour: link, bare: true};
+  if (row.closing) return {text: '↑', colour: link, dashed: true};
   if (row.race && row.fastest) return {text: t('tower.fastestMark'), colour: purple, bare: true};
   return null;
 };

@@ -48,6 +48,14 @@ export const Battles = ({frame, rows, fights, favourites, strip, onChoose}) => {
   );
 };
 
+/** The fight that a tower `row` is in, if any. */
+export const OwnBattle = ({frame, row, rows, t}) => {
+  const battle = listBattles(frame, [row.number]).find(({focus}) => focus === row.number);
+  if (!battle) return null;
+  const cars = rows.filter(({number}) => battle.numbers.includes(number));
+  return <Fight ours {...{battle, cars, t}} />;
+};
+
 const closestOf = cars => Math.min(...cars.slice(1).map(car => car.gapToAheadMs));
 const looksOf = ({battle, cars, ours, strip}) =>
   [

@@ -1,8 +1,8 @@
 import {Children} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {radii, space, TOUCH_SIZE, usePalette} from '../../../theme';
+import {SpokenRow} from '../../SpokenRow';
 import {steady} from '../../steady';
-import {Touchable} from '../../Touchable';
 import {FORECAST_LOOK} from '../forecast/Outlook';
 import {TowerText} from '../tower/TowerText';
 
@@ -57,13 +57,9 @@ export const Tile = ({label, ours, strip, forecast, onPress, children}) => {
     ? FORECAST_LOOK
     : {backgroundColor: ours ? palette.highlight : palette.surface};
   return (
-    <Touchable
-      aria-label={label}
-      onPress={onPress}
-      style={[styles.tile, look, strip && styles.inStrip]}
-    >
+    <SpokenRow label={label} onPress={onPress} style={[styles.tile, look, strip && styles.inStrip]}>
       {children}
-    </Touchable>
+    </SpokenRow>
   );
 };
 

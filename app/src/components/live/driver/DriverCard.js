@@ -16,13 +16,14 @@ import {
   tyreText,
 } from '../../../utils/tower/text';
 import {Chip} from '../../Chip';
+import {OwnBattle} from '../dock/Battles';
 import {aimText} from '../dock/FastLaps';
 import {Outlook} from '../forecast/Outlook';
 import {SideCard} from '../SideCard';
 import {TyreCell} from '../tower/TowerCells';
 import {TowerText} from '../tower/TowerText';
 import {Fact, Facts} from './Facts';
-import {RaceHistory, RunHistory} from './History';
+import {RaceLaps, RaceStrategy, RunHistory} from './History';
 
 /** The running cars just ahead of a row and just behind it, where there are any. */
 const neighboursOf = (row, rows) => {
@@ -31,7 +32,7 @@ const neighboursOf = (row, rows) => {
 };
 
 /** How the session has gone for the chosen car's `row`, out of the tower's `rows`. */
-export const DriverCard = ({row, rows, timeline, outlook, part, onChoose, onFollow}) => {
+export const DriverCard = ({row, rows, timeline, frame, outlook, onChoose, onFollow}) => {
   const t = useWords();
   const {session} = useSession(timeline.sessionId);
   const [ahead, behind] = neighboursOf(row, rows);
@@ -69,22 +70,33 @@ export const DriverCard = ({row, rows, timeline, outlook, part, onChoose, onFoll
           {dotted(row.status && t(`tower.${row.status}`), ...story)}
         </TowerText>
       </View>
-      {row.race ? <Gaps {...{row, ahead, behind, t}} /> : <ThisLap {...{row, part, t}} />}
-      <Outlook outlook={outlook} t={t} onShowGhost={() => onFollow(false)} />
+      {row.race ? (
+        <Gaps {...{row, ahead, behind, t}} />
+      ) : (
+        <ThisLap part={frame.part} {...{row, t}} />
+      )}
+      {row.race && (
+        <>
+          <OwnBattle {...{frame, row, rows, t}} />
+          <RaceStrategy
+            moments={timeline.moments}
+            number={row.number}
+            compound={row.compound}
+            laps={row.laps}
+          />
+          <Outlook outlook={outlook} t={t} onShowGhost={() => onFollow(false)} />
+          <RaceLaps
+            timeline={timeline}
+            number={row.number}
+            ahead={ahead?.number}
+            behind={behind?.number}
+          />
+        </>
+      )}
       <Facts>
         <Fact name={t('tower.last')} value={timeText(row.lastLapMs)} />
         <Fact name={t('tower.best')} value={timeText(row.bestLapMs)} />
       </Facts>
-      {row.race && (
-        <RaceHistory
-          timeline={timeline}
-          number={row.number}
-          compound={row.compound}
-          laps={row.laps}
-          ahead={ahead?.number}
-          behind={behind?.number}
-        />
-      )}
       {!row.race && session && (
         <RunHistory session={session} driverId={row.driverId} code={row.code} />
       )}

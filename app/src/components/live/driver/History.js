@@ -12,27 +12,30 @@ import {compoundName, StintBar} from '../../detail/pits/StintBar';
 import {TowerText} from '../tower/TowerText';
 import {RecentLaps} from './RecentLaps';
 
-/** A car's stints and stops, and its last laps beside those of the cars `ahead` and `behind`. */
-export const RaceHistory = memo(({timeline, number, compound, laps, ahead, behind}) => {
+/** A car's stints and stops in a race. */
+export const RaceStrategy = memo(({moments, ...car}) => {
   const {t} = useTranslation();
-  const numbers = [ahead, number, behind].filter(each => each !== undefined);
-  const columns = raceLapsOf(timeline, numbers).map((each, index) => ({
-    code: entryOf(timeline, numbers[index]).code,
-    laps: each,
-  }));
+  if (car.laps === 0) return null;
   return (
-    <>
-      <View style={styles.strategy}>
-        {laps > 0 && <Stints stints={stintsOf(timeline.moments, {number, compound, laps})} />}
-        {stopsOf(timeline.moments, number).map(stop => (
-          <TowerText key={stop.t} variant="small" colour="muted">
-            {dotted(t('live.lapNumber', {lap: stop.lap}), stopTimeText(stop, t))}
-          </TowerText>
-        ))}
-      </View>
-      <RecentLaps columns={columns} own={columns[numbers.indexOf(number)]} decimals={1} />
-    </>
+    <View style={styles.strategy}>
+      <Stints stints={stintsOf(moments, car)} />
+      {stopsOf(moments, car.number).map(stop => (
+        <TowerText key={stop.t} variant="small" colour="muted">
+          {dotted(t('live.lapNumber', {lap: stop.lap}), stopTimeText(stop, t))}
+        </TowerText>
+      ))}
+    </View>
   );
+});
+
+/** A car's last laps in a race, beside those of the cars `ahead` and `behind`. All are numbers. */
+export const RaceLaps = memo(({timeline, number, ahead, behind}) => {
+  const numbers = [ahead, number, behind].filter(each => each !== undefined);
+  const columns = raceLapsOf(timeline, numbers).map((laps, index) => ({
+    code: entryOf(timeline, numbers[index]).code,
+    laps,
+  }));
+  return <RecentLaps columns={columns} own={columns[numbers.indexOf(number)]} decimals={1} />;
 });
 
 /** A driver's runs in practice or qualifying, and the last laps at speed: none has garage time. */

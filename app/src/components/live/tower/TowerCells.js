@@ -36,14 +36,15 @@ export const Cell = memo(({text, colour, width}) => (
   </TowerText>
 ));
 
-/** A small tag: `filled` with its colour, outlined in it, or `bare`. */
-export const Mark = memo(({text, colour, filled, bare}) => (
+/** A small tag: `filled` with its colour, outlined in it (`dashed` for a forecast), or `bare`. */
+export const Mark = memo(({text, colour, filled, dashed, bare}) => (
   <TowerText
     colour={filled ? colours.ink : colour}
     allowFontScaling={false}
     style={[
       styles.mark,
       !bare && [styles.tag, {borderColor: colour}],
+      dashed && styles.dashed,
       filled && {backgroundColor: colour},
     ]}
   >
@@ -122,6 +123,7 @@ const styles = StyleSheet.create({
   rest: {flex: 1},
   mark: {...fonts.heavy, fontSize: 10, lineHeight: 12, marginLeft: 2, textAlign: 'center'},
   tag: {minWidth: 14, paddingHorizontal: 1, borderWidth: 1, borderRadius: 3, overflow: 'hidden'},
+  dashed: {borderStyle: 'dashed'},
   tyreCell: {flexDirection: 'row', alignItems: 'center', gap: 2},
   spaced: {paddingLeft: 5},
   tyre: {

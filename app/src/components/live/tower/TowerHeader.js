@@ -68,5 +68,5 @@ const styles = StyleSheet.create({
     marginBottom: -2,
   },
   figure: {flexShrink: 1, textAlign: 'right'},
-  head: {textAlign: 'right'},
+  head: {textAlign: 'right', letterSpacing: -0.3},
 });
