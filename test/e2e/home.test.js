@@ -43,7 +43,7 @@ describe('Home', needs('chromium'), () => {
     assert.deepEqual(page.faults, []);
   });
 
-  test('R12: after the 2026 season nothing counts down or is live', needs('data'), async t => {
+  test('after the 2026 season nothing counts down or is live', needs('data'), async t => {
     const backend = await startWithRealData();
     t.after(() => backend.stop());
     const [leader] = await backend.get('/seasons/2026/standings');

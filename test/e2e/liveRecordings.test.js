@@ -67,6 +67,9 @@ describe('Live, Battle and Watch, on real recordings', needs('data', 'chromium')
     await untilDotsMove(page, 22);
     await untilOrderMatchesGaps(21);
     assert.match(await progressOf(page), /^Lap \d of 19$/);
+    const tower = await page.getByRole('group', {name: 'Leaderboard'}).boundingBox();
+    const last = await page.locator('[data-testid^="row-"]').last().boundingBox();
+    assert.ok(last.height >= 24 && last.y + last.height <= tower.y + tower.height + 1);
 
     await button(page, 'Standings if it ends now').click();
     // He had 25 points from Australia, whatever later rounds the store holds.
@@ -134,6 +137,16 @@ describe('Live, Battle and Watch, on real recordings', needs('data', 'chromium')
       rows.slice(0, 3).map(row => row.code),
       ['RUS', 'ANT', 'LEC'],
     );
+  });
+
+  test("Verstappen's 10 s in the 2025 Miami sprint cost him 4th, and are not counted twice", async () => {
+    page = await openPreview(browser, backend.url);
+    await openWatch(page, 'Miami', '2025-miami-sprint');
+    await scrubTo(page, 0.83);
+    await page.getByLabel(/^P4, Max Verstappen, .*10 s penalty, P1\d with penalties/).waitFor();
+    const rows = await watchTheEnd();
+    assert.match(rows[16].label, /^P17, Max Verstappen, .*P17 with penalties/);
+    await page.getByText('Provisional order').waitFor();
   });
 
   test('2025 Mexico qualifying plays from Q1 to pole, with the cut moving up', async () => {
