@@ -6,8 +6,10 @@ const pad = (value, width = 2) => String(value).padStart(width, '0');
 export const parseDuration = text => {
   const match = CLOCK_TEXT.exec(text);
   if (!match) return null;
-  const [, hours = 0, minutes = 0, seconds, fraction = ''] = match;
-  return ((hours * 60 + +minutes) * 60 + +seconds) * 1000 + +fraction.padEnd(3, '0');
+  // By index, as a feed has tens of thousands of these.
+  const minutes = (match[1] ?? 0) * 60 + Number(match[2] ?? 0);
+  const fraction = match[4] ? match[4] * 10 ** (3 - match[4].length) : 0;
+  return (minutes * 60 + Number(match[3])) * 1000 + fraction;
 };
 
 /** "23.062", "1:32.064" or "1:33:15.607", rounded to `decimals` places. */

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {advanceBattle, listBattles} from '../../core/battle.js';
+import {advanceBattle, listBattles, miniSectorDeltas} from '../../core/battle.js';
 import {isRace} from '../../core/sessions.js';
 import {parseDuration} from '../../core/times.js';
 import {
@@ -51,6 +51,13 @@ recording('2026-china-sprint', run => {
 
   test("Russell's tyres age with his laps, though the feed stops counting them", () => {
     assert.deepEqual(columns([carIn(run.last, 63)], 'compound', 'tyreAge'), [['soft', 6]]);
+  });
+
+  test('on lap 1, no delta between the first two cars comes from the formation lap', () => {
+    const now = run.at('03:04:40');
+    const frames = run.frames.filter(({t}) => t > now.t - 200_000 && t <= now.t);
+    const deltas = miniSectorDeltas(frames, ...orderIn(now).slice(0, 2));
+    assert.ok(deltas.length > 5 && deltas.every(({deltaMs}) => Math.abs(deltaMs) < 1000));
   });
 
   test('the battle for the lead ends two laps after it was last within 1.5 s', () => {

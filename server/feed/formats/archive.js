@@ -39,7 +39,7 @@ const openTopic = (folder, topic, options) => {
     if (line === RESTARTED) return [line];
     if (line === null) return strays.isHolding() ? strays.flush() : null;
     try {
-      const [offset] = OFFSET.exec(line);
+      const offset = OFFSET.exec(line)[0];
       const time = origin + parseDuration(offset);
       if (time < from || time > to) return [];
       return strays.push(unpack({topic, data: JSON.parse(line.slice(offset.length)), time}));

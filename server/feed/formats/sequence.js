@@ -85,16 +85,22 @@ export const createOrderer = () => {
   let clock = -Infinity;
   const recent = [];
 
-  const isRepeat = message =>
-    !inStep(message.time, clock) || recent.some(seen => isSameMessage(seen, message));
+  const isRepeat = message => {
+    if (!inStep(message.time, clock)) return true;
+    // Most are compared only with the few that share their instant.
+    for (let index = recent.length - 1; recent[index]?.latest >= message.time; index--) {
+      if (isSameMessage(recent[index].message, message)) return true;
+    }
+    return false;
+  };
 
   return message => {
     if (message.time <= clock && isRepeat(message)) return null;
     // A heartbeat overtakes timing, whose own times matter more.
     const overtaking = message.topic === 'Heartbeat' && message.time - clock < LATEST_MS;
     if (!overtaking) clock = Math.max(clock, message.time);
-    recent.push(message);
-    while (recent.length > MOST_RECENT || !inStep(recent[0].time, clock)) recent.shift();
+    recent.push({message, latest: Math.max(message.time, recent.at(-1)?.latest ?? -Infinity)});
+    while (recent.length > MOST_RECENT || !inStep(recent[0].message.time, clock)) recent.shift();
     return message.time === clock ? message : {...message, time: clock};
   };
 };

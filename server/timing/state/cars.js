@@ -101,7 +101,8 @@ export const createCars = sources => {
     else car.log.update(update, {line: car.line, time, part});
     const {position} = car;
     const change = readLine(car, update, message, session);
-    if (car.position !== position || !position || change.isNewLap) order = null;
+    if (car.position !== position || !position || change.isNewLap || update.BestLapTimes)
+      order = null;
     if (session.isRace) followStart(car, update, time);
     if (snapshot || update.BestLapTime || update.BestLapTimes) car.sheet.expire();
     return change;
@@ -126,6 +127,7 @@ export const createCars = sources => {
     const said = course.changes() + control.decisions();
     const named = byCar(data.Lines ?? data.PitTimes).map(([number]) => byNumber.get(number));
     for (const car of snapshot || said !== saidBefore ? all : named) car?.sheet.expire();
+    if (said !== saidBefore) order = null;
     saidBefore = said;
     return NO_LINES;
   };
@@ -134,11 +136,8 @@ export const createCars = sources => {
     /** The cars, and their numbers, in order of number. Each is a new list when a car comes or goes. */
     all: () => all,
     numbers: () => numbers,
-    /** In timing's order. In a race it is kept until a position changes, as every frame needs it. */
-    inOrder: () => {
-      const mayBeStale = !session.isRace || session.chequeredAt !== null;
-      return order && !mayBeStale ? order : (order = inTimingOrder(all, session));
-    },
+    /** In timing's order, which is kept until something may have changed it. */
+    inOrder: () => (order ??= inTimingOrder(all, session)),
 
     push: message => {
       if (!hasStarted && session.isRace && course.startT() !== null) {
@@ -146,7 +145,10 @@ export const createCars = sources => {
         for (const car of all) car.log.startRace();
       }
       const changes = (message.topic === 'TimingData' ? pushTiming : pushOther)(message);
-      if (session.isRace) noteFinishers(all, session, message);
+      if (session.isRace && (session.chequeredAt !== null || session.wasCutShort)) {
+        noteFinishers(all, session, message);
+        order = null;
+      }
       return changes;
     },
   };

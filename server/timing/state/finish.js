@@ -16,9 +16,9 @@ const firstFinishOf = (cars, session) => {
   return hasFinished ? Math.max(first.lineAt, 0) : Infinity;
 };
 
-/** Notes which cars of a race have finished it. */
+/** Notes which cars have finished a race that has had its flag, or was cut short. */
 export const noteFinishers = (cars, session, {time, snapshot}) => {
-  if (cars.length === 0 || (session.chequeredAt === null && !session.wasCutShort)) return;
+  if (cars.length === 0) return;
   const flagAt = firstFinishOf(cars, session);
   for (const car of cars.filter(each => each.finishedAt === null)) {
     const wasRunningAtEnd = session.wasCutShort && car.tookStart && !car.isCalledOut;

@@ -1,4 +1,3 @@
-import {sum} from '../maths.js';
 import {colourOf} from './segments.js';
 
 // The slowest car on a fast lap is about 4% off the best; a lap to warm tyres is over 10% off.
@@ -22,13 +21,13 @@ export const coloursOf = (car, {count}) => {
 };
 
 /**
- * Whether a lap begun at speed is keeping up with the usual `durations` of the mini-sectors. It takes
+ * Whether a lap begun at speed is keeping up with `usualMs(done)`, the usual time so far. It takes
  * more to end a fast lap than to show one, and it ends for good. Call it once for each second.
  */
-export const followFastLap = (car, t, {durations, flagAt, coolsDown}) => {
+export const followFastLap = (car, t, {count, usualMs, flagAt, coolsDown}) => {
   const {way, facts} = car;
   const done = way.miniSector + 1;
-  if (facts.inPit || done < 2 || !(done < durations?.length)) return false;
+  if (facts.inPit || done < 2 || done >= count) return false;
   const startedAt = way.timeAt(way.passed - done);
   if (!(startedAt > facts.pitAt) || startedAt > flagAt) return false;
   const before = car.fastLap?.startedAt === startedAt ? car.fastLap : null;
@@ -37,7 +36,7 @@ export const followFastLap = (car, t, {durations, flagAt, coolsDown}) => {
   if (coolsDown && followsFastLap && done < COASTED_MINI_SECTORS) return false;
 
   const {within, slackMs, crossingsDue} = before ? KEEPS_UP : SETS_OUT;
-  const allowedMs = upTo => sum(durations.slice(0, upTo)) * within + slackMs;
+  const allowedMs = upTo => usualMs(upTo) * within + slackMs;
   const isFast =
     way.passedAt - startedAt <= allowedMs(done) &&
     t - startedAt <= allowedMs(done + crossingsDue) + OVERDUE_MS;

@@ -11,9 +11,9 @@ const CARRIES_ON = 0.5;
 const SMALL_SHARE = 0.015;
 
 /** The usual time of each sector, and of the stretch from its start to each of its crossings. */
-const shapeOf = ({layout: {starts, count}}, durations) => {
+const shapeOf = ({starts, count}, usualMs) => {
   const ends = [starts[1], starts[2], count];
-  const upTo = (sector, done) => sum(durations.slice(starts[sector], done));
+  const upTo = (sector, done) => usualMs(done) - usualMs(starts[sector]);
   return {starts, ends, upTo, sectorsMs: ends.map((end, sector) => upTo(sector, end))};
 };
 
@@ -50,13 +50,7 @@ const expectedLapMs = (elapsedMs, usualElapsedMs, usualLapMs) => {
   return Math.round(elapsedMs + (usualLapMs - usualElapsedMs) * (1 + off - fading));
 };
 
-/**
- * The `heading` of a car on a fast lap, given the `cars` in order and the usual `durations` of
- * the mini-sectors. Null if there is too little to go on.
- */
-export const headingOf = (car, {cars, durations}, field) => {
-  const {session} = field;
-  const shape = shapeOf(field, durations);
+const headingOf = (car, {shape, timed, cutoff}) => {
   const {s1Ms, s2Ms} = car.facts.log.openTimes();
   const doneMs = [s1Ms, s2Ms].filter(Boolean);
   const sector = doneMs.length;
@@ -70,10 +64,6 @@ export const headingOf = (car, {cars, durations}, field) => {
   );
   if (!(lapMs > 0)) return null;
 
-  const timed = cars
-    .filter(({state}) => state !== 'knockedOut')
-    .map(each => ({car: each, best: each.shown.best}))
-    .filter(({best}) => best?.timeMs);
   const rivals = timed.filter(each => each.car !== car);
   const ownMs = Math.min(lapMs, car.shown.best?.timeMs ?? Infinity);
   const gapTo = other =>
@@ -82,6 +72,21 @@ export const headingOf = (car, {cars, durations}, field) => {
     lapMs,
     position: 1 + rivals.filter(({best}) => best.timeMs <= ownMs).length,
     toBestMs: gapTo(timed[0]),
-    toCutMs: gapTo(rivals[session.parts.cutoff() - 1]),
+    toCutMs: gapTo(rivals[cutoff - 1]),
   };
+};
+
+/**
+ * Gives a `heading` to each row that is on a fast lap, unless there is too little to go on.
+ * `usualMs(done)` is the usual time over a lap's first mini-sectors.
+ */
+export const addHeadings = ({cars, rows, usualMs}, {layout, session}) => {
+  if (!rows.some(row => row.onFastLap)) return;
+  const timed = cars
+    .filter(car => car.state !== 'knockedOut' && car.shown.best?.timeMs)
+    .map(car => ({car, best: car.shown.best}));
+  const par = {shape: shapeOf(layout, usualMs), timed, cutoff: session.parts.cutoff()};
+  rows.forEach((row, index) => {
+    if (row.onFastLap) row.heading = headingOf(cars[index], par);
+  });
 };

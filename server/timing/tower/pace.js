@@ -48,6 +48,8 @@ export const createPace = count => {
     /** Milliseconds for each mini-sector, and their sum. Null until a car has been round. */
     durations: null,
     lapMs: null,
+    /** The time taken by the start of each mini-sector, and by the end of the last. */
+    elapsed: null,
 
     /** Where each mini-sector ends, as a share of the lap's time. */
     ends: () => (ends ??= endsOf(pace.durations ?? briskDurations(warmUps))),
@@ -61,6 +63,7 @@ export const createPace = count => {
 
     /** Takes a lap's crossing times from line to line, with NaN for those that were not seen. */
     noteLap: crossedAt => {
+      if (laps.length === KEPT_LAPS && crossedAt.at(-1) - crossedAt[0] >= laps.at(-1).ms) return;
       const seen = crossedAt.slice(1).map((at, index) => at - crossedAt[index]);
       const runs = seen.filter(isRun);
       if (runs.length < count * (1 - MOST_MISSING)) return;
@@ -76,7 +79,8 @@ export const createPace = count => {
       pace.durations = seen.map(
         (_, index) => usualMs('seen', index) ?? usualMs('durations', index),
       );
-      pace.lapMs = sum(pace.durations);
+      pace.lapMs = 0;
+      pace.elapsed = [0, ...pace.durations.map(ms => (pace.lapMs += ms))];
       ends = null;
     },
   };

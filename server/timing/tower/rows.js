@@ -1,6 +1,6 @@
 import {coloursOf, followFastLap} from './fastLap.js';
 import {addBestLapGaps, addRaceGaps} from './gaps.js';
-import {headingOf} from './heading.js';
+import {addHeadings} from './heading.js';
 import {withOvertakes} from './order.js';
 import {lastStartOf} from './lastLaps.js';
 import {bestOf, lastLapMsOf, sectorsOf} from './shownLaps.js';
@@ -78,22 +78,22 @@ const raceRows = (order, t, field) => {
 };
 
 const bestLapRows = (cars, t, field) => {
-  const {session, pace} = field;
+  const {session, pace, layout} = field;
   const rows = cars.map(car => rowOf(car, field));
   addBestLapGaps(
     cars.map(car => car.shown.best),
     rows,
   );
-  if (session.isSuspended()) return rows;
+  if (session.isSuspended() || !pace.elapsed) return rows;
   // The pace is that of the quickest laps of the session, which rain may have put out of reach.
   const slowing = Math.max(1, rows[0]?.bestLapMs / pace.lapMs);
-  const durations = pace.durations?.map(ms => ms * slowing);
+  const usualMs = done => pace.elapsed[Math.min(done, layout.count)] * slowing;
   const coolsDown = session.parts.current !== null;
-  const par = {cars, durations, coolsDown, flagAt: lastStartOf(field.state)};
+  const par = {count: layout.count, usualMs, coolsDown, flagAt: lastStartOf(field.state)};
   rows.forEach((row, index) => {
     row.onFastLap = followFastLap(cars[index], t, par);
-    if (row.onFastLap) row.heading = headingOf(cars[index], par, field);
   });
+  addHeadings({cars, rows, usualMs}, field);
   return rows;
 };
 
