@@ -70,6 +70,8 @@ describe('f1c import', needs('data'), () => {
       const named = stops => stops.map(({driverId, lap}) => `${driverId} ${lap}`).sort();
       assert.equal(PitStop.array().parse(stopsFromFeed).length, 30);
       assert.deepEqual(named(stopsFromFeed), named(official));
+      const stood = stops => named(stops.filter(({stationaryMs}) => stationaryMs > 1500));
+      assert.deepEqual([stood(official).length, stood(official)], [28, stood(stopsFromFeed)]);
     });
   });
 

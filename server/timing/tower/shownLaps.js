@@ -23,7 +23,7 @@ const isWait = visit => Boolean(visit?.inAt) && !isStopLength(visit.outAt - visi
 const lastRaceLapMs = laps => {
   const [before, last] = [laps.at(-2), laps.at(-1)];
   if (!last || last.timeEstimated || last.timeMs > LONGEST_LAP_MS) return null;
-  return isWait(before?.visit) ? null : last.timeMs;
+  return isWait(before?.visit) || isWait(last.visit) ? null : last.timeMs;
 };
 
 const isFlying = lap => lap.timeMs !== null && !lap.pitIn && !lap.pitOut;

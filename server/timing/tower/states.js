@@ -43,16 +43,24 @@ const silenceOf = ({way, facts}, t) =>
 
 const isCalledAndSilent = (car, t) => car.facts.isCalledOut && silenceOf(car, t) > SILENT_MS;
 
-/** Under a red flag, and until the restart has emptied it, cars wait in the lane for any time. */
-const hasGoneToGarage = (car, t, session) =>
-  isCalledAndSilent(car, t) ||
-  (!session.isSuspended() &&
+/**
+ * Under a red flag, and until the restart has emptied the lane, cars wait in it for any time, and
+ * timing may call them stopped.
+ */
+const hasGoneToGarage = (car, t, {session, layout, movedAt}) => {
+  if (car.facts.line.Retired === true && silenceOf(car, t) > SILENT_MS) return true;
+  const isRaceOn = !session.isSuspended() && (layout.count === 0 || t - movedAt < SILENT_MS);
+  return (
+    (isRaceOn || session.phase === 'final') &&
     t - car.facts.pitAt > INTO_GARAGE_MS &&
-    t - session.resumedAt > LEAVES_PITS_WITHIN_MS);
+    t - session.resumedAt > LEAVES_PITS_WITHIN_MS
+  );
+};
 
 /** A car in its garage may be mended, whatever timing calls it, so it is out only when that is too late. */
-const stateInPit = (car, {t, leaderLaps}, {session}) => {
-  if (hasGoneToGarage(car, t, session)) car.garagedOnLap ??= leaderLaps;
+const stateInPit = (car, {t, leaderLaps}, field) => {
+  const {session} = field;
+  if (hasGoneToGarage(car, t, field)) car.garagedOnLap ??= leaderLaps;
   if (car.garagedOnLap === null) return 'running';
   const isOver = session.chequeredAt !== null || session.phase === 'final';
   return isOver || leaderLaps - car.garagedOnLap >= GARAGED_FOR_GOOD_LAPS ? 'retired' : 'stopped';

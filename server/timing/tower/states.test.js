@@ -57,3 +57,22 @@ test('when a suspended race is not resumed, the cars waiting in the lane have fi
     'retired',
   ]);
 });
+
+test('cars that wait in the lane through a red flag are still running, and make no stop', () => {
+  const cars = field(1.95);
+  const waits = cars.map(({number}) => [
+    timing(120 + number, {InPit: true, NumberOfPitStops: 1}, number),
+    timing(128 + number, {NumberOfLaps: 2}, number),
+    timing(200, {Stopped: true}, number),
+    timing(700 + number, {InPit: false, Stopped: false}, number),
+  ]);
+  const flags = [
+    [100, '5'],
+    [400, '1'],
+  ].map(([seconds, Status]) => sent(seconds, 'TrackStatus', {Status}));
+  for (const statuses of [[], [status(100, 'Aborted'), status(690, 'Started')]]) {
+    const {at} = watched('Race', [raced(cars), waits, flags, statuses, heartbeats(710)]);
+    const shown = [390, 680, 700, 710].map(seconds => carIn(at(seconds), 2));
+    assert.deepEqual(columns(shown, 'state', 'stops'), Array(4).fill(['running', 0]));
+  }
+});
