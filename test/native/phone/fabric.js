@@ -4,6 +4,7 @@
  * the views whose place changed are told, as on a phone.
  */
 const PRIORITIES = {Default: 0, Discrete: 1, Continuous: 2, Idle: 3};
+const VIEW = Symbol('view');
 const PAGER_COMMANDS = ['setPage', 'setPageWithoutAnimation'];
 
 export const isSheet = view => view.name.endsWith('ModalHostView');
@@ -11,7 +12,6 @@ export const textOf = view => view.props.text ?? view.children.map(textOf).join(
 
 /** `layOut(views)` gives, or promises, `[tag, frame]` for the views that it has placed anew. */
 export const installFabric = ({app, layOut, insets}) => {
-  const viewOf = new WeakMap();
   const fibers = new Map();
   const names = new Map();
   const listening = new Set();
@@ -20,13 +20,14 @@ export const installFabric = ({app, layOut, insets}) => {
 
   // What React holds. It has the tag, which is how Reanimated's copy of it names the view.
   const handleOf = view => {
-    const handle = Object.assign(new app.global.Object(), {tag: view.tag});
-    viewOf.set(handle, view);
+    const handle = new app.global.Object();
+    handle.tag = view.tag;
+    handle[VIEW] = view;
     if (view.props.onLayout) listening.add(view.tag);
     return handle;
   };
   const clone = (handle, {props, children}) => {
-    const view = viewOf.get(handle);
+    const view = handle[VIEW];
     // On iOS a modal is removed only once the system says that it has gone.
     if (isSheet(view) && props?.visible === false) fabric.fire(view.tag, 'topDismiss', {});
     return handleOf({
@@ -63,9 +64,9 @@ export const installFabric = ({app, layOut, insets}) => {
     cloneNodeWithNewProps: (handle, props) => clone(handle, {props}),
     cloneNodeWithNewChildren: handle => clone(handle, {children: []}),
     cloneNodeWithNewChildrenAndProps: (handle, props) => clone(handle, {props, children: []}),
-    appendChild: (parent, child) => viewOf.get(parent).children.push(viewOf.get(child)),
+    appendChild: (parent, child) => parent[VIEW].children.push(child[VIEW]),
     createChildSet: () => [],
-    appendChildToSet: (set, child) => set.push(viewOf.get(child)),
+    appendChildToSet: (set, child) => set.push(child[VIEW]),
     completeRoot: (_root, views) => {
       fabric.views = views;
       fabric.commits++;

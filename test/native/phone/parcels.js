@@ -2,15 +2,16 @@
  * How values cross between the runtimes, as react-native-worklets' C++ has it. A value is packed
  * into a parcel, a function that makes its copy in a given runtime. JavaScript holds a handle to it.
  */
-const parcels = new WeakMap();
+const PARCEL = Symbol('parcel');
 
 /** Makes `handle`, or else a new object, stand for `parcel`. */
 export const handleOf = (parcel, handle = {}) => {
-  parcels.set(handle, parcel);
-  return Object.assign(handle, {__serializableRef: true});
+  handle[PARCEL] = parcel;
+  handle.__serializableRef = true;
+  return handle;
 };
 
-export const parcelOf = handle => parcels.get(handle);
+export const parcelOf = handle => handle[PARCEL];
 export const unpack = (handle, runtime) => parcelOf(handle)(runtime);
 
 /** A parcel that gives each runtime the same copy every time. */
