@@ -1,5 +1,6 @@
 import {useCallback, useEffect, useMemo} from 'react';
 import {useDerivedValue, useFrameCallback, useSharedValue} from 'react-native-reanimated';
+import {scheduleOnUI} from 'react-native-worklets';
 import {useFocusEffect} from '@react-navigation/native';
 import {usePlayer} from '../../../hooks/usePlayback';
 import {watchStore} from '../../../store';
@@ -61,13 +62,18 @@ export const useMapScene = ({
 
   useFocusEffect(
     useCallback(() => {
+      // A motion crosses as text: as objects, each of its hundreds of values would be a native call.
+      const receive = (text, count) => {
+        'worklet';
+        motion.set(JSON.parse(text));
+        stirs.set(count);
+      };
       const stopWatching = watchStore(
         state => selectPlayback(state, source).motion,
         next => {
           // While frames are awaited the last motion runs out, and the camera still answers.
           if (!(next?.frames.length > 0)) return;
-          motion.set(motionForMap(next, ghost));
-          stirs.set(++stirCount);
+          scheduleOnUI(receive, JSON.stringify(motionForMap(next, ghost)), ++stirCount);
         },
       );
       animation.setActive(true);
