@@ -15,7 +15,8 @@ export const useMomentText = ({sessionId, type, roster}) => {
         const {driverId, name} = entryOf({roster}, number);
         return drivers?.find(({id}) => id === driverId)?.lastName ?? name;
       };
-      const {title, details} = momentText(moment, {t, type, nameOf});
+      const codeOf = number => entryOf({roster}, number).code;
+      const {title, details} = momentText(moment, {t, type, nameOf, codeOf});
       const when = moment.lap
         ? t('live.lapNumber', {lap: moment.lap})
         : formatDate(moment.t, 'time');

@@ -14,13 +14,16 @@ import {AppText} from '../AppText';
 import {HeaderRow} from '../PageHeader';
 import {StatusPill} from '../StatusPill';
 
+// Home's hero, which stays mounted under Live, has the same parts without these.
+const TEST_IDS = {progress: 'progress', flag: 'flag'};
+
 /** Which session this is, how far it has got and its flag. */
 export const LiveHeader = memo(
   ({timeline, frame, replay, back}) => (
     <HeaderRow back={back} style={styles.header}>
       <View style={styles.texts}>
         <Title {...{timeline, replay}} provisional={isProvisional(timeline, frame)} />
-        <Progress timeline={timeline} frame={frame} />
+        <Progress {...{timeline, frame}} testIDs={TEST_IDS} />
       </View>
     </HeaderRow>
   ),
@@ -34,21 +37,30 @@ const shownOf = ({timeline, frame, replay}) => {
 };
 
 /** The lap or the clock, and the flag. */
-export const Progress = ({timeline, frame}) => (
+export const Progress = ({timeline, frame, testIDs}) => (
   <View style={styles.progress}>
     {isRace(timeline.type) ? (
-      <LapCounter lap={frame.lap} total={frame.totalLaps} />
+      <LapCounter lap={frame.lap} total={frame.totalLaps} testID={testIDs?.progress} />
     ) : (
-      <Clock part={partName(timeline, frame)} remainingMs={frame.remainingMs} />
+      <Clock
+        part={partName(timeline, frame)}
+        remainingMs={frame.remainingMs}
+        testID={testIDs?.progress}
+      />
     )}
-    <FlagPill {...statusOf(frame)} />
+    <FlagPill {...statusOf(frame)} testID={testIDs?.flag} />
   </View>
 );
 
-export const FlagPill = memo(({name, colour}) => {
+export const FlagPill = memo(({name, colour, testID}) => {
   const {t} = useTranslation();
   return (
-    <StatusPill testID="flag" aria-live="polite" label={t(`liveStatus.${name}`)} colour={colour} />
+    <StatusPill
+      testID={testID}
+      aria-live="polite"
+      label={t(`liveStatus.${name}`)}
+      colour={colour}
+    />
   );
 });
 
@@ -74,9 +86,9 @@ const Title = memo(({timeline, replay, provisional}) => {
   );
 });
 
-const LapCounter = memo(({lap, total}) => {
+const LapCounter = memo(({lap, total, testID}) => {
   const {t} = useTranslation();
-  const around = {before: t('live.lap'), after: total && `/ ${total}`};
+  const around = {testID, before: t('live.lap'), after: total && `/ ${total}`};
   if (lap === null) {
     const label = total ? t('result.laps', {count: total}) : t('liveStatus.notStarted');
     return <Figure label={label} value={NO_VALUE} {...around} />;
@@ -86,14 +98,21 @@ const LapCounter = memo(({lap, total}) => {
   return <Figure label={label} value={shown} {...around} />;
 });
 
-const Clock = ({part, remainingMs}) => {
+const Clock = ({part, remainingMs, testID}) => {
   const {t} = useTranslation();
   const time = remainingMs === null ? NO_VALUE : formatClock(remainingMs);
-  return <Figure label={spoken(part, t('live.timeLeft', {time}))} before={part} value={time} />;
+  return (
+    <Figure
+      label={spoken(part, t('live.timeLeft', {time}))}
+      testID={testID}
+      before={part}
+      value={time}
+    />
+  );
 };
 
-const Figure = ({label, before, value, after}) => (
-  <View testID="progress" accessible role="group" aria-label={label} style={styles.figure}>
+const Figure = ({label, before, value, after, testID}) => (
+  <View testID={testID} accessible role="group" aria-label={label} style={styles.figure}>
     {before && (
       <AppText variant="button" colour="muted">
         {before}

@@ -30,7 +30,7 @@ test.each(LOCALES)('every kind, reason and penalty has whole words in %s', local
     ...FLAG_CAUSES.map(cause => at(0, 'flag', {...facts, cause})),
     ...PENALTIES.map(penalty => at(0, 'penalty', {...facts, penalty, penaltyMs: 5000})),
   ];
-  const session = {t: i18n.getFixedT(locale), type: 'Q', nameOf: number => `Car${number}`};
+  const session = {t: i18n.getFixedT(locale), type: 'Q', nameOf: String, codeOf: String};
   for (const moment of moments) {
     const {title, details} = momentText(moment, session);
     expect(title).toBeTruthy();

@@ -74,9 +74,9 @@ const WORDINGS = {
   ],
   rain: ({raining}, {t}) => [t(raining ? 'moments.raining' : 'moments.dry')],
   partStart: ({part}, {t, type}) => [t('moments.partStart', {part: `${type}${part}`})],
-  partEnd: ({part}, {t, type, names}) => [
+  partEnd: ({part, numbers}, {t, type, codeOf}) => [
     t('moments.partEnd', {part: `${type}${part}`}),
-    names.length > 0 && t('moments.knockedOut', {names: spoken(...names)}),
+    numbers.length > 0 && t('moments.knockedOut', {names: spoken(...numbers.map(codeOf))}),
   ],
   finish: (moment, {t, type, name, names}) => [
     name ? t(isRace(type) ? 'moments.first' : 'moments.fastest', {name}) : t('liveStatus.finished'),
@@ -110,11 +110,19 @@ const WORDINGS = {
 export const isWorded = ({kind, topic}) =>
   kind in WORDINGS && (kind !== 'notice' || NOTICE_TOPICS.includes(topic));
 
-/** A moment's `{title, details}`, in a session of that `type`. `nameOf` takes a car's number. */
-export const momentText = (moment, {t, type, nameOf}) => {
+/** A moment's `{title, details}`, in a session of that `type`. `nameOf` and `codeOf` take a car's number. */
+export const momentText = (moment, {t, type, nameOf, codeOf}) => {
   const names = moment.numbers.map(nameOf);
   const about = what => (names.length ? t('moments.about', {names: spoken(...names), what}) : what);
   const [name, other] = names;
-  const [title, ...details] = WORDINGS[moment.kind](moment, {t, type, names, name, other, about});
+  const [title, ...details] = WORDINGS[moment.kind](moment, {
+    t,
+    type,
+    names,
+    name,
+    other,
+    about,
+    codeOf,
+  });
   return {title, details: details.filter(Boolean)};
 };

@@ -131,6 +131,6 @@ const Contest = ({title, figure, cars}) => (
 
 const styles = StyleSheet.create({
   line: {flexDirection: 'row', justifyContent: 'space-between', gap: space.s},
-  cars: {flexDirection: 'row', gap: 6},
+  cars: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 5},
   code: {...fonts.heavy, paddingLeft: 3, borderLeftWidth: 3},
 });

@@ -71,7 +71,7 @@ const FastLap = memo(
         </View>
         <View style={styles.line}>
           <TowerText variant="small" colour="muted" style={styles.sectors}>
-            {sectorsOf(row).slice(0, 2).map(timeText).join('   ')}
+            {sectorsOf(row).slice(0, 2).map(timeText).join('  ')}
           </TowerText>
           <TowerText variant="small" colour="muted">
             {gap && aim}
@@ -84,7 +84,7 @@ const FastLap = memo(
 );
 
 const styles = StyleSheet.create({
-  line: {flexDirection: 'row', alignItems: 'baseline', gap: space.s},
+  line: {flexDirection: 'row', alignItems: 'baseline', gap: space.xs},
   code: {...fonts.heavy, paddingLeft: 3, borderLeftWidth: 3},
   place: {...fonts.heavy, flexGrow: 1},
   gap: fonts.bold,

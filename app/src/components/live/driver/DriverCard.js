@@ -44,7 +44,9 @@ export const DriverCard = ({row, rows, timeline, frame, outlook, onChoose, onFol
   const stewards = stewardsTexts(row, t);
   const head = (
     <>
-      <TowerText variant="section">{t('home.position', {position: row.position})}</TowerText>
+      <TowerText variant="section" style={styles.position}>
+        {t('home.position', {position: row.position})}
+      </TowerText>
       <TowerText variant="value" style={[styles.name, {borderColor: row.colour}]}>
         {row.name}
       </TowerText>
@@ -146,6 +148,7 @@ const ThisLap = ({row, part, t}) => (
 );
 
 const styles = StyleSheet.create({
+  position: {flexShrink: 0},
   name: {...fonts.bold, flex: 1, paddingLeft: 6, borderLeftWidth: 3},
   line: {flexDirection: 'row', alignItems: 'center', gap: space.s},
   story: {flex: 1, fontSize: 11},

@@ -13,7 +13,7 @@ import {TowerRow} from './TowerRow';
 import {useTowerScale} from './TowerText';
 
 /** The tower's width with a figure and a tyre for each car, and with the tyre's age as well. */
-export const NARROWEST = 164;
+export const NARROWEST = 168;
 export const NARROW = 180;
 const NAME_WIDTH = 96;
 const ROW_HEIGHT = 24;
