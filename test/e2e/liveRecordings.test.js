@@ -142,7 +142,7 @@ describe('Live, Battle and Watch, on real recordings', needs('data', 'chromium')
   test("Verstappen's 10 s in the 2025 Miami sprint cost him 4th, and are not counted twice", async () => {
     page = await openPreview(browser, backend.url);
     await openWatch(page, 'Miami', '2025-miami-sprint');
-    await scrubTo(page, 0.83);
+    await scrubTo(page, 0.78);
     await page.getByLabel(/^P4, Max Verstappen, .*10 s penalty, P1\d with penalties/).waitFor();
     const rows = await watchTheEnd();
     assert.match(rows[16].label, /^P17, Max Verstappen, .*P17 with penalties/);

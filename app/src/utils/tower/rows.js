@@ -79,13 +79,20 @@ export const provisionalOrder = (frame, timeline) => {
 };
 
 /** `order` is the race's with penalties applied, and has no car outside races. */
-const stewardsFacts = ({stage = null, penalties = []} = {}, number, order) => {
+const stewardsFacts = (
+  {stage = null, penalties = []} = {},
+  {number, state},
+  order,
+  isAnyRunning,
+) => {
   const owed = order.includes(number) ? penalties : [];
+  // Timing moves a finisher down one place at a time, as the others come home.
+  const hasPlace = owed.length > 0 && !(state === 'finished' && isAnyRunning);
   return {
     stage,
     penalty: owed.length ? (owed.find(({penalty}) => penalty !== 'time') ?? owed[0]).penalty : null,
     penaltyMs: addedMs(owed),
-    appliedPosition: owed.length ? order.indexOf(number) + 1 : null,
+    appliedPosition: hasPlace ? order.indexOf(number) + 1 : null,
   };
 };
 
@@ -98,6 +105,7 @@ export const towerRows = (frame, timeline) => {
   const stewards = stewardsOf(timeline);
   const isAnyPenalised = [...stewards.values()].some(({penalties}) => penalties.length > 0);
   const order = race && isAnyPenalised ? provisionalOrder(frame, timeline) : [];
+  const isAnyRunning = racing.some(({state}) => state === 'running');
   const cutoff = frame.cutoff ?? Infinity;
 
   return frame.cars.map((car, index) => {
@@ -131,7 +139,7 @@ export const towerRows = (frame, timeline) => {
     };
     return Object.assign(
       row,
-      stewardsFacts(stewards.get(car.number), car.number, order),
+      stewardsFacts(stewards.get(car.number), car, order, isAnyRunning),
       race ? raceFacts(car, racing[racing.indexOf(car) - 1]) : lapFacts(car, isAtRisk, cutoff),
     );
   });

@@ -39,7 +39,7 @@ export const headingText = ({headingFor}, t) =>
 export const stewardsTexts = ({penalty, penaltyMs, appliedPosition, stage}, t) =>
   [
     penalty && penaltyText({penalty, penaltyMs}, t),
-    penalty && t('stewards.applied', {position: appliedPosition}),
+    appliedPosition && t('stewards.applied', {position: appliedPosition}),
     stage && stageText(stage, t),
   ].filter(Boolean);
 

@@ -20,7 +20,7 @@ export const Penalties = ({rows, strip, t}) => (
         <TowerText style={styles.bold}>{row.code}</TowerText>
         <Mark {...markOf(row, t)} />
         <TowerText colour="warning" style={styles.bold}>
-          {` → ${t('home.position', {position: row.appliedPosition})}`}
+          {row.appliedPosition && ` → ${t('home.position', {position: row.appliedPosition})}`}
         </TowerText>
       </View>
     ))}
