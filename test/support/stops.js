@@ -29,11 +29,13 @@ const walksIn = text => {
   const back = tap(button(text.common.back));
   const close = [tap(button(text.common.close)), sheetGone];
   const answer = [tap(id('quiz-answer')), tap(id('quiz-next'))];
-  const detail = sessionId => [
+  const viewOf = label => [label, tap(role('radio', label))];
+  const detail = (sessionId, views = {}) => [
     [`Results of ${sessionId}`, tap(id(sessionId))],
-    ...['laps', 'sectors', 'pits', 'telemetry'].map(tab => [
-      `The ${tab} of ${sessionId}`,
-      tap(role('tab', text.detail[tab])),
+    ...(views.results ?? []).map(viewOf),
+    ...['laps', 'sectors', 'pits', 'telemetry'].flatMap(tab => [
+      [`The ${tab} of ${sessionId}`, tap(role('tab', text.detail[tab]))],
+      ...(views[tab] ?? []).map(viewOf),
     ]),
     [null, tap(role('tab', text.home.results))],
   ];
@@ -80,7 +82,12 @@ const walksIn = text => {
       ['Go to', tap(button(text.watch.goTo))],
       ['Match TV', tap(button(text.watch.match))],
       [null, close, back, back, tap(button(text.agenda.round.replace('{{round}}', '2')))],
-      ...detail('2026-china-race'),
+      ...detail('2026-china-race', {
+        results: [text.grid.title],
+        laps: [text.pace.gaps, text.pace.pace],
+        pits: [text.pits.stationary],
+        telemetry: [text.telemetry.traps],
+      }),
       ['Standings', back, tap(button(text.more.standings))],
       [
         "A driver's season",
