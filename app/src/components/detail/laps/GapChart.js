@@ -1,4 +1,5 @@
 import {useMemo} from 'react';
+import {useWindowDimensions} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import {formatDelta} from '../../../../../core/times';
 import {SECOND_MS} from '../../../constants/time';
@@ -13,12 +14,15 @@ import {EndNames} from './EndNames';
 import {RaceChart} from './RaceChart';
 
 const HEIGHT = 340;
+// The page's header and tabs and the chart's title, which a phone on its side must also hold.
+const ROOM_ABOVE = 150;
 const LEAST_REACH_S = 5;
 const HEADROOM = 1.1;
 
 /** Each car's gap to the leader lap by lap, scaled to hold the drivers who are picked out. */
 export const GapChart = ({laps, drivers, onPick}) => {
   const {t} = useTranslation();
+  const screen = useWindowDimensions();
   const {flags} = useSessionHeader(useSessionScope().session);
   const series = useMemo(() => gapLines(laps, flags), [laps, flags]);
   const lines = useMemo(() => styledLines(series, drivers), [series, drivers]);
@@ -34,7 +38,7 @@ export const GapChart = ({laps, drivers, onPick}) => {
       textOf={({y}) => formatDelta(y, 1)}
       title={t('pace.gapTitle')}
       label={t('pace.gapChart')}
-      height={HEIGHT}
+      height={Math.min(HEIGHT, screen.height - ROOM_ABOVE)}
       y={{
         from: reachS * SECOND_MS,
         to: 0,

@@ -1,12 +1,15 @@
 import {memo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
+import {isRace} from '../../../../../core/sessions';
+import {useLaps} from '../../../hooks/useLaps';
 import {usePits} from '../../../hooks/usePits';
 import {space} from '../../../theme';
 import {dotted} from '../../../utils/phrases';
 import {AppText} from '../../AppText';
 import {QueryView} from '../../QueryView';
 import {SegmentedControl} from '../../SegmentedControl';
+import {CoverageNotice} from '../CoverageNotice';
 import {NothingYet} from '../NothingYet';
 import {useSessionScope} from '../SessionScope';
 import {SessionScroll} from '../SessionScroll';
@@ -15,9 +18,14 @@ import {StopRanking} from './StopRanking';
 import {Strategies} from './Strategies';
 
 export const PitsTab = memo(() => {
-  const pits = usePits(useSessionScope().session);
+  const {session} = useSessionScope();
+  const pits = usePits(session);
+  // An official race result comes with all the stops, however little was recorded.
+  const isFromTiming = !isRace(session.type) || session.resultSource !== 'official';
+  const {data: laps} = useLaps(session, {enabled: isFromTiming});
   return (
     <SessionScroll>
+      {isFromTiming && laps?.length > 0 && <CoverageNotice laps={laps} />}
       <QueryView query={pits.stops}>
         {stops => (
           <QueryView query={pits.stints} ageless>

@@ -55,7 +55,7 @@ export const SessionCard = () => {
         <TrackOutline outline={circuit?.outline} strokeWidth={2.5} style={styles.outline} />
       </View>
       {state === 'scheduled' && startUtc && <Countdown to={startOf(session)} />}
-      {state === 'scheduled' && <CircuitFacts />}
+      {!session.resultSource && !recorded && <CircuitFacts />}
     </View>
   );
 };
