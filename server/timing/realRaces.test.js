@@ -208,6 +208,13 @@ recording('2026-austria-race.ndjson', run => {
     );
   });
 
+  test('a new set that the feed is slow to name is unknown, and not the old one', () => {
+    const compounds = ['13:52:00', '13:56:00', '13:58:00'].map(
+      time => carIn(run.at(time), 6).compound,
+    );
+    assert.deepEqual(compounds, ['medium', null, 'hard']);
+  });
+
   test('the race time is right, though the flag is signalled late', () =>
     assertTimeIsNear(run, '2026-austria'));
 });

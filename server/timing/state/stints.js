@@ -86,14 +86,16 @@ const placeRuns = (runs, laps) => {
 
 /**
  * One car's sets of tyres, the one it is on included, from the feed's list of runs as it now stands:
- * the feed rewrites that list as it corrects itself. A set `isPending` while the car is on its
- * out-lap and the feed has yet to name it. `laps` is `{outLaps, unseenLaps, lastLap, currentLap}`.
+ * the feed rewrites that list as it corrects itself. A set `isPending` while the feed has yet to
+ * name it, which in a race can take several laps. `laps` is `{outLaps, unseenLaps, lastLap, currentLap}`.
  */
-export const stintsOf = (sent, laps) => {
+export const stintsOf = (sent, laps, {isRace} = {}) => {
   const listed = runsOf(sent);
   if (listed.length === 0) return [];
-  const isPending = run => run.compound === null && run.fromLap > laps.lastLap;
-  return placeRuns(withoutUnused(listed, laps), laps)
+  const placed = placeRuns(withoutUnused(listed, laps), laps);
+  const isPending = run =>
+    run.compound === null && (run.fromLap > laps.lastLap || (isRace && run === placed.at(-1)));
+  return placed
     .filter(run => run.fromLap <= laps.currentLap)
     .filter((run, index, runs) => index === 0 || isPending(run) || !isSameSet(run, runs[index - 1]))
     .map(run => {
