@@ -2,7 +2,8 @@
 import {eventIdOf, seasonOf, SESSION_TYPES, sessionIdOf} from '../../core/sessions.js';
 import {Refusal} from '../errors.js';
 import {slugOf} from './names.js';
-import {eventFromFeed, localDateOf, sessionTypeOf} from './sessionInfo.js';
+import {eventFromFeed, sessionTypeOf} from './sessionInfo.js';
+import {localDateOf} from './sessionStart.js';
 import {seasonEventRows} from './sessionRows.js';
 import {dateOf, DAY_MS} from './sessionState.js';
 

@@ -1,12 +1,9 @@
 /* Reads the feed's SessionInfo, any part of which may be missing. */
 import {z} from 'zod';
-import {parseDuration} from '../../core/times.js';
 import {eventIdFor} from './dataset.js';
 import {circuitNamed, grandPrixIdOf, grandPrixNameOf, slugOf} from './names.js';
+import {textOf} from './sessionStart.js';
 import {addDays} from './sessionState.js';
-
-const LocalTime = z.iso.datetime({local: true});
-const textOf = value => (typeof value === 'string' && value.trim()) || null;
 
 /** One of SESSION_TYPES, or null for a test day or anything else. */
 export const sessionTypeOf = info => {
@@ -20,20 +17,6 @@ export const sessionTypeOf = info => {
   if (name === 'race') return 'Race';
   const practice = /practice-([123])\b/.exec(`${name}-${info?.Number}`);
   return practice && `FP${practice[1]}`;
-};
-
-const localStartOf = info => LocalTime.safeParse(textOf(info?.StartDate)?.slice(0, 19)).data;
-
-/** The session's date at the circuit, or null. */
-export const localDateOf = info => localStartOf(info)?.slice(0, 10) ?? null;
-
-/** The scheduled start as an instant, or null. The feed gives local time and its offset. */
-export const startUtcOf = info => {
-  const offset = textOf(info?.GmtOffset) ?? '';
-  const offsetMs = parseDuration(offset.replace(/^[+-]/, ''));
-  if (!localStartOf(info) || offsetMs === null) return null;
-  const sign = offset.startsWith('-') ? -1 : 1;
-  return new Date(Date.parse(`${localStartOf(info)}Z`) - sign * offsetMs).toISOString();
 };
 
 /** The archive's path holds the race's date; without it, a race to come is on the Sunday. */

@@ -1,5 +1,6 @@
 import {Refusal} from '../../errors.js';
-import {localDateOf, sessionTypeOf} from '../../season/sessionInfo.js';
+import {sessionTypeOf} from '../../season/sessionInfo.js';
+import {localDateOf} from '../../season/sessionStart.js';
 
 /** Whether a feed's `SessionInfo` is enough to find its session by. */
 export const namesItself = info =>

@@ -2,7 +2,7 @@
 import {statSync} from 'node:fs';
 import {join} from 'node:path';
 import {parseDuration} from '../../../core/times.js';
-import {startUtcOf} from '../../season/sessionInfo.js';
+import {startUtcOf} from '../../season/sessionStart.js';
 import {parseUtc} from '../../timing/values.js';
 import {createStrayFilter} from './sequence.js';
 import {drain, oneByOne, openLines, RESTARTED} from './lines.js';

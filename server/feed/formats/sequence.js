@@ -4,7 +4,7 @@
  */
 import {isDeepStrictEqual} from 'node:util';
 import {LIMITS} from '../../limits.js';
-import {startUtcOf} from '../../season/sessionInfo.js';
+import {startUtcOf} from '../../season/sessionStart.js';
 
 // A living feed sends a heartbeat every 15 s, and no message comes more than about 4 s late.
 const IN_STEP_MS = 20_000;

@@ -3,7 +3,7 @@ import {calendarOf, readF1db} from '../../season/f1db/index.js';
 import {discover} from './discover.js';
 import {storeImport} from './storeImport.js';
 import {locate, nameless, namesItself, notThatSession} from '../client/naming.js';
-import {processInParallel} from '../processing/processRecording.js';
+import {processInParallel} from '../processing/inParallel.js';
 
 /** Leaves out the recordings that nothing names, unless that would leave one asked for undone. */
 const nameable = ({checkouts, recordings}, {sessionId, progress}) => {

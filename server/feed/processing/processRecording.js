@@ -1,5 +1,3 @@
-import {once} from 'node:events';
-import {Worker} from 'node:worker_threads';
 import {Refusal} from '../../errors.js';
 import {LIMITS} from '../../limits.js';
 import {learnTrack} from '../../timing/engine.js';
@@ -37,12 +35,14 @@ const journalOf = messages => {
 /**
  * Runs a whole recording through the engine, and returns the input of operation `recording.save`.
  * `located` is the answer of `season.locate`, and `name` is what to call it in a refusal.
- * Unless `learn` is false, its first laps are read beforehand for the shape of the track.
+ * Unless `learn` is false, its first laps are read beforehand for the shape of the track, of which
+ * `onTrack` is told.
  */
 export const processRecording = recording => {
-  const {info, messages, located, learn = true, name = 'The recording'} = recording;
+  const {info, messages, located, learn = true, onTrack, name = 'The recording'} = recording;
   const {opening, all} = readAhead(messages);
   const track = learn ? learnTrack({...located, messages: opening}) : located.track;
+  onTrack?.(track);
   const run = startRun({...located, track});
   let firstTime;
   for (const message of all) {
@@ -66,26 +66,4 @@ export const processRecording = recording => {
     outcome: run.outcome(),
     journal: run.isFinal() ? null : journalOf(messages),
   };
-};
-
-/**
- * As `processRecording`, for one of `readRecordings`, giving `{input, skipped}`. Car data is a third
- * of the work and frames do not need it, so another thread cuts it into laps meanwhile.
- */
-export const processInParallel = async (recording, settings) => {
-  const processHere = () => processRecording({...settings, messages: recording.withoutCarData});
-  if (!recording.hasCarData) return {input: processHere(), skipped: recording.skipped()};
-
-  const {type, track} = settings.located;
-  const worker = new Worker(new URL('./telemetryWorker.js', import.meta.url), {
-    workerData: {source: recording.source, type},
-  });
-  try {
-    const input = processHere();
-    worker.postMessage((input.head.track ?? track)?.lengthM ?? null);
-    const [{telemetry, skipped}] = await once(worker, 'message');
-    return {input: {...input, telemetry}, skipped: recording.skipped() + skipped};
-  } finally {
-    await worker.terminate();
-  }
 };

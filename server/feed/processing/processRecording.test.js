@@ -5,7 +5,8 @@ import {messagesAt, readRecording, recorderPath} from '../../../test/support/fee
 import {needs} from '../../../test/support/needs.js';
 import {LIMITS} from '../../limits.js';
 import {RecordingInput} from '../../recordings/inputs.js';
-import {processInParallel, processRecording} from './processRecording.js';
+import {processInParallel} from './inParallel.js';
+import {processRecording} from './processRecording.js';
 
 const MONACO = recorderPath('signalr-2023-monaco-practice-2.txt');
 const ODD_VALUES = [null, true, '', 'x', -1, 0.5, 1e300, '9'.repeat(30), [], {}, [null], {0: null}];

@@ -7,7 +7,7 @@ import {messagesFrom} from '../sources/messagesFrom.js';
  * many lines of car data were `skipped`. Timing is read first: a feed opens up to an hour before
  * any lap, and the samples of that hour need not be unpacked.
  */
-export const readRecords = (source, type) => {
+export const readRecords = (source, type, positions) => {
   const {records, push, finish} = createRecorder(type);
   for (const message of messagesFrom(source, {topics: MERGED_TOPICS})) push(message);
   finish();
@@ -18,6 +18,6 @@ export const readRecords = (source, type) => {
     for (const message of messagesFrom(source, {...span, ...options})) records.pushSamples(message);
   };
   addSamples({topics: ['CarData.z'], onSkip: () => skipped++});
-  addSamples({topics: ['Position.z']});
+  addSamples({topics: ['Position.z'], positions});
   return {records, skipped};
 };

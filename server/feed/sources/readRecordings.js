@@ -18,6 +18,8 @@ import {
 import {createSessionSplitter, createStrayFilter} from '../formats/sequence.js';
 import {messagesFrom} from './messagesFrom.js';
 
+const WITHOUT_CAR_DATA = [...MERGED_TOPICS, 'Position.z'];
+
 /** The path's `fs.Stats`, or a refusal if it cannot be a recording. */
 export const statRecording = path => {
   let stats;
@@ -38,10 +40,10 @@ export const infoAfter = (info, {topic, data, snapshot}) =>
 
 const recordingOf = (source, {infos, has, skippedLines = 0}) => {
   let skipped = 0;
-  const messagesIn = topics => ({
+  const messagesIn = (topics, positions) => ({
     [Symbol.iterator]: () => {
       skipped = 0;
-      return messagesFrom(source, {topics, onSkip: () => skipped++});
+      return messagesFrom(source, {topics, positions, onSkip: () => skipped++});
     },
   });
   return {
@@ -51,7 +53,8 @@ const recordingOf = (source, {infos, has, skippedLines = 0}) => {
     hasPositions: has('Position.z'),
     hasCarData: has('CarData.z'),
     messages: messagesIn(FEED_TOPICS),
-    withoutCarData: messagesIn([...MERGED_TOPICS, 'Position.z']),
+    withoutCarData: messagesIn(WITHOUT_CAR_DATA),
+    withPositionsFrom: positions => messagesIn(WITHOUT_CAR_DATA, positions),
     skipped: () => skippedLines + skipped,
   };
 };
