@@ -6,14 +6,18 @@ import {useSessionScope} from '../SessionScope';
 
 const SPRINT_TYPES = ['SQ', 'Sprint'];
 
+// In German, "5.281 km" would be five thousand kilometres.
+const kilometres = (metres, language) =>
+  (metres / 1000).toLocaleString(language, {minimumFractionDigits: 3});
+
 /** The circuit's length and turns, and the laps of the race that the session leads to. */
 export const CircuitFacts = () => {
-  const {t} = useTranslation();
+  const {t, i18n} = useTranslation();
   const {border} = usePalette();
   const {event, session} = useSessionScope();
   const {lengthM, turns, laps, sprintLaps} = event;
   const facts = [
-    [t('circuit.length'), lengthM && t('circuit.km', {km: (lengthM / 1000).toFixed(3)})],
+    [t('circuit.length'), lengthM && t('circuit.km', {km: kilometres(lengthM, i18n.language)})],
     SPRINT_TYPES.includes(session.type)
       ? [t('circuit.sprintLaps'), sprintLaps]
       : [t('circuit.raceLaps'), laps],
