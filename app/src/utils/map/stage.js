@@ -104,7 +104,8 @@ const signsOf = stage => {
 };
 
 /**
- * All that the map draws on. `box` is the part of its `size` above the `foot`, `marks` are points
+ * All that the map draws on. `box` is the part of its `size` above the `foot`, and `fullScale`
+ * the overview's scale with no foot. `marks` are points
  * along the track that codes keep off, and `pitSide` is 1 for left and -1 for right. Two stages with
  * one `ground` put the same metres in the same place. A `closeUp` needs no signs or moved lane.
  */
@@ -114,14 +115,16 @@ export const stageOf = (given, {size, foot = 0, degrees, closeUp = false}) => {
   let pitLane = given.pitLane && {...given.pitLane, points: turned(given.pitLane.points, degrees)};
   const pitSide = pitLane && laneOffsetOf({outline, pitLane}) < 0 ? -1 : 1;
   if (pitLane && !closeUp) {
-    pitLane = laneApart({outline, pitLane}, LANE_APART / overviewOf(outline, box).scale);
+    pitLane = laneApart({outline, pitLane}, LANE_APART / overviewOf(outline, size).scale);
   }
   const marks = [...sketchOf(outline), ...(pitLane?.points ?? []).filter((_, at) => at % 4 === 0)];
+  const points = [...outline, ...(pitLane?.points ?? [])];
   const stage = {
     track: {...given, outline, pitLane},
     size,
     box,
-    overview: overviewOf([...outline, ...(pitLane?.points ?? [])], box),
+    overview: overviewOf(points, box),
+    fullScale: overviewOf(points, size).scale,
     marks,
     pitSide,
     closeUp,

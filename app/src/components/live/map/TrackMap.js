@@ -50,9 +50,10 @@ const SteadyMap = memo(({track, foot, ...rest}) => (
 const Field = ({stage, markers, ghost, followed, showsStart, warning, onTap}) => {
   const shared = {stage, markers, ghost, trackWidth: TRACK_WIDTH};
   const map = useMapScene({...shared, followed, showsStart});
-  const isFollowing = followed.length > 0;
+  // A followed car is seen from as close, however small the foot makes the overview.
+  const zoom = followed.length > 0 ? (FOLLOW_ZOOM * stage.fullScale) / stage.overview.scale : 1;
 
-  useEffect(() => map.zoom.set(isFollowing ? FOLLOW_ZOOM : 1), [isFollowing, map]);
+  useEffect(() => map.zoom.set(zoom), [zoom, map]);
 
   return (
     <>
