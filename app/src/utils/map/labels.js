@@ -3,8 +3,8 @@
  * cars in line run parallel and none lies on the road. A key car is always named, further out if need
  * be. Any other is named only while its label is clear of everything and plainly its own.
  *
- * A spot is a dot on screen: `{number, x, y, left, ahead}`. `left` is the unit vector across the track
- * there, and `ahead` is how far the dot will have moved when it next looks for a slot.
+ * A spot is a dot on screen: `{number, x, y, left, aheadX, aheadY}`. `left` is the unit vector across the track
+ * there, and the last two are how far the dot will have moved when it next looks for a slot.
  */
 import {LABEL_HEIGHT} from './roles';
 
@@ -18,7 +18,6 @@ const ROOM_MEMORY = 0.15;
 const MOST_ROOM = 30;
 // Turns for which a label stays away once it has had to go.
 const REST_TURNS = 8;
-const SIGN_REACH = {x: 22, y: 10};
 const OTHER_DOT = {size: 20, width: 0, layer: 0};
 
 // Costs, as square points of overlap.
@@ -39,7 +38,7 @@ export const SLOTS = [
   [1, -1, 110],
   [2, 0, 110],
 ].flatMap(([out, along, cost]) => [1, -1].map(side => ({side, out, along, cost})));
-export const NEAR_SLOTS = 2;
+const NEAR_SLOTS = 2;
 const FAST_LAP_SLOTS = 4;
 
 /** The offset of a label's middle from its dot. `clear` is the track's half width. */
@@ -74,8 +73,8 @@ const obstaclesOf = (spot, {spots, labels, needs}) => {
     if (other === spot || Math.abs(x) > reach || Math.abs(y) > reach) continue;
     room = Math.min(room, Math.hypot(x, y));
     const {size, width, layer, isKey} = needs[other.number] ?? OTHER_DOT;
-    const dx = other.ahead.x - spot.ahead.x;
-    const dy = other.ahead.y - spot.ahead.y;
+    const dx = other.aheadX - spot.aheadX;
+    const dy = other.aheadY - spot.aheadY;
     boxes.push({x, y, dx, dy, width: size, height: size, weight: 1});
     const label = labels[other.number];
     if (label && label.slot !== null && (isKey || layer >= own.layer)) {
@@ -101,7 +100,7 @@ const clashOf = (spot, offset, width, boxes, box) => {
   const middleY = box.height / 2 - spot.y - offset.y;
   const inside = Math.min(
     overlapOf(width, middleX, middleY, box.width, box.height),
-    overlapOf(width, middleX - spot.ahead.x, middleY - spot.ahead.y, box.width, box.height),
+    overlapOf(width, middleX - spot.aheadX, middleY - spot.aheadY, box.width, box.height),
   );
   let clash = CUT_OFF_WEIGHT * (width * LABEL_HEIGHT - inside);
   for (let index = 0; index < boxes.length; index++) {
@@ -121,12 +120,15 @@ const clashOf = (spot, offset, width, boxes, box) => {
 /** How many of the track's marks a label would cover. */
 const marksUnder = (x, y, width, {marks, fit}) => {
   'worklet';
-  const [middleX, middleY] = [(x - fit.left) / fit.scale, (fit.top - y) / fit.scale];
-  const [reachX, reachY] = [(width / 2 + GAP) / fit.scale, (LABEL_HEIGHT / 2 + GAP) / fit.scale];
+  const middleX = (x - fit.left) / fit.scale;
+  const middleY = (fit.top - y) / fit.scale;
+  const reachX = (width / 2 + GAP) / fit.scale;
+  const reachY = (LABEL_HEIGHT / 2 + GAP) / fit.scale;
   let count = 0;
   for (let index = 0; index < marks.length; index++) {
     const mark = marks[index];
-    if (Math.abs(mark.x - middleX) < reachX && Math.abs(mark.y - middleY) < reachY) count++;
+    const across = mark.x - middleX;
+    if (across < reachX && across > -reachX && Math.abs(mark.y - middleY) < reachY) count++;
   }
   return count;
 };
@@ -163,18 +165,4 @@ export const chooseSlot = (spot, map) => {
     if (cost < best.cost) best = {slot, cost};
   }
   return best.slot === null ? none : {slot: best.slot, room, rest: 0};
-};
-
-/** How far the nearest label that shows is from a small sign at a point; 0 or less if it covers it. */
-export const roomAround = ({spots, labels}, x, y) => {
-  'worklet';
-  let room = Infinity;
-  for (const number in labels) {
-    const label = labels[number];
-    if (label.opacity === 0) continue;
-    const across = Math.abs(spots[number].x + label.x - x) - SIGN_REACH.x;
-    const down = Math.abs(spots[number].y + label.y - y) - SIGN_REACH.y;
-    room = Math.min(room, Math.max(across, down));
-  }
-  return room;
 };

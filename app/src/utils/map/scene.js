@@ -68,7 +68,6 @@ const easedLabel = (spot, choice, before, map, elapsedMs) => {
   const {slot, room, rest} = choice;
   const fade = elapsedMs / FADE_MS;
   if (slot === null) {
-    if (choice === before && before.opacity === 0) return before;
     const {x, y} = before ?? AT_REST;
     const opacity = Math.max(0, (before?.opacity ?? 0) - fade);
     return {slot, room, rest, goal: AT_REST, x, y, opacity};
@@ -86,14 +85,17 @@ const nextLabels = (scene, spots, fit, {stage, needs, clear}, elapsedMs) => {
   const labels = {};
   const map = {spots, labels: scene.labels, needs, marks: stage.marks, fit, box: stage.box, clear};
   for (const spot of spots) {
-    if (!needs[spot.number]) continue;
     const before = scene.labels[spot.number];
+    if (!needs[spot.number]) continue;
+    if (!spot.isDue && before.slot === null && before.opacity === 0) {
+      labels[spot.number] = before;
+      continue;
+    }
     // New labels must see each other, or a whole field would arrive on top of itself.
     if (!before) map.labels = {...scene.labels, ...labels};
-    const isDue = !before || (scene.turn + spot.turn) % PICTURES_A_ROUND === 0;
     labels[spot.number] = easedLabel(
       spot,
-      isDue ? chooseSlot(spot, map) : before,
+      spot.isDue ? chooseSlot(spot, map) : before,
       before,
       map,
       elapsedMs,
@@ -132,11 +134,12 @@ export const nextScene = (scene, motion, view, elapsedMs) => {
     const x = fit.left + points[turn].x * fit.scale;
     const y = fit.top - points[turn].y * fit.scale;
     const before = past.spots[number];
-    const ahead = before
-      ? {x: (x - before.x) * PICTURES_A_ROUND, y: (y - before.y) * PICTURES_A_ROUND}
-      : AT_REST;
-    const left = leftAt(outline, place + step * share, reach);
-    return (spots[number] = {number, x, y, left, ahead, turn});
+    const aheadX = before ? (x - before.x) * PICTURES_A_ROUND : 0;
+    const aheadY = before ? (y - before.y) * PICTURES_A_ROUND : 0;
+    const isDue = !past.labels[number] || (past.turn + turn) % PICTURES_A_ROUND === 0;
+    const isNamed = isDue || past.labels[number].slot !== null;
+    const left = isNamed ? leftAt(outline, place + step * share, reach) : null;
+    return (spots[number] = {number, x, y, left, aheadX, aheadY, isDue});
   });
   return {
     clock,

@@ -2,7 +2,6 @@ import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 import {colours, palettes, usePalette} from '../../../theme';
-import {NEAR_SLOTS} from '../../../utils/map/labels';
 import {LABEL_HEIGHT} from '../../../utils/map/roles';
 import {centred, HIDDEN, Layer, MapText, MOVING, placedAt} from './parts';
 
@@ -25,27 +24,29 @@ const lookOf = (role, palette) =>
 const OUTLOOKS = {top: colours.sectors.purple, through: palettes.dark.good, out: palettes.dark.bad};
 
 /** The codes of the `markers` for which the scene has found room. */
-export const CarLabels = ({markers, scene}) => (
+export const CarLabels = ({markers, labels}) => (
   <Layer>
     {markers.map(({number, code, role, layer, width, heading, outlook}) => (
-      <Label key={number} {...{number, code, role, layer, width, heading, outlook, scene}} />
+      <Label
+        key={number}
+        {...{code, role, layer, width, heading, outlook}}
+        shown={labels[number]}
+      />
     ))}
   </Layer>
 );
 
-const Label = memo(({number, code, role, layer, width, heading, outlook, scene}) => {
+const Label = memo(({code, role, layer, width, heading, outlook, shown}) => {
   const palette = usePalette();
   const place = useAnimatedStyle(() => {
-    const {spots, labels} = scene.get();
-    const label = labels[number];
-    if (!label || label.opacity === 0) return HIDDEN;
-    return placedAt(spots[number].x + label.x, spots[number].y + label.y, label.opacity);
+    const label = shown.get();
+    return label ? placedAt(label.x, label.y, label.opacity) : HIDDEN;
   });
   const [backgroundColor, text] = lookOf(role, palette);
   const isDark = role !== 'chosen' && role !== 'ourDriver';
   return (
     <Animated.View testID={`label-${code}`} style={[MOVING, {zIndex: layer}, place]}>
-      {backgroundColor && <Tether {...{number, scene}} />}
+      {backgroundColor && <Tether shown={shown} />}
       <View style={[centred(width, LABEL_HEIGHT), styles.label, {backgroundColor}]}>
         <MapText colour={text}>
           {code}
@@ -59,12 +60,11 @@ const Label = memo(({number, code, role, layer, width, heading, outlook, scene})
 });
 
 /** A line back to the dot, while a label has had to move away from it. */
-const Tether = ({number, scene}) => {
+const Tether = ({shown}) => {
   const palette = usePalette();
   const reach = useAnimatedStyle(() => {
-    const label = scene.get().labels[number];
-    if (!label || (label.slot ?? 0) < NEAR_SLOTS) return HIDDEN;
-    const {x, y} = label;
+    if (!shown.get()?.tether) return HIDDEN;
+    const {x, y} = shown.get().tether;
     const turn = [{rotate: `${Math.atan2(y, x)}rad`}, {scaleX: Math.hypot(x, y) / TETHER}];
     return {opacity: 1, transform: [{translateX: -x / 2}, {translateY: -y / 2}, ...turn]};
   });

@@ -7,8 +7,8 @@ import {TrackLines} from './TrackLines';
 export const MapPicture = ({stage, map, markers, warning, ghost, trackWidth, ground}) => (
   <>
     <TrackLines {...{stage, map, warning}} width={trackWidth} />
-    <Signs signs={stage.signs} scene={map.scene} />
-    <CarLabels markers={markers} scene={map.scene} />
+    <Signs signs={stage.signs} glance={map.glance} />
+    <CarLabels markers={markers} labels={map.labels} />
     <CarDots {...{markers, ghost, ground}} scene={map.scene} />
   </>
 );

@@ -4,18 +4,18 @@ import Animated, {clamp, useAnimatedStyle} from 'react-native-reanimated';
 import {useTranslation} from 'react-i18next';
 import {toScreen} from '../../../../../core/track';
 import {fonts} from '../../../theme';
-import {roomAround} from '../../../utils/map/labels';
+import {roomAround} from '../../../utils/map/shownLabels';
 import {centred, HIDDEN, Layer, MapText, MOVING, placedAt} from './parts';
 
 const FADE_WITHIN = 6;
 
 /** The names of the sectors and the pit lane, each beside its stretch. They give way to cars' codes. */
-export const Signs = memo(({signs, scene}) => {
+export const Signs = memo(({signs, glance}) => {
   const {t} = useTranslation();
   return (
     <Layer>
       {signs.map(({sector, point, away}) => (
-        <Sign key={sector ?? 'pit'} {...{point, away, scene}} testID={`sign-${sector ?? 'pit'}`}>
+        <Sign key={sector ?? 'pit'} {...{point, away, glance}} testID={`sign-${sector ?? 'pit'}`}>
           {sector ? t('tower.sector', {number: sector}) : t('tower.pit')}
         </Sign>
       ))}
@@ -23,13 +23,13 @@ export const Signs = memo(({signs, scene}) => {
   );
 });
 
-const Sign = ({point, away, scene, testID, children}) => {
+const Sign = ({point, away, glance, testID, children}) => {
   const place = useAnimatedStyle(() => {
-    const {fit} = scene.get();
+    const {fit} = glance.get();
     if (!fit) return HIDDEN;
     const on = toScreen(fit, point);
     const [x, y] = [on.x + away.x, on.y + away.y];
-    return placedAt(x, y, clamp(roomAround(scene.get(), x, y) / FADE_WITHIN, 0, 1));
+    return placedAt(x, y, clamp(roomAround(glance.get(), x, y) / FADE_WITHIN, 0, 1));
   });
   return (
     <Animated.View testID={testID} style={[MOVING, place]}>
