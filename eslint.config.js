@@ -25,7 +25,7 @@ const SERVER_LAYERS = [
   ['live/'],
   ['content/', 'push/'],
   ['recordings/'],
-  ['feed/'],
+  ['feed/', 'health/'],
   ['features.js'],
   ['http/'],
   ['backend.js'],

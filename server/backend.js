@@ -6,10 +6,12 @@ import {openStore} from './db/store.js';
 import {watchToken} from './db/token.js';
 import {Refusal} from './errors.js';
 import {createContext, runOperation} from './features.js';
+import {startUpkeep} from './health/upkeep.js';
+import {startWatchdog} from './health/watchdog.js';
 import {createApp} from './http/app.js';
 import {answerFailure} from './http/failures.js';
+import {createGate} from './http/gate.js';
 import {withPolledRoutes} from './http/polled.js';
-import {createRates} from './http/rates.js';
 import {LIMITS} from './limits.js';
 import {attachSockets} from './live/sockets.js';
 
@@ -62,7 +64,9 @@ export const startBackend = async ({
   let store;
   let sockets;
 
+  const stops = [];
   const close = async () => {
+    for (const stop of stops) stop();
     sockets?.close();
     server.close();
     server.closeAllConnections();
@@ -71,15 +75,17 @@ export const startBackend = async ({
 
   try {
     store = await openStore(directory, {url: databaseUrl, demo, simulated});
-    const context = await createContext(store);
+    const gate = createGate(proxies, () => context.health.noteSharedAddress());
+    const traffic = () => ({sockets: sockets.count(), waiting: gate.turns.waiting()});
+    const context = await createContext(store, traffic);
     const operate = (name, input) => runOperation(context, name, input);
     const backend = {url, context, operate, close};
     await prepare?.(backend);
 
-    const rates = createRates(proxies);
+    stops.push(await startUpkeep(store.db), await startWatchdog(context));
     const currentToken = await watchToken(store.db, token => writeAddress(directory, {url, token}));
-    sockets = attachSockets(server, context.onAir, {admit: rates.socket});
-    handle = withPolledRoutes(createApp(context, {currentToken, rates}), context, rates);
+    sockets = attachSockets(server, context.onAir, {admit: gate.rates.socket});
+    handle = withPolledRoutes(createApp(context, {currentToken, gate}), context, gate.rates);
     return {...backend, token: await currentToken()};
   } catch (error) {
     await close();

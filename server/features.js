@@ -1,28 +1,27 @@
-import {z} from 'zod';
+import {createBallotBox} from './content/ballotBox.js';
 import {contentOperations} from './content/operations.js';
 import {contentRoutes} from './content/routes.js';
+import {backupOperations} from './db/backup.js';
 import {watchRevision} from './db/meta.js';
 import {tokenOperations} from './db/token.js';
 import {notFound, Refusal} from './errors.js';
 import {recordingOperations} from './recordings/operations.js';
 import {recordingRoutes} from './recordings/routes.js';
 import {createCache} from './db/cache.js';
+import {createHealth} from './health/health.js';
+import {healthOperations, healthRoutes} from './health/routes.js';
+import {createCrowd} from './live/crowd.js';
 import {watchFollowers} from './live/followers.js';
 import {createOnAir} from './live/onAir.js';
 import {liveOperations} from './live/operations.js';
 import {liveRoutes} from './live/routes.js';
+import {createRegistrations} from './push/registrations.js';
 import {pushRoutes} from './push/routes.js';
 import {seasonOperations} from './season/operations.js';
 import {seasonRoutes} from './season/routes.js';
 
 export const routes = [
-  {
-    path: '/health',
-    summary: 'Answers once the backend serves',
-    response: z.object({ok: z.literal(true)}),
-    cacheMs: 0,
-    handler: () => ({ok: true}),
-  },
+  ...healthRoutes,
   ...seasonRoutes,
   ...recordingRoutes,
   ...liveRoutes,
@@ -37,17 +36,29 @@ export const operations = {
   ...liveOperations,
   ...contentOperations,
   ...tokenOperations,
+  ...backupOperations,
+  ...healthOperations,
 };
 
-/** What routes and operations are handed. */
-export const createContext = async ({db, demo}) => ({
-  db,
-  demo,
-  onAir: createOnAir(db),
-  followers: watchFollowers(db),
-  remember: createCache(db),
-  revision: await watchRevision(db),
-});
+/** What routes and operations are handed. `traffic()` gives the counts that only a server has. */
+export const createContext = async ({db, demo}, traffic = () => ({})) => {
+  const shared = {
+    db,
+    demo,
+    ...createCache(db),
+    onAir: createOnAir(db),
+    followers: watchFollowers(db),
+    crowd: createCrowd(),
+    revision: await watchRevision(db),
+  };
+  return {
+    ...shared,
+    submitBallot: createBallotBox(db),
+    registrations: createRegistrations(shared),
+    health: createHealth(shared),
+    traffic: () => ({phones: shared.crowd.size(), ...traffic()}),
+  };
+};
 
 // PostgreSQL's codes for a NUL in text and in JSON.
 const UNSTORABLE_TEXT = ['22021', '22P05'];

@@ -161,5 +161,6 @@ export const Status = z.object({
   serverTime: Instant,
   demo: z.boolean(),
   revision: z.int().describe('Rises when the calendar, results or content change'),
+  spreadMs: z.int().optional().describe('Wait a random part of this before fetching what changed'),
   live: Airing.pick({sessionId: true, kind: true}).nullable(),
 });

@@ -1,6 +1,8 @@
 #!/usr/bin/env node
 import {createRequire} from 'node:module';
 import {Command} from 'commander';
+import {checkLimitSettings} from '../limits.js';
+import {addBackendCommands} from './commands/backend.js';
 import {addContentCommands} from './commands/content.js';
 import {addDemoCommand} from './commands/demo.js';
 import {addFeedCommands} from './commands/feed.js';
@@ -20,6 +22,7 @@ const program = new Command('f1c')
   .configureOutput({outputError: text => report(text.replace(/^error: /, ''))});
 
 addServeCommand(program);
+addBackendCommands(program);
 addDemoCommand(program);
 addFeedCommands(program);
 addLiveCommands(program);
@@ -28,6 +31,7 @@ addContentCommands(program);
 addTokenCommands(program);
 
 try {
+  checkLimitSettings();
   await program.parseAsync();
 } catch (error) {
   report(error.message);

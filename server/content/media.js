@@ -22,15 +22,17 @@ export const saveMedia = async (db, episodeKey, {role, extension, bytes}) => {
   return file;
 };
 
-async function* readRange(db, file, {start, end}) {
+async function* readRange(query, file, {start, end}, onSent) {
   for (let next = start; next <= end;) {
-    const [chunk] = await db.query(
+    const [chunk] = await query(
       `select substring(data from $2 - start + 1 for $3) as bytes from media_chunks
        where file = $1 and start = (select max(start) from media_chunks where file = $1 and start <= $2)`,
       [file, next, end - next + 1],
     );
     if (!chunk) throw notFound('such file any more');
     next += chunk.bytes.length;
+    // Runs once the piece is written, even if the client then takes no more.
+    setImmediate(onSent, chunk.bytes.length);
     yield chunk.bytes;
   }
 }
@@ -47,8 +49,9 @@ const rangeAsked = (request, response, size) => {
   return ranges?.type === 'bytes' && ranges.length === 1 ? ranges[0] : null;
 };
 
-export const serveMedia = async ({db, params: {file}, request, response}) => {
-  const [media] = await db.query('select size from media where file = $1', [file]);
+export const serveMedia = async ({db, params: {file}, request, response, caller}) => {
+  const query = (sql, params) => caller.inTurn(() => db.query(sql, params));
+  const [media] = await query('select size from media where file = $1', [file]);
   if (!media) throw notFound('such file');
   const range = rangeAsked(request, response, media.size);
   const {start, end} = range ?? {start: 0, end: media.size - 1};
@@ -61,7 +64,8 @@ export const serveMedia = async ({db, params: {file}, request, response}) => {
   });
   if (range) response.status(206).set('Content-Range', `bytes ${start}-${end}/${media.size}`);
   if (request.method === 'HEAD') return void response.end();
-  await pipeline(readRange(db, file, {start, end}), response).catch(error => {
+  const chunks = readRange(query, file, {start, end}, caller.noteSent);
+  await pipeline(chunks, response).catch(error => {
     // Players hang up whenever they seek or have enough.
     if (error.code !== 'ERR_STREAM_PREMATURE_CLOSE') throw error;
   });

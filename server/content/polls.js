@@ -26,7 +26,7 @@ export const openPollForResult = async (tx, sessionId) => {
 const votesIn = async (tx, eventId) =>
   countVotes((await readTallies(tx, [eventId])).get(eventId) ?? {});
 
-/** Opens a poll for so many hours from now. One that was open before keeps its votes. */
+/** Opens a poll for so many hours from now. One that was open before keeps its votes, unless void. */
 export const openPoll = async (tx, {eventId, hours = POLL_HOURS}) => {
   const race = await findSessionRow(tx, raceOf(eventId));
   if (!race) throw notFound(`event ${eventId} with a race; ids are like 2026-china`);
@@ -34,6 +34,7 @@ export const openPoll = async (tx, {eventId, hours = POLL_HOURS}) => {
   if ((await readResults(tx, raceOf(eventId))).length === 0) {
     throw new Refusal(`The race of ${eventId} has no result yet, so there is no one to vote for`);
   }
+  await tx.query('delete from polls where event_id = $1 and voided', [eventId]);
   const [poll] = await tx.query(
     `insert into polls (event_id, opens_at, closes_at) values ($1, $2, $3)
      on conflict (event_id) do update set closes_at = $3, published = false
@@ -48,12 +49,26 @@ export const openPoll = async (tx, {eventId, hours = POLL_HOURS}) => {
 export const closePoll = async (tx, {eventId, publish = false}) => {
   const [poll] = await tx.query(
     `update polls set closes_at = least(closes_at, $2), published = published or $3
-     where event_id = $1 returning published`,
+     where event_id = $1 and not voided returning published`,
     [eventId, inHours(0), publish],
   );
   if (!poll) throw notFound(`poll has been opened for ${eventId}`);
   await markChanged(tx);
   return {state: poll.published ? 'published' : 'closed', votes: await votesIn(tx, eventId)};
+};
+
+/** Discards a poll's votes and hides it. Its row stays, so that no later result opens it again. */
+export const voidPoll = async (tx, {eventId}) => {
+  const [poll] = await tx.query('update polls set voided = true where event_id = $1 returning 1', [
+    eventId,
+  ]);
+  if (!poll) throw notFound(`poll has been opened for ${eventId}`);
+  const votes = await votesIn(tx, eventId);
+  for (const table of ['votes', 'tallies', 'vote_sources']) {
+    await tx.query(`delete from ${table} where event_id = $1`, [eventId]);
+  }
+  await markChanged(tx);
+  return {votes};
 };
 
 /** Removes an event's poll, if it has one, with its votes. */
@@ -64,7 +79,8 @@ export const deletePoll = async (tx, eventId) => {
 
 const loadPolls = async db => {
   const polls = await db.query(
-    'select p.* from polls p join events e on e.id = p.event_id order by e.race_date desc, e.id',
+    `select p.* from polls p join events e on e.id = p.event_id
+     where not voided order by e.race_date desc, e.id`,
   );
   const raceIds = polls.map(poll => raceOf(poll.eventId));
   const classifications = await bestClassifications(db, raceIds);

@@ -36,6 +36,7 @@ export const contentRoutes = [
     summary: 'Casts a vote and gives its poll; 409 if this install has voted, 403 if it is closed',
     body: Vote,
     status: 201,
+    atOnce: true,
     response: DotdPoll,
     handler: context => castVote(context, context.body),
   },
@@ -68,6 +69,7 @@ export const contentRoutes = [
     params: z.object({file: z.string().regex(/^\w{1,64}\.\w{3}$/)}),
     contentType: 'application/octet-stream',
     cacheMs: 0,
+    atOnce: true,
     handler: serveMedia,
   },
 ];

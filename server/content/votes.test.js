@@ -21,7 +21,7 @@ const atOnce = (count, work) => Promise.all(Array.from({length: count}, (_, i) =
 const countOf = (answers, status) => answers.filter(answer => answer?.status === status).length;
 const talliesOf = async (eventId, client = backend) => (await pollOf(client, eventId)).tallies;
 
-before(async () => (backend = await startTestBackend()));
+before(async () => (backend = await startTestBackend({proxies: 1})));
 after(() => backend.close());
 beforeEach(async () => {
   await backend.operate('season.import', seasonWithResults(CHINA, JAPAN));
@@ -157,7 +157,9 @@ test('votes follow a moved race that the feed knew by another name', async () =>
 test('a vote that got its 2xx survives kill -9', async t => {
   const {store, databaseUrl} = await testStore();
   const serve = async () => {
-    const started = await spawnBackend(['serve', '--store', store], {databaseUrl});
+    const started = await spawnBackend(['serve', '--store', store, '--proxies', '1'], {
+      databaseUrl,
+    });
     t.after(() => started.stop());
     return started;
   };

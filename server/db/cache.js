@@ -3,12 +3,14 @@ import {NOTICES_MISSED} from './database.js';
 import {CHANGED} from './meta.js';
 
 const MAX_BYTES = 64 * 1024 * 1024;
-const SMALLEST_ENTRY_BYTES = 4096;
+// zlib's smallest buffer. It also bounds how many keys a change must look through.
+const SMALLEST_ENTRY_BYTES = 16 * 1024;
 const DEFAULT_MS = 60_000;
 
 /**
- * Returns `remember(key, make, ms)`, which keeps what `make` gives until it expires or the data
- * changes. Callers that arrive while it is being made share the one result.
+ * `remember(key, make, ms)` keeps what `make` gives until it expires or the data changes. Callers
+ * that arrive while it is being made share the one result. A large value says its `size` in bytes.
+ * `recall(key)` gives the promise that is kept, if there is one.
  */
 export const createCache = db => {
   const entries = new LRUCache({maxSize: MAX_BYTES});
@@ -17,9 +19,11 @@ export const createCache = db => {
     for (const key of [...entries.keys()]) if (key.includes(id)) entries.delete(key);
   });
 
-  return (key, make, ttl = DEFAULT_MS) => {
-    const known = entries.get(key);
-    if (known) return known.promise;
+  const recall = key => entries.get(key)?.promise;
+
+  const remember = (key, make, ttl = DEFAULT_MS) => {
+    const known = recall(key);
+    if (known) return known;
     const entry = {promise: Promise.resolve().then(make)};
     const whileCurrent = action => value => entries.peek(key) === entry && action(value);
     entries.set(key, entry, {size: SMALLEST_ENTRY_BYTES});
@@ -31,4 +35,6 @@ export const createCache = db => {
     );
     return entry.promise;
   };
+
+  return {recall, remember};
 };

@@ -56,6 +56,10 @@ export const openDatabase = async ({url, directory, durable = false} = {}) => {
       await driver.announce?.(topic, data);
     },
     listen: (topic, listener) => void notices.on(topic, listener),
+
+    // Only a database in a folder has these. `whileStill(work)` hands `work` the folder.
+    freeBytes: driver.freeBytes,
+    whileStill: driver.whileStill,
     close: driver.close,
   };
 

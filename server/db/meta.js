@@ -14,6 +14,9 @@ export const writeMeta = (db, key, value) =>
 
 /** The value under a key, which becomes `initial` if there is none. All backends get the same. */
 export const settleMeta = async (db, key, initial) => {
+  // Reading first lets a backend start on a full disk.
+  const known = await readMeta(db, key);
+  if (known !== null) return known;
   await db.query('insert into meta values ($1, $2::jsonb) on conflict do nothing', [
     key,
     JSON.stringify(initial),

@@ -1,6 +1,8 @@
 import {randomUUID} from 'node:crypto';
 import pg from 'pg';
 import {Refusal} from '../errors.js';
+import {log} from '../log.js';
+import {diskFull} from './room.js';
 import {namedRows, PARSERS} from './types.js';
 
 const CHANNEL = 'f1c';
@@ -17,6 +19,7 @@ const PATIENCE = {
 };
 // SQLSTATE classes: a broken connection, and a server that is stopping or starting.
 const OUTAGE_CODE = /^(08|57P)/;
+const DISK_FULL_CODE = '53100';
 
 const types = {getTypeParser: id => PARSERS[id] ?? pg.types.getTypeParser(id)};
 // A broken connection also fails whichever query is using it, and that is where it is reported.
@@ -38,6 +41,7 @@ const unavailable = cause => {
 const connectionOf = (client, onBroken) => {
   const send = query =>
     client.query(query).catch(error => {
+      if (error.code === DISK_FULL_CODE) throw diskFull('a write failed', error);
       if (error instanceof pg.DatabaseError && !OUTAGE_CODE.test(error.code)) throw error;
       onBroken();
       unavailable(error);
@@ -95,12 +99,12 @@ export const connectPostgres = async ({url, onNotice, onGap}) => {
     await listener.connect();
     await listener.query(`listen ${CHANNEL}`);
     listener.once('end', () => {
-      if (!closed) console.error('Lost the database; trying until it answers');
+      if (!closed) log.error('Lost the database; trying until it answers');
       listenAgain();
     });
   };
   const regained = () => {
-    console.error('The database is back');
+    log.info('The database is back');
     onGap();
   };
   const listenAgain = () => {

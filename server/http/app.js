@@ -1,5 +1,3 @@
-import {fileURLToPath} from 'node:url';
-import compression from 'compression';
 import express from 'express';
 import helmet from 'helmet';
 import {notFound} from '../errors.js';
@@ -8,9 +6,8 @@ import {LIMITS} from '../limits.js';
 import {limitBody} from './bodies.js';
 import {answerFailure} from './failures.js';
 import {mountRoutes} from './mountRoutes.js';
-import {createOperatorRouter} from './operatorRouter.js';
-
-const PREVIEW = fileURLToPath(new URL('../../app/preview/dist', import.meta.url));
+import {createOperatorRouter, requireToken, serveMetrics} from './operatorRouter.js';
+import {PREVIEW, previewRoutes} from './preview.js';
 
 const HEADERS = {
   // The episode player is a page of its own inside the phone app, and loads our media from there.
@@ -25,27 +22,31 @@ const HEADERS = {
   },
 };
 
-const limitRates = rates => async (request, _response, next) => {
-  const isRead = request.method === 'GET' || request.method === 'HEAD';
-  await (isRead ? rates.read(request) : rates.write(request));
+// Votes are counted apart, so that a flood of them leaves an address its other requests.
+const limitRates = rates => (request, _response, next) => {
+  if (request.method === 'GET' || request.method === 'HEAD') rates.read(request);
+  else if (request.path === '/votes') rates.vote(request);
+  else rates.write(request);
   next();
 };
 
-export const createApp = (context, {currentToken, rates}) => {
+export const createApp = (context, {currentToken, gate}) => {
+  const {rates} = gate;
   const app = express();
   app.set('etag', false);
   app.use(helmet(HEADERS));
   app.use('/operator', createOperatorRouter(context, {currentToken, rates}));
+  app.get('/metrics', requireToken(currentToken, rates), serveMetrics(context));
   app.use(limitRates(rates), limitBody(express.json, {limit: LIMITS.publicBodyBytes}));
 
   app.get('/', (_request, response) => response.redirect('preview/'));
-  app.use('/preview', compression(), express.static(PREVIEW));
-  mountRoutes(app, routes, context);
+  mountRoutes(app, [...routes, ...previewRoutes], context, gate);
+  app.use('/preview', express.static(PREVIEW));
   app.use(() => {
     throw notFound('such route');
   });
   app.use((error, request, response, _next) =>
-    answerFailure(error, response, request.route?.path ?? ''),
+    answerFailure(error, response, response.locals.operation ?? request.route?.path ?? ''),
   );
   return app;
 };

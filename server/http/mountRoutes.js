@@ -1,14 +1,20 @@
 import {hash} from 'node:crypto';
 import {promisify} from 'node:util';
-import {gzip} from 'node:zlib';
+import {constants, gzip, gzipSync} from 'node:zlib';
 import {parseOrRefuse} from '../errors.js';
 
-const compress = promisify(gzip);
+const gzipInPool = promisify(gzip);
 const WORTH_COMPRESSING_BYTES = 1024;
+// Under this, handing the bytes to another thread and back takes longer than compressing them.
+const WORTH_A_THREAD_BYTES = 128 * 1024;
+const SENT_ONCE = {level: constants.Z_BEST_SPEED};
 
 const prepare = async (route, value) => {
-  const plain = route.contentType ? Buffer.from(value) : Buffer.from(JSON.stringify(value));
-  const zipped = plain.length >= WORTH_COMPRESSING_BYTES ? await compress(plain) : null;
+  const isEncoded = route.contentType || value instanceof Uint8Array;
+  const plain = Buffer.from(isEncoded ? value : JSON.stringify(value));
+  const compress = plain.length < WORTH_A_THREAD_BYTES ? gzipSync : gzipInPool;
+  const options = route.cacheMs === 0 ? SENT_ONCE : {};
+  const zipped = plain.length >= WORTH_COMPRESSING_BYTES ? await compress(plain, options) : null;
   return {
     plain,
     zipped,
@@ -17,43 +23,67 @@ const prepare = async (route, value) => {
   };
 };
 
+/** Returns how many bytes the answer has. */
 const send = (request, response, route, {plain, zipped, etag}) => {
   const useZipped = zipped && request.acceptsEncodings('gzip');
   response.status(route.status ?? 200).type(route.contentType ?? 'json');
   response.set({ETag: etag, 'Cache-Control': 'no-cache', Vary: 'Accept-Encoding'});
   if (useZipped) response.set('Content-Encoding', 'gzip');
   response.send(useZipped ? zipped : plain);
+  return Number(response.get('Content-Length') ?? 0);
 };
+
+const inputOf = (route, request) => ({
+  params:
+    route.params && parseOrRefuse(route.params, request.params, {code: 'not_found', status: 404}),
+  query: route.query && parseOrRefuse(route.query, request.query),
+  body: route.body && parseOrRefuse(route.body, request.body),
+});
+
+const callerOf = (request, response, route, {addresses, rates, turns, watchUnsent}) => ({
+  network: () => addresses.networkOf(request),
+  noteLimitMet: () => addresses.suspect(request),
+  inTurn: (work, key) =>
+    turns.take({client: addresses.clientOf(request), route: route.path, key}, work),
+  noteSent: bytes => {
+    rates.sent(request, bytes);
+    watchUnsent(response);
+  },
+});
 
 /**
  * Serves route descriptions, from which the OpenAPI document is also made:
  *
- *   {method = 'get', path, summary, params, query, body, response, contentType, status, cacheMs, handler}
+ *   {method = 'get', path, summary, params, query, body, response, contentType, status, handler,
+ *    cacheMs, versionOf, atOnce}
  *
  * `params`, `query`, `body` and `response` are zod schemas. The handler gets the backend's context
- * with the parsed input, and returns the answer: JSON, or bytes if there is a `contentType`. One
- * that returns nothing gets 204, unless it has answered through `response` itself. A GET's answer
- * is kept for `cacheMs` (a minute by default; 0 for not at all) or until the data changes.
+ * with the parsed input and the `caller`, and returns the answer: a value for JSON, or bytes. One
+ * that returns nothing gets 204, unless it has answered through `response` itself.
+ *
+ * A GET's answer is kept for `cacheMs` (a minute by default; 0 for not at all), or until the data
+ * or `versionOf(context)` changes. Making an answer waits for its turn (turns.js), unless the route
+ * is `atOnce` because it bounds its own work.
  */
-export const mountRoutes = (app, routes, context) => {
+export const mountRoutes = (app, routes, context, gate) => {
   for (const route of routes) {
     const {method = 'get', cacheMs} = route;
     app[method](route.path, async (request, response) => {
-      const input = {
-        params:
-          route.params &&
-          parseOrRefuse(route.params, request.params, {code: 'not_found', status: 404}),
-        query: route.query && parseOrRefuse(route.query, request.query),
-        body: route.body && parseOrRefuse(route.body, request.body),
-      };
+      const input = inputOf(route, request);
+      const caller = callerOf(request, response, route, gate);
+      const inTurn = route.atOnce ? work => work() : caller.inTurn;
       const answer = async () => {
-        const value = await route.handler({...context, ...input, request, response});
+        const value = await route.handler({...context, ...input, request, response, caller});
         return value === undefined ? undefined : prepare(route, value);
       };
-      const prepared = await (method === 'get' && cacheMs !== 0
-        ? context.remember(`${route.path} ${JSON.stringify(input)}`, answer, cacheMs)
-        : answer());
-      if (prepared) send(request, response, route, prepared);
+      const cached = () => {
+        const key = `${route.path} ${JSON.stringify(input)} ${route.versionOf?.(context) ?? ''}`;
+        return context.recall(key) ?? inTurn(() => context.remember(key, answer, cacheMs), key);
+      };
+      const unlessGone = () => (request.socket.destroyed ? undefined : answer());
+
+      const prepared = await (method === 'get' && cacheMs !== 0 ? cached() : inTurn(unlessGone));
+      if (prepared) caller.noteSent(send(request, response, route, prepared));
       else if (!response.headersSent) response.status(204).end();
     });
   }

@@ -1,26 +1,35 @@
 import assert from 'node:assert/strict';
 import {EventEmitter, once} from 'node:events';
+import {get as httpGet} from 'node:http';
 import {test} from 'node:test';
 import express from 'express';
 import {z} from 'zod';
 import {clientOf, eventually} from '../../test/support/backend.js';
 import {CHANGED} from '../db/meta.js';
 import {notFound} from '../errors.js';
+import {LIMITS} from '../limits.js';
 import {createCache} from '../db/cache.js';
 import {answerFailure} from './failures.js';
+import {createGate} from './gate.js';
 import {mountRoutes} from './mountRoutes.js';
 
 /** Serves `/laps/:id` from `handler`. `change(notice)` says that data has changed. */
 const serveLaps = async (t, handler) => {
   const notices = new EventEmitter();
-  const remember = createCache({listen: (topic, listener) => notices.on(topic, listener)});
+  const cache = createCache({listen: (topic, listener) => notices.on(topic, listener)});
   const app = express();
-  mountRoutes(app, [{path: '/laps/:id', params: z.object({id: z.string()}), handler}], {remember});
+  mountRoutes(
+    app,
+    [{path: '/laps/:id', params: z.object({id: z.string()}), handler}],
+    cache,
+    createGate(0),
+  );
   app.use((error, _request, response, _next) => answerFailure(error, response));
   const server = app.listen(0, '127.0.0.1');
   await once(server, 'listening');
   t.after(() => server.close().closeAllConnections());
   return {
+    url: `http://127.0.0.1:${server.address().port}`,
     ...clientOf(`http://127.0.0.1:${server.address().port}`),
     change: notice => notices.emit(CHANGED, notice),
   };
@@ -68,4 +77,20 @@ test('a long answer is gzipped for those who take it, and a known one gets 304',
   );
   assert.equal(await zipped.json(), await plain.json());
   assert.equal((await ask({'If-None-Match': plain.headers.get('ETag')})).status, 304);
+});
+
+test('answers that nobody reads are cut off, oldest first, once they pass the limit', async t => {
+  const answers = [];
+  const {url} = await serveLaps(t, ({response}) => {
+    answers.push(response);
+    return Buffer.alloc(LIMITS.unsentBytes * 0.4);
+  });
+  for (const id of ['first', 'second', 'third']) {
+    const [unread] = await once(httpGet(`${url}/laps/${id}`), 'response');
+    unread.on('error', () => {});
+  }
+  assert.deepEqual(
+    answers.map(answer => answer.req.socket.destroyed),
+    [true, false, false],
+  );
 });

@@ -3,6 +3,7 @@ import {decode, encode} from '@msgpack/msgpack';
 import express from 'express';
 import {Refusal} from '../errors.js';
 import {runOperation} from '../features.js';
+import {readMetrics} from '../health/metrics.js';
 import {LIMITS} from '../limits.js';
 import {limitBody} from './bodies.js';
 
@@ -20,10 +21,10 @@ const decodeBody = body => {
   }
 };
 
-const requireToken = (currentToken, rates) => async (request, _response, next) => {
+export const requireToken = (currentToken, rates) => async (request, _response, next) => {
   const expected = digest(`Bearer ${await currentToken()}`);
   if (timingSafeEqual(digest(request.get('Authorization') ?? ''), expected)) return next();
-  await rates.wrongToken(request);
+  rates.wrongToken(request);
   throw new Refusal('The operator token is missing or wrong', {code: 'bad_token', status: 401});
 };
 
@@ -33,6 +34,11 @@ const keepDemoSimulated = context => (request, _response, next) => {
     code: 'demo_store',
     status: 409,
   });
+};
+
+export const serveMetrics = context => async (_request, response) => {
+  const {contentType, text} = await readMetrics(context);
+  response.set({'Content-Type': contentType, 'Cache-Control': 'no-store'}).end(text);
 };
 
 /** `POST /operator/:operation`, in MessagePack. The token is checked before the body is read. */
@@ -45,6 +51,8 @@ export const createOperatorRouter = (context, {currentToken, rates}) =>
       keepDemoSimulated(context),
       limitBody(express.raw, {type: MSGPACK, limit: LIMITS.operatorBodyBytes}),
       async ({params, body}, response) => {
+        // Only a known name can fail unexpectedly, so no outside text reaches the log.
+        response.locals.operation = `/operator/${params.operation}`;
         const result = await runOperation(context, params.operation, decodeBody(body));
         response.type(MSGPACK).end(encode(result, {ignoreUndefined: true}));
       },

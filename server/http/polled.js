@@ -21,7 +21,7 @@ export const withPolledRoutes = (app, context, rates) => async (request, respons
   const route = request.method === 'GET' && POLLED.get(request.url);
   if (!route) return app(request, response);
   try {
-    await rates.read(request);
+    rates.read(request);
     await answer(route, context, response);
   } catch (error) {
     answerFailure(error, response, route.path);

@@ -16,12 +16,19 @@ export const FollowerReport = z.object({
   skipped: z.int().describe('Unreadable lines since it started'),
 });
 
-/** `list()` gives the reports, newest first, each with its `ageMs`. `events` emits each `report`. */
+/**
+ * `list()` gives the reports, newest first, each with its `ageMs`, and `inSession` if it was in the
+ * middle of one when it last ran. `events` emits each `report`.
+ */
 export const watchFollowers = db => {
   const events = new EventEmitter();
   const latest = new LRUCache({max: MOST_FOLLOWERS});
   db.listen(REPORT, report => {
-    latest.set(report.source, {report, heardAt: performance.now()});
+    const inSession =
+      report.state === 'stopped'
+        ? (latest.peek(report.source)?.report.inSession ?? false)
+        : report.state === 'on air' || report.state === 'catching up';
+    latest.set(report.source, {report: {...report, inSession}, heardAt: performance.now()});
     events.emit('report', report);
   });
   const withAge = ({report, heardAt}) => ({

@@ -17,6 +17,7 @@ export const createOnAir = db => {
   const desk = createNewsDesk(db);
   let latest = null;
   let paused = false;
+  let shown = 0;
   let expiry;
 
   const ageMs = () => Math.round(performance.now() - latest.heardAt);
@@ -25,6 +26,7 @@ export const createOnAir = db => {
 
   const show = next => {
     latest = next;
+    shown++;
     clearTimeout(expiry);
     if (next) expiry = setTimeout(show, LINGER_MS, null).unref();
     events.emit('packet', packetWith(next && desk.takeFor(next.head)));
@@ -46,6 +48,8 @@ export const createOnAir = db => {
     /** For a phone that polls or has just joined, and so may have missed the last few. */
     packet: () => packetWith(desk.recent()),
     latest: () => latest,
+    /** Rises whenever `latest` changes. */
+    count: () => shown,
 
     /** Sends a frame to phones. A live feed displaces a replay; otherwise the first keeps the air. */
     air: async (airing, bytes) => {

@@ -1,14 +1,15 @@
 import {hash} from 'node:crypto';
+import {setImmediate as nextTurn} from 'node:timers/promises';
 import {z} from 'zod';
 import {decodeFrame} from '../../core/frameCodec.js';
 import {EpochMs, Id} from '../../core/schemas/common.js';
 import {Airing, Frame, FrameCar, Status, Timeline, Track} from '../../core/schemas/live.js';
 import {Moment} from '../../core/schemas/moments.js';
 import {pointAt} from '../../core/track.js';
-import {notFound, Refusal} from '../errors.js';
-import {LIMITS} from '../limits.js';
+import {notFound} from '../errors.js';
 import {sessionEntries, sessionExists, timelineTrack} from '../season/recordings.js';
-import {readFrames, readStart, readTimeline} from './timelines.js';
+import {framesByMinute, startOfFrames} from './storedFrames.js';
+import {readTimeline} from './timelines.js';
 
 const BYTES = 'application/octet-stream';
 const NAMES_KEPT_MS = 3_600_000;
@@ -78,15 +79,15 @@ const frameNamer = async (db, id) => {
   };
 };
 
-const framesIn = async (db, id, query, start) => {
-  const longestMs = LIMITS.framesPerRequest * 1000;
-  const fromT = required(start ?? (await readStart(db, id)), id).t;
-  const from = query.from ?? (query.to === undefined ? (fromT ?? 0) : query.to - 59_000);
-  const to = query.to ?? from + 59_000;
-  if (to < from || to - from > longestMs) {
-    throw new Refusal(`from and to must be in order, and at most ${longestMs / 1000} s apart`);
+/** A JSON list, written a minute at a time: all at once, it would hold up the stream. */
+const framesAsJson = async (minutes, name) => {
+  const parts = [];
+  for (const frames of minutes) {
+    const items = JSON.stringify(frames.map(name)).slice(1, -1);
+    parts.push(Buffer.from(parts.length > 0 ? `,${items}` : items));
+    await nextTurn();
   }
-  return readFrames(db, id, {from, to});
+  return Buffer.concat([Buffer.from('['), ...parts, Buffer.from(']')]);
 };
 
 export const liveRoutes = [
@@ -95,12 +96,15 @@ export const liveRoutes = [
     summary: "The backend's clock, and whether anything has changed or is on air",
     response: Status,
     cacheMs: 0,
-    handler: ({demo, onAir, revision}) => {
+    atOnce: true,
+    handler: ({demo, onAir, revision, crowd}) => {
+      crowd.count();
       const head = onAir.latest()?.head;
       return {
         serverTime: new Date().toISOString(),
         demo,
         revision: revision(),
+        spreadMs: crowd.spreadMs(),
         live: head && !head.ended ? {sessionId: head.sessionId, kind: head.kind} : null,
       };
     },
@@ -112,7 +116,9 @@ export const liveRoutes = [
       NamedFrame.extend(Airing.shape).extend({sentAt: EpochMs}),
       z.object({sessionId: z.null(), cars: z.array(z.never())}),
     ]),
-    cacheMs: 0,
+    cacheMs: 1000,
+    versionOf: ({onAir}) => onAir.count(),
+    atOnce: true,
     handler: async ({db, onAir, remember}) => {
       const latest = onAir.latest();
       if (!latest) return {sessionId: null, cars: []};
@@ -128,6 +134,7 @@ export const liveRoutes = [
     summary: "The socket's newest packet, for phones that must poll; empty when nothing is on air",
     contentType: BYTES,
     cacheMs: 0,
+    atOnce: true,
     handler: ({onAir}) => onAir.packet(),
   },
   {
@@ -151,9 +158,9 @@ export const liveRoutes = [
     params: ById,
     query: Span,
     contentType: BYTES,
-    cacheMs: 1000,
-    handler: async ({db, params, query}) =>
-      Buffer.concat((await framesIn(db, params.id, query)).map(frame => frame.bytes)),
+    cacheMs: 0,
+    handler: async ({params, query, ...context}) =>
+      Buffer.concat((await framesByMinute(context, params.id, query)).flat()),
   },
   {
     path: '/sessions/:id/moments',
@@ -173,15 +180,14 @@ export const liveRoutes = [
     params: ById,
     query: Span,
     response: z.array(NamedFrame),
-    cacheMs: 1000,
+    cacheMs: 0,
     handler: async ({db, params, query, remember}) => {
-      const start = await readStart(db, params.id);
-      if (!start) {
+      if (!(await startOfFrames({db, remember}, params.id))) {
         await requireSession(db, params.id);
         return [];
       }
       const name = await remember(`namer ${params.id}`, () => frameNamer(db, params.id));
-      return (await framesIn(db, params.id, query, start)).map(frame => name(frame.bytes));
+      return framesAsJson(await framesByMinute({db, remember}, params.id, query), name);
     },
   },
 ];

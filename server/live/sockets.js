@@ -42,7 +42,7 @@ export const attachSockets = (server, onAir, {admit}) => {
   let seconds = 0;
 
   const check = async request => {
-    await admit(request);
+    admit(request);
     if (request.url.split('?')[0] !== '/live') throw notFound('such socket');
     if (phones.size >= LIMITS.socketsPerBackend) throw new Refusal('Full', {status: 503});
   };
@@ -78,6 +78,7 @@ export const attachSockets = (server, onAir, {admit}) => {
   }, 1000).unref();
 
   return {
+    count: () => phones.size,
     close: () => {
       clearInterval(pings);
       sockets.close();

@@ -51,18 +51,25 @@ export const saveTimeline = async (
   return after.revision;
 };
 
+/** What the keys of a timeline's cached frames begin with. */
+export const framesKeyOf = timelineId => `frames of ${timelineId}`;
+
 /** Stores frames, each `{t, bytes}` from `encodeFrame`. One that phones may have seen stays. */
-export const saveFrames = (tx, timelineId, frames) =>
-  tx.query(
+export const saveFrames = async (tx, timelineId, frames) => {
+  await tx.query(
     `insert into frames
      select $1, t, substring($2::bytea from start for length)
      from json_to_recordset($3::json) as slice (t bigint, start int, length int)
      on conflict do nothing`,
     [timelineId, ...sliceParams(frames)],
   );
+  await markStale(tx, framesKeyOf(timelineId));
+};
 
-export const deleteFrames = (tx, timelineId) =>
-  tx.query('delete from frames where timeline_id = $1', [timelineId]);
+export const deleteFrames = async (tx, timelineId) => {
+  await tx.query('delete from frames where timeline_id = $1', [timelineId]);
+  await markStale(tx, framesKeyOf(timelineId));
+};
 
 export const deleteTimeline = async (tx, id) => {
   await tx.query('delete from timelines where id = $1', [id]);

@@ -2,12 +2,16 @@ import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
 import {after, test} from 'node:test';
 import {startTestBackend} from '../../test/support/backend.js';
+import {markChanged} from '../db/meta.js';
+import {LIMITS} from '../limits.js';
+import {expireRegistrations} from './registrations.js';
 
-const backend = await startTestBackend();
+Object.assign(LIMITS, {registrationsPerHour: 3, registrations: 5});
+const backend = await startTestBackend({proxies: 1});
 after(backend.close);
 
-const post = async (path, body) => {
-  const headers = {'Content-Type': 'application/json'};
+const post = async (path, body, from = '192.0.2.1') => {
+  const headers = {'Content-Type': 'application/json', 'X-Forwarded-For': from};
   return (await backend.request(path, {method: 'POST', headers, body: JSON.stringify(body)}))
     .status;
 };
@@ -40,4 +44,27 @@ test('a registration that is not an installId and a token is refused', async () 
     assert.equal(await post('/push/register', body), 400);
   }
   assert.deepEqual(await stored(), []);
+});
+
+test('new registrations are capped for an address and in all, and renewals never', async () => {
+  const phone = {installId: randomUUID(), token: 'live'};
+  const statusesFrom = async (from, count) => {
+    const statuses = [];
+    while (statuses.length < count) {
+      statuses.push(await post('/push/register', {installId: randomUUID(), token: 'a'}, from));
+    }
+    return statuses;
+  };
+  await backend.db.transaction(markChanged);
+  assert.equal(await post('/push/register', phone, '192.0.2.2'), 204);
+  assert.deepEqual(await statusesFrom('192.0.2.2', 3), [204, 204, 429]);
+  assert.deepEqual(await statusesFrom('192.0.2.3', 3), [204, 204, 429]);
+
+  await backend.db.query('update push_registrations set renewed_on = current_date - 91');
+  assert.equal(await post('/push/register', phone, '192.0.2.2'), 204);
+  await expireRegistrations(backend.db);
+  assert.deepEqual(
+    (await stored()).map(row => row.token),
+    ['live'],
+  );
 });

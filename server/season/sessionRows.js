@@ -30,3 +30,7 @@ export const lockCalendar = tx => tx.query('select pg_advisory_xact_lock($1)', [
 /** The stored sessions that have these ids. */
 export const sessionRowsOf = (db, ids) =>
   db.query(`${SESSION_ROWS} where s.id = any($1::text[])`, [ids]);
+
+/** The sessions that have no result yet. */
+export const unfinishedSessionRows = db =>
+  db.query(`select * from (${SESSION_ROWS}) as rows where result_source is null`);

@@ -85,9 +85,7 @@ describe('PostgreSQL goes away during a race', needs('postgres'), () => {
     assert.equal(await castVote(feeding, vote), 409);
     assert.equal(await castVote(other), 201);
     assert.equal(await countVotes(feeding), 2);
-    await eventually(() =>
-      /^Lost the database.*\nThe database is back\n$/.test(other.output.stderr),
-    );
+    await eventually(() => /Lost the database[^]*The database is back/.test(other.output.stderr));
   });
 
   test('after an orderly restart too, and every second of the race is stored', async () => {

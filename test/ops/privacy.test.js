@@ -46,7 +46,7 @@ describe('what a phone leaves behind', needs('postgres'), () => {
   test("nothing in the backend's log, even when a request fails", () => {
     const {stdout, stderr} = backend.output;
     assert.match(stdout, /^Serving [^\n]*\n$/);
-    assert.match(stderr, /^POST \/push\/register: .*check constraint/);
+    assert.match(stderr, /check constraint.*POST \/push\/register failed/);
     assertAnonymous(stderr);
   });
 

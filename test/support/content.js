@@ -2,6 +2,11 @@ import {randomUUID} from 'node:crypto';
 import {demoDataset} from '../../server/demo/calendar.js';
 import {DRIVERS} from '../../server/demo/reference/index.js';
 
+let addresses = 0;
+
+/** An address that is set aside for examples, in a network of its own. */
+export const newAddress = () => `2001:db8:${(++addresses % 0x10000).toString(16)}::1`;
+
 export const NON_STARTER = DRIVERS.at(-1).id;
 
 const RESULTS = DRIVERS.map(({id, number, teamId}, index) => ({
@@ -40,11 +45,14 @@ export const postResult = ({operate}, sessionId, {operation = 'recording.append'
     outcome: {classification: RESULTS, totalLaps: 50, cancelled: false},
   });
 
-/** Gives `{status, body}`. Unless told otherwise, a new install votes for Norris. */
-export const postVote = async ({request}, eventId, vote) => {
+/**
+ * Gives `{status, body}`. Unless told otherwise, a new install votes for Norris. A backend with
+ * `proxies` takes it to be `from` that address.
+ */
+export const postVote = async ({request}, eventId, {from = newAddress(), ...vote} = {}) => {
   const response = await request('/votes', {
     method: 'POST',
-    headers: {'Content-Type': 'application/json'},
+    headers: {'Content-Type': 'application/json', 'X-Forwarded-For': from},
     body: JSON.stringify({eventId, driverId: 'lando-norris', installId: randomUUID(), ...vote}),
   });
   return {status: response.status, body: await response.json()};

@@ -1,5 +1,6 @@
 import {execFileSync, spawnSync} from 'node:child_process';
 import {existsSync, readdirSync} from 'node:fs';
+import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {fileURLToPath} from 'node:url';
 
@@ -33,12 +34,17 @@ export const postgresProgram = name => {
   return findProgram(...newestFirst.map(each => join(DEBIAN_POSTGRES, each, 'bin', name)), name);
 };
 
+const canMount = () =>
+  spawnSync('unshare', ['-rm', 'mount', '-t', 'tmpfs', 'none', tmpdir()]).status === 0;
+
 const NEEDS = {
   data: ['the real recordings in ../shared/data', () => existsSync(DATA)],
   history: ["the first release in git's history", () => hasCommit(FIRST_RELEASE)],
   chromium: ['Chromium on PATH or in CHROMIUM', chromiumPath],
   ffmpeg: ['ffmpeg on PATH', () => findProgram('ffmpeg')],
   nginx: ['nginx and openssl on PATH', () => findProgram('nginx') && findProgram('openssl')],
+  mounts: ['a private tmpfs, by unshare', canMount],
+  systemd: ['systemd-analyze on PATH', () => findProgram('systemd-analyze')],
   strace: ['strace on PATH', () => findProgram('strace')],
   postgres: ["PostgreSQL's server programs", () => postgresProgram('initdb')],
 };

@@ -35,6 +35,11 @@ const endPoll = options => async (operate, eventId) => {
   return `The poll of ${eventId} is ${state}, with ${counted(votes, 'vote')}`;
 };
 
+const voidPoll = async (operate, eventId) => {
+  const {votes} = await operate('poll.void', {eventId});
+  return `The poll of ${eventId} is void, and ${counted(votes, 'vote')} discarded`;
+};
+
 const publish = async (operate, episode) => {
   const {id, replaced} = await operate('episode.publish', episode);
   return `${replaced ? 'Replaced' : 'Published'} the episode of ${id} (${episode.durationS} s)`;
@@ -77,6 +82,9 @@ const addPollCommands = poll => {
   storeCommand(poll, 'publish', 'end the voting and declare the result final')
     .argument(...EVENT)
     .action(action(endPoll({publish: true})));
+  storeCommand(poll, 'void', 'discard its votes and hide it; open starts it afresh')
+    .argument(...EVENT)
+    .action(action(voidPoll));
 };
 
 const addEpisodeCommands = episode => {

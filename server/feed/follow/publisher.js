@@ -1,8 +1,9 @@
 import {setTimeout as sleep} from 'node:timers/promises';
 
-// A backlog is stored in parts of this many frames. It is also how much is held in memory while the
-// backend is away, before reading waits for it.
+// A backlog is stored in parts of this many frames.
 const FRAMES_PER_PART = 1200;
+// A session on air does not wait for a save that is stuck, as on a full disk, until it holds these.
+const MOST_FRAMES_HELD = 4 * 3600;
 // More new frames than this between two pauses mean that we are still catching up.
 const BACKLOG_FRAMES = 60;
 // With more than this unstored, a phone that saw the newest frame would miss those before it.
@@ -79,7 +80,8 @@ export const createPublisher = ({
     /** After each message. */
     keepUp: async () => {
       collect();
-      if (unsaved.length >= FRAMES_PER_PART) await save();
+      const most = saving && state === 'on air' ? MOST_FRAMES_HELD : FRAMES_PER_PART;
+      if (unsaved.length >= most) await save();
     },
 
     /** While the feed has nothing more for us. */
