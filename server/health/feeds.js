@@ -26,7 +26,8 @@ const isFeeding = ({condition}) => ['catching up', 'on air', 'ended'].includes(c
 const TROUBLES = {
   stalled: ({sessionId, source, silentMs}) =>
     `The feed of ${sessionId} has stalled: nothing from ${source} for ${inSeconds(silentMs)}`,
-  lost: ({sessionId, source}) => `The follower of ${source} is gone, and ${sessionId} has not ended`,
+  lost: ({sessionId, source}) =>
+    `The follower of ${source} is gone, and ${sessionId} has not ended`,
 };
 
 /** `sessions` are rows of the calendar, and `unfinishedIds` the recordings that lack their end. */

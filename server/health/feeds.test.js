@@ -35,7 +35,10 @@ test('a session is a problem from its start until it has a feed or is called off
 test('silence is a problem in a session, but not between heartbeats or after the end', () => {
   assert.deepEqual(problemsOf([follower({silentMs: 16_000})]), []);
   assertProblem(problemsOf([follower({silentMs: 25_000})]), /stalled.*25 s/);
-  assert.deepEqual(problemsOf([follower({silentMs: HOUR_MS, state: 'ended', inSession: false})]), []);
+  assert.deepEqual(
+    problemsOf([follower({silentMs: HOUR_MS, state: 'ended', inSession: false})]),
+    [],
+  );
   assert.deepEqual(problemsOf([follower({silentMs: 3 * HOUR_MS})], {sessions: []}), []);
 });
 

@@ -75,7 +75,8 @@ export const createHealth = context => {
       ].filter(Boolean),
       warnings: [
         !isLow(1) && isLow(DISK_WARNING_TIMES) && disk,
-        performance.now() - sharedAddressAt < SHARED_ADDRESS_MS && finding('proxies', SHARED_ADDRESS),
+        performance.now() - sharedAddressAt < SHARED_ADDRESS_MS &&
+          finding('proxies', SHARED_ADDRESS),
       ].filter(Boolean),
     };
   };

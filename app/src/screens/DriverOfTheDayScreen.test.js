@@ -71,7 +71,7 @@ test('a 409 ends the ballot, without claiming that this pick was the one counted
 
 test.each([
   [403, 'Voting closed'],
-  [429, 'Voting unavailable'],
+  [429, /wasn’t counted: too many have come from this network/],
   [503, 'Voting unavailable'],
 ])('a %i shows "%s" and keeps no vote', async (status, text) => {
   await openScreen({'POST /votes': () => reply(status, {code: 'refused'})});

@@ -49,19 +49,38 @@ const refreshAnswers = () => {
   refreshCalendar();
 };
 
+const retryFailedAnswers = () =>
+  queryClient.invalidateQueries({predicate: ({state}) => state.status === 'error'});
+
 /** While the app is on screen, refreshes answers when the backend's data changes or it is back. */
 export const watchBackend = () => {
   let revision = null;
+  let isRefreshOwed = false;
 
   return whileInForeground(() => {
     let timer;
+    let refreshTimer = null;
     let stopped = false;
+
+    // A crowd hears of a change together, so the backend says over how long it should come.
+    const refreshWithin = (spreadMs = 0) => {
+      const refresh = () => {
+        clearTimeout(refreshTimer);
+        refreshTimer = null;
+        isRefreshOwed = false;
+        refreshAnswers();
+      };
+      if (spreadMs === 0 || stopped) return refresh();
+      refreshTimer ??= setTimeout(refresh, Math.random() * spreadMs);
+    };
+
     const poll = async () => {
       const wasOnline = selectOnline(store.getState());
       const status = await checkBackend();
       if (status) {
-        const changed = revision !== null && revision !== status.revision;
-        if (changed || !wasOnline) refreshAnswers();
+        isRefreshOwed ||= !wasOnline || (revision !== null && revision !== status.revision);
+        if (isRefreshOwed) refreshWithin(status.spreadMs);
+        if (isRefreshOwed && !wasOnline) retryFailedAnswers();
         revision = status.revision;
       }
       if (!stopped) timer = setTimeout(poll, status ? ONLINE_EVERY_MS : OFFLINE_EVERY_MS);
@@ -72,6 +91,7 @@ export const watchBackend = () => {
     return () => {
       stopped = true;
       clearTimeout(timer);
+      clearTimeout(refreshTimer);
       focusManager.setFocused(false);
       // A second try waits for a timer and then for the app's return, and would hold up the
       // background work that asks for the same answer.

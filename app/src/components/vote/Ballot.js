@@ -17,6 +17,13 @@ import {PillButton} from '../PillButton';
 import {QueryView} from '../QueryView';
 import {Sheet} from '../Sheet';
 
+const TOO_MANY = 429;
+
+const reasonFor = ({status}, t) => {
+  if (status === TOO_MANY) return t('vote.tooMany');
+  return status === 0 ? t('vote.offline') : t('common.errorMessage');
+};
+
 /** The race's starters in finishing order. Picking one asks for confirmation, and then votes. */
 export const Ballot = ({poll, season, race}) => {
   const {t} = useTranslation();
@@ -69,7 +76,7 @@ const Confirmation = ({poll, driver, onClose}) => {
         {error && (
           <Notice colour="bad" text={t('vote.unavailable')}>
             <AppText variant="meta" colour="bad">
-              {error.status === 0 ? t('vote.offline') : t('common.errorMessage')}
+              {reasonFor(error, t)}
             </AppText>
           </Notice>
         )}
