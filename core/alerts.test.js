@@ -16,17 +16,17 @@ const race = changes => ({
 const plan = (session, now = '2026-03-22T05:00:00Z', settings = ON) =>
   planAlerts({sessions: [session], now: at(now), settings});
 
-test('A1: the alert is five minutes before the start, whatever clocks change in between', () => {
+test('the alert is five minutes before the start, whatever clocks change in between', () => {
   assert.deepEqual(plan(race()), [{sessionId: '2026-japan-race', at: at('2026-03-29T04:55:00Z')}]);
 });
 
-test('A6: an alert whose time has come is not planned', () => {
+test('an alert whose time has come is not planned', () => {
   assert.equal(plan(race(), '2026-03-29T04:54:59.999Z').length, 1);
   assert.deepEqual(plan(race(), '2026-03-29T04:55:00Z'), []);
   assert.deepEqual(plan(race(), '2026-03-29T04:57:00Z'), []);
 });
 
-test('A11: only a cancellation or a finish takes an alert away, not an early feed', () => {
+test('only a cancellation or a finish takes an alert away, not an early feed', () => {
   assert.equal(plan(race({state: 'live'})).length, 1);
   assert.deepEqual(plan(race({state: 'cancelled'})), []);
   assert.deepEqual(plan(race({state: 'finished'})), []);
@@ -39,7 +39,7 @@ test('there is none without a start, with alerts off, or for a type that the fan
   assert.deepEqual(plan(race(), undefined, {...ON, alertTypes: ['Q']}), []);
 });
 
-test('A7: of any calendar, the plan is the soonest 48 alerts still to come, each once', () => {
+test('of any calendar, the plan is the soonest 48 alerts still to come, each once', () => {
   const session = fc.record({
     id: fc.nat(300).map(String),
     type: fc.constantFrom(...SESSION_TYPES),
@@ -70,7 +70,7 @@ test('A7: of any calendar, the plan is the soonest 48 alerts still to come, each
   fc.assert(fc.property(calendar, fc.nat(2000), holds), {seed: 4});
 });
 
-test('A9: a result is news once, if it came after the registration and within a day', () => {
+test('a result is news once, if it came after the registration and within a day', () => {
   const news = changes =>
     unannouncedResults({
       sessions: [race({resultsAt: '2026-03-29T07:00:00Z'}), race({id: 'next', resultsAt: null})],

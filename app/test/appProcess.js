@@ -6,6 +6,7 @@ import * as toolkit from '@reduxjs/toolkit';
 import * as zod from 'zod';
 import * as localize from './fakeLocalize';
 import {notifeeModule, phone} from './fakePhone';
+import {PERIODIC_TASK} from './fakeTasks';
 
 export const storage = new Map();
 
@@ -18,15 +19,18 @@ const asyncStorage = {
 /** Long enough for requests to be answered and the cache to be written. */
 export const settle = () => jest.advanceTimersByTimeAsync(1500);
 
-const fakeBackgroundFetch = () => {
-  const fake = {
-    scheduled: false,
-    registerHeadlessTask: task => (fake.task = task),
-    configure: async () => (fake.scheduled = true),
-    stop: async () => (fake.scheduled = false),
-    finish: jest.fn(),
+/** A process starts in the background, and stays there until the fan opens it. */
+const fakeAppState = ({AppState}) => {
+  const listeners = new Set();
+  AppState.currentState = 'background';
+  AppState.addEventListener = (_event, listener) => {
+    listeners.add(listener);
+    return {remove: () => listeners.delete(listener)};
   };
-  return fake;
+  return state => {
+    AppState.currentState = state;
+    listeners.forEach(listener => listener(state));
+  };
 };
 
 const loadAfresh = backgroundFetch => {
@@ -43,36 +47,45 @@ const loadAfresh = backgroundFetch => {
   jest.doMock('@react-native-async-storage/async-storage', () => asyncStorage);
   const {NativeModules, Platform} = require('react-native');
   Platform.OS = phone.os;
+  Object.defineProperty(Platform, 'Version', {value: phone.apiLevel});
   NativeModules.NotifeeApiModule = notifeeModule;
 };
 
-/** Ends any running process and starts another, with no screen shown yet. */
-export const startProcess = async () => {
-  const backgroundFetch = fakeBackgroundFetch();
-  loadAfresh(backgroundFetch);
+/** Ends any running process and starts another, with no screen shown yet, perhaps `forTask`. */
+export const startProcess = async ({forTask} = {}) => {
+  const native = phone.tasks.startProcess(forTask);
+  loadAfresh(native.library);
+  const goTo = fakeAppState(require('react-native'));
   const {store} = require('../src/store');
   const {settingsChanged} = require('../src/store/settings');
   const {watchBackend} = require('../src/services/backendWatch');
   const {watchAlerts} = require('../src/services/push/alertWatch');
   await require('../src/services/push/backgroundTask').registerBackgroundTask();
+  if (forTask) await native.handOver();
 
   let stops = [];
   const app = {
     store,
-    backgroundFetch,
     PushService: require('../src/services/push/PushService').PushService,
     open: async () => {
+      native.headless = false;
+      goTo('active');
       stops = [watchBackend(), watchAlerts()];
       await settle();
     },
-    leave: () => stops.splice(0).forEach(stop => stop()),
+    leave: () => {
+      stops.splice(0).forEach(stop => stop());
+      goTo('background');
+    },
     /** The fan looks at the app for a moment. */
     visit: async () => {
       app.leave();
       await app.open();
       app.leave();
     },
-    wakeInBackground: () => Promise.all([backgroundFetch.task({taskId: 'fetch'}), settle()]),
+    /** Runs one of the system's tasks to its end. No timer fires meanwhile, as on Android. */
+    wakeInBackground: (taskId = PERIODIC_TASK) => native.wake(taskId),
+    timeOut: native.timeOut,
     set: async settings => {
       store.dispatch(settingsChanged(settings));
       await settle();

@@ -3,6 +3,7 @@
  * runs on top of it, so its checks, such as the one that throws on a past time, are the real ones.
  */
 import {region} from './fakeLocalize';
+import {createTaskScheduler} from './fakeTasks';
 
 const MOST_TRIGGERS = {android: 50, ios: 64};
 const STATUS = {unasked: -1, denied: 0, granted: 1};
@@ -22,6 +23,11 @@ const freshState = () => ({
   shown: [],
   opened: [],
   launchedBy: null,
+  apiLevel: 35,
+  charging: false,
+  // How far into its window an inexact wake-up comes, from 0 to 1.
+  intoWindow: () => 1,
+  tasks: createTaskScheduler(() => phone),
 });
 
 const zoneClocks = new Map();
@@ -70,6 +76,7 @@ export const phone = {
 
   /** As Android starts up: each listed trigger is armed again, and one that is past fires at once. */
   rebootAndRearm: () => {
+    phone.tasks.boot();
     for (const trigger of phone.triggers.values()) {
       trigger.armed = !trigger.exact || phone.exactAlarms;
       trigger.timestamp = Math.max(trigger.timestamp, Date.now());
@@ -79,11 +86,13 @@ export const phone = {
 
   /** As on an Android phone whose maker blocks the boot broadcast: all listed, and none armed. */
   reboot: () => {
+    if (phone.os === 'android') phone.tasks.loseAlarms(() => true);
     for (const trigger of phone.triggers.values()) trigger.armed &&= phone.os === 'ios';
   },
 
   setExactAlarms: allowed => {
     phone.exactAlarms = allowed;
+    if (!allowed) phone.tasks.loseAlarms(({exact}) => exact);
     for (const trigger of phone.triggers.values()) trigger.armed &&= allowed || !trigger.exact;
   },
 };

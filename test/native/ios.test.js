@@ -48,14 +48,17 @@ test('it asks for no private data, tracks nobody and allows no plain HTTP to the
   assert.equal(info.NSAppTransportSecurity.NSAllowsArbitraryLoads, false);
 });
 
-test('alerts may be time-sensitive, and background fetch may run', () => {
+test('alerts may be time-sensitive, and background fetch and the wake-up may run', () => {
   for (const build of ['Debug', 'Release']) {
     assert.deepEqual(readPlist(project.getBuildProperty('CODE_SIGN_ENTITLEMENTS', build)), {
       'com.apple.developer.usernotifications.time-sensitive': true,
     });
   }
-  assert.deepEqual(info.UIBackgroundModes, ['fetch']);
-  assert.deepEqual(info.BGTaskSchedulerPermittedIdentifiers, ['com.transistorsoft.fetch']);
+  assert.deepEqual(info.UIBackgroundModes, ['fetch', 'processing']);
+  assert.deepEqual(info.BGTaskSchedulerPermittedIdentifiers, [
+    'com.transistorsoft.fetch',
+    'com.transistorsoft.wake-up',
+  ]);
 });
 
 test('each font exists, is copied into the app and is declared', () => {

@@ -86,20 +86,22 @@ for (const [platform, size, locale] of TOURS) {
   });
 }
 
-test('background work on android ends, and is saved, while timers are stopped', async t => {
+test('a wake-up on android ends, is saved and sets the next, while timers are stopped', async t => {
   const values = {alertSessions: true, alertResults: true};
   const storage = new Map([['settings', JSON.stringify({version: 1, values})]]);
   const phone = await startApp(t, {platform: 'android', storage});
-  const {triggers, finishedTasks} = phone.system;
-  await eventually(() => triggers.size > 0);
+  const {triggers, wakeUps, finishedTasks} = phone.system;
+  await eventually(() => triggers.size > 0 && wakeUps.size > 0);
   phone.leave();
   await phone.settle();
 
+  const [taskId] = wakeUps.keys();
   triggers.clear();
   const wokenAt = Date.now();
-  phone.emit('fetch', {taskId: 'wake', timeout: false});
-  await eventually(() => finishedTasks.includes('wake'), {timeoutMs: 15_000});
+  phone.emit('fetch', {taskId, timeout: false});
+  await eventually(() => finishedTasks.includes(taskId), {timeoutMs: 15_000});
   assert.ok(triggers.size > 0);
+  assert.ok(wakeUps.get(taskId) > Date.now());
   const {queries} = JSON.parse(storage.get('cache/calendar')).clientState;
   const season = queries.find(({queryKey}) => queryKey[0] === 'season');
   assert.ok(season.state.dataUpdatedAt >= wokenAt);

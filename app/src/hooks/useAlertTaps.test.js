@@ -7,12 +7,12 @@ const launchByTapping = data => {
   return renderApp();
 };
 
-test('A10: a session alert tapped with the app closed opens Live', async () => {
+test('a session alert tapped with the app closed opens Live', async () => {
   await launchByTapping({channel: 'sessions', sessionId: '2026-japan-race'});
   expect(await screen.findByRole('button', {name: /^Live, tab/, selected: true})).toBeVisible();
 });
 
-test('A10: a result alert tapped with the app closed opens that session', async () => {
+test('a result alert tapped with the app closed opens that session', async () => {
   await launchByTapping({channel: 'results', sessionId: '2026-china-q'});
   expect(await screen.findByRole('tab', {name: 'Telemetry'})).toBeVisible();
   expect(screen.getByRole('heading', {name: /Qualifying/})).toBeVisible();

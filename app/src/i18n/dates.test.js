@@ -7,7 +7,7 @@ test.each([
   ['America/Los_Angeles', 'Sat 20:00'],
   ['Europe/Berlin', 'Sun 05:00'],
   ['Asia/Kathmandu', 'Sun 09:45'],
-])('A2: the 2026 Las Vegas race in %s is at %s', (timeZone, shown) => {
+])('the 2026 Las Vegas race in %s is at %s', (timeZone, shown) => {
   region.timeZone = timeZone;
   expect(formatDate('2026-11-22T04:00:00Z', 'weekdayTime')).toBe(shown);
 });

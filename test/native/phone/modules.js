@@ -64,8 +64,13 @@ const libraryModules = ({screen, insets, locale, system}) => ({
   },
   RNBackgroundFetch: {
     configure: async () => BACKGROUND_FETCH_AVAILABLE,
-    stop: async () => true,
-    finish: taskId => void system.finishedTasks.push(taskId),
+    scheduleTask: async ({taskId, delay}) => void system.wakeUps.set(taskId, Date.now() + delay),
+    stop: async taskId => system.wakeUps.delete(taskId),
+    // A finish deletes a one-off task, even one that was set again meanwhile.
+    finish: taskId => {
+      system.wakeUps.delete(taskId);
+      system.finishedTasks.push(taskId);
+    },
   },
   RNCSafeAreaContext: {constants: {initialWindowMetrics: {insets, frame: {x: 0, y: 0, ...screen}}}},
   RNGestureHandlerModule: {getModuleId: () => 1, installUIRuntimeBindings: () => true},

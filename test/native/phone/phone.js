@@ -58,7 +58,14 @@ export const openPhone = ({bundle, url, device, layOut, locale = 'en', storage =
     if (!EXPECTED_WARNING.test(lines[0])) faults.add(bundle.traced(lines.join('\n')));
   };
   const [app, ui] = [createRuntime(report), createRuntime(report)];
-  const system = {storage, triggers: new Map(), shown: [], finishedTasks: [], keptAwake: false};
+  const system = {
+    storage,
+    triggers: new Map(),
+    wakeUps: new Map(),
+    shown: [],
+    finishedTasks: [],
+    keptAwake: false,
+  };
 
   const callable = new Map();
   const emit = (name, event) =>

@@ -9,6 +9,7 @@ import {notifier} from './notifier';
 import {register, settleRegistration, unregister} from './registration';
 import {announceResults, onResultsAlert} from './resultAlerts';
 import {scheduleCalendar, scheduleSession} from './sessionAlerts';
+import {planWakeUp} from './wakeUps';
 
 const TEST_ALERT_IN_MS = 5000;
 
@@ -37,9 +38,10 @@ const setAlerts = async () => {
     // Home and Settings say so, and the next sync tries again.
     store.dispatch(alertStatusChanged({nextSessionId: null, nextAt: null, failed: true}));
   }
+  planWakeUp();
 };
 
-/** Brings triggers, result alerts and the registration in line with the calendar and settings. */
+/** Brings triggers, results, the wake-up and the registration in line with calendar and settings. */
 const sync = async () => {
   // A registration that fails stays unsettled in the store, so the next sync sends it again.
   await Promise.allSettled([onPhone(setAlerts), onBackend(settleRegistration)]);

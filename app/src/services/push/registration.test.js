@@ -1,5 +1,8 @@
 import {alertScene} from '../../../test/alertScene';
-import {settle, startProcess} from '../../../test/appProcess';
+import {settle, startProcess, storage} from '../../../test/appProcess';
+import {phone} from '../../../test/fakePhone';
+import {PERIODIC_TASK} from '../../../test/fakeTasks';
+import {DAY_MS} from '../../constants/time';
 import {dataCleared} from '../../store/saved';
 
 const BOTH = {alertSessions: true, alertResults: true};
@@ -10,11 +13,11 @@ test('only the installId and a token are sent, once, and deleted when both alert
   expect(backend.requests.filter(({body}) => body).map(({body}) => body)).toEqual([
     {installId: app.store.getState().settings.installId, token: expect.any(String)},
   ]);
-  expect(app.backgroundFetch.scheduled).toBe(true);
+  expect(phone.tasks.saved.has(PERIODIC_TASK)).toBe(true);
 
   await app.set({alertResults: false});
   expect(registered.size).toBe(0);
-  expect(app.backgroundFetch.scheduled).toBe(false);
+  expect(phone.tasks.saved.size).toBe(0);
 });
 
 test.each([
@@ -31,4 +34,31 @@ test.each([
   backend.offline = false;
   await restarted.wakeInBackground();
   expect(registered.size).toBe(0);
+});
+
+test('a closed app renews its registration once a week, with the same token', async () => {
+  const {app, registered} = await alertScene({settings: BOTH});
+  const held = [...registered];
+  const heldAfter = async days => {
+    registered.clear();
+    jest.setSystemTime(Date.now() + days * DAY_MS);
+    await app.wakeInBackground();
+    return [...registered];
+  };
+  app.leave();
+  expect([await heldAfter(6), await heldAfter(2), await heldAfter(2)]).toEqual([[], held, []]);
+});
+
+test('a registration that the first release saved is kept, and renewed at once', async () => {
+  const {app, registered} = await alertScene({settings: BOTH});
+  const {installId, token} = app.store.getState().alerts.registration;
+  const registration = {installId, token, confirmed: true};
+  const values = {registration, resultsSince: 1, announced: ['2026-china-race']};
+  storage.set('alerts', JSON.stringify({version: 1, values}));
+  registered.clear();
+
+  const upgraded = await startProcess();
+  await upgraded.visit();
+  expect([...registered]).toEqual([[installId, token]]);
+  expect(upgraded.store.getState().alerts).toMatchObject(values);
 });

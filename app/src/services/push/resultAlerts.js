@@ -6,7 +6,7 @@ import {seasonQuery} from '../../hooks/useSeason';
 import {i18n} from '../../i18n';
 import {sessionTitle} from '../../i18n/names';
 import {store} from '../../store';
-import {alertsNoted, resultAnnounced} from '../../store/alerts';
+import {alertsNoted, resultAnnounced, selectDeliverable} from '../../store/alerts';
 import {onPhoneClock, trueNow} from '../clock';
 import {currentHorizon} from '../horizon';
 import {queryClient} from '../queryClient';
@@ -63,8 +63,8 @@ const announce = async session => {
 
 /** Announces each result that is new since result alerts were turned on. */
 export const announceResults = async sessions => {
-  const {settings, alerts, alertStatus} = store.getState();
-  const on = settings.alertResults && alertStatus.resultsAllowed;
+  const {alerts} = store.getState();
+  const on = selectDeliverable(store.getState()).alertResults;
   const now = trueNow();
   const since = on ? (alerts.resultsSince ?? now) : null;
   store.dispatch(alertsNoted({resultsSince: since}));

@@ -1,9 +1,11 @@
 import {getTimeZone} from 'react-native-localize';
+import {shallowEqual} from 'react-redux';
 import {alertTimeOf, planAlerts} from '../../../../core/alerts';
 import {i18n} from '../../i18n';
 import {formatDate} from '../../i18n/dates';
 import {sessionTitle} from '../../i18n/names';
 import {store} from '../../store';
+import {alertsNoted, selectDeliverable} from '../../store/alerts';
 import {startOf} from '../../utils/calendar';
 import {onPhoneClock, trueNow} from '../clock';
 import {notifier} from './notifier';
@@ -12,6 +14,7 @@ const PREFIX = 'session/';
 
 // With the start in the id, a trigger that the phone lists says which start it was set for.
 const idOf = session => `${PREFIX}${session.id}/${startOf(session)}`;
+const startIn = id => Number(id.split('/').at(-1));
 
 /*
  * How each trigger was set by this run of the app. Android goes on listing triggers that a reboot,
@@ -46,29 +49,50 @@ const arm = async (session, at, pending) => {
   armed.set(alert.id, how);
 };
 
-/** An inexact or lost alarm that is overdue. Cancelling it and no more would miss it in silence. */
-const isOverdue = (session, settings, now) => {
+const isInLastMinutes = (session, settings, now) => {
   const at = alertTimeOf(session, settings);
   return at !== null && at <= now && now < startOf(session);
 };
 
-/** Makes the triggers in `pending` equal the plan for `sessions`, and returns that plan. */
+const noteHandedOver = handedOver => {
+  if (!shallowEqual(handedOver, store.getState().alerts.handedOver))
+    store.dispatch(alertsNoted({handedOver}));
+};
+
+/**
+ * Makes the triggers in `pending` equal the plan for `sessions`, and returns that plan. An alert
+ * whose time has passed is shown at once, unless the phone was handed it and has fired it. That
+ * catches a session moved into its last minutes, and an alarm that is late or lost.
+ */
 const applyPlan = async (sessions, pending) => {
-  const {settings: chosen, alertStatus} = store.getState();
-  const settings = {...chosen, alertSessions: chosen.alertSessions && alertStatus.sessionsAllowed};
+  const settings = selectDeliverable(store.getState());
   const now = trueNow();
   const plan = planAlerts({sessions, now, settings}).map(({sessionId, at}) => ({
     session: sessions.find(({id}) => id === sessionId),
     at,
   }));
+  const due = sessions.filter(session => isInLastMinutes(session, settings, now));
+  // What fell due before alerts were on is not owed.
+  const known = store.getState().alerts.handedOver ?? due.map(idOf);
+  const handedOver = new Set(known.filter(id => startIn(id) > now));
 
-  const plannedIds = plan.map(({session}) => idOf(session));
-  for (const id of pending.filter(each => !plannedIds.includes(each))) {
-    await disarm(id);
-    const session = sessions.find(each => idOf(each) === id);
-    if (session && isOverdue(session, settings, now)) await notifier.show(alertOf(session));
+  try {
+    const plannedIds = plan.map(({session}) => idOf(session));
+    for (const id of pending.filter(each => !plannedIds.includes(each))) {
+      await disarm(id);
+      handedOver.delete(id);
+    }
+    for (const session of due.filter(each => !handedOver.has(idOf(each)))) {
+      await notifier.show(alertOf(session));
+      handedOver.add(idOf(session));
+    }
+    for (const {session, at} of plan) {
+      await arm(session, at, pending);
+      handedOver.add(idOf(session));
+    }
+  } finally {
+    noteHandedOver(settings.alertSessions ? [...handedOver] : null);
   }
-  for (const {session, at} of plan) await arm(session, at, pending);
   return plan;
 };
 

@@ -2,6 +2,7 @@ import {alertScene} from '../../../test/alertScene';
 import {startProcess} from '../../../test/appProcess';
 import {region} from '../../../test/fakeLocalize';
 import {phone} from '../../../test/fakePhone';
+import {PERIODIC_TASK} from '../../../test/fakeTasks';
 import {eventOf, makeFullSeason, seasonOfEvents} from '../../../test/season';
 
 const RACE = '2026-japan-race';
@@ -13,7 +14,7 @@ const passTo = instant => {
 };
 
 describe.each(['android', 'ios'])('on %s', os => {
-  test('A1: an alert set before the clocks change fires at 04:55Z and gives the summer time', async () => {
+  test('an alert set before the clocks change fires at 04:55Z and gives the summer time', async () => {
     await alertScene({os});
     expect(phone.armed()).toHaveLength(3);
     expect(armedFor(RACE)).toMatchObject([
@@ -21,7 +22,7 @@ describe.each(['android', 'ios'])('on %s', os => {
     ]);
   });
 
-  test('A3: in a new time zone, every alert is set again for the same instant', async () => {
+  test('in a new time zone, every alert is set again for the same instant', async () => {
     const {app} = await alertScene({os});
     const instants = phone.armed().map(({at}) => at);
     region.timeZone = 'Asia/Tokyo';
@@ -30,7 +31,7 @@ describe.each(['android', 'ios'])('on %s', os => {
     expect(armedFor(RACE)[0].body).toBe('Starts at 14:00');
   });
 
-  test('A5: after a reboot, opening the app arms each alert once, even offline', async () => {
+  test('after a reboot, opening the app arms each alert once, even offline', async () => {
     const {backend} = await alertScene({os});
     const before = phone.armed();
     phone.reboot();
@@ -39,7 +40,7 @@ describe.each(['android', 'ios'])('on %s', os => {
     expect(phone.armed()).toEqual(before);
   });
 
-  test('A6: three minutes before the start, nothing is set and nothing comes twice', async () => {
+  test('three minutes before the start, nothing is set and nothing comes twice', async () => {
     const {app} = await alertScene({os});
     passTo('2026-03-29T04:57:00Z');
     await app.visit();
@@ -48,7 +49,7 @@ describe.each(['android', 'ios'])('on %s', os => {
     expect(app.store.getState().alertStatus.failed).toBe(false);
   });
 
-  test('A7: the soonest 48 of 115 are pending, and the background task tops them up', async () => {
+  test('the soonest 48 of 115 are pending, and the background task tops them up', async () => {
     const season = makeFullSeason();
     const ids = season.events.flatMap(event => event.sessions.map(({id}) => id));
     const armedIds = () => phone.armed().map(({data}) => data.sessionId);
@@ -56,13 +57,12 @@ describe.each(['android', 'ios'])('on %s', os => {
     expect(armedIds()).toEqual(ids.slice(0, 48));
 
     passTo(season.events[1].sessions[4].startUtc);
-    const app = await startProcess();
-    await app.wakeInBackground();
+    await startProcess({forTask: PERIODIC_TASK});
     expect(armedIds()).toEqual(ids.slice(10, 58));
-    expect(app.backgroundFetch.finish).toHaveBeenCalledWith('fetch');
+    expect(phone.tasks.cutShort).toEqual([]);
   });
 
-  test('A8: a start moved on the day gives one alert, at the new time', async () => {
+  test('a start moved on the day gives one alert, at the new time', async () => {
     const {change} = await alertScene({os, now: Date.parse('2026-03-29T00:00:00Z')});
     change(RACE, {startUtc: '2026-03-29T02:00:00Z'});
     await jest.advanceTimersByTimeAsync(6000);
@@ -72,7 +72,21 @@ describe.each(['android', 'ios'])('on %s', os => {
     ]);
   });
 
-  test('A11: an early feed keeps the alert; a cancellation removes it until it is restored', async () => {
+  test.each([
+    ['on screen', () => jest.advanceTimersByTimeAsync(6000)],
+    ['in the background', () => startProcess({forTask: PERIODIC_TASK})],
+  ])('a session moved into its last 5 minutes alerts once, learnt %s', async (_where, learn) => {
+    const {change} = await alertScene({os, now: Date.parse('2026-03-29T04:40:00Z')});
+    change(RACE, {startUtc: '2026-03-29T04:44:55Z'});
+    await learn();
+    expect(phone.shown).toMatchObject([{body: 'Starts at 05:44'}]);
+
+    await (await startProcess()).visit();
+    passTo('2026-03-30T00:00:00Z');
+    expect(phone.shown).toHaveLength(1);
+  });
+
+  test('an early feed keeps the alert; a cancellation removes it until it is restored', async () => {
     const {app, change} = await alertScene({os});
     for (const [state, count] of [
       ['live', 1],
@@ -86,7 +100,7 @@ describe.each(['android', 'ios'])('on %s', os => {
   });
 });
 
-test('A4: without exact alarms the triggers are inexact, and become exact once allowed', async () => {
+test('without exact alarms the triggers are inexact, and become exact once allowed', async () => {
   const {app} = await alertScene({os: 'android', exactAlarms: false});
   expect(phone.armed().map(({exact}) => exact)).toEqual([false, false, false]);
   phone.setExactAlarms(true);
@@ -94,7 +108,7 @@ test('A4: without exact alarms the triggers are inexact, and become exact once a
   expect(phone.armed().map(({exact}) => exact)).toEqual([true, true, true]);
 });
 
-test('A6: an inexact alarm that is overdue is shown at once, and not again', async () => {
+test('an inexact alarm that is overdue is shown at once, and not again', async () => {
   const now = Date.parse('2026-03-29T00:00:00Z');
   const {app} = await alertScene({os: 'android', now, exactAlarms: false, inexactLateMs: 600_000});
   passTo('2026-03-29T04:57:00Z');
@@ -104,7 +118,28 @@ test('A6: an inexact alarm that is overdue is shown at once, and not again', asy
   expect(phone.shown).toHaveLength(1);
 });
 
-test('A10: alerts can be tapped on Android, and are time-sensitive on iOS', async () => {
+test('a session restored in its last 5 minutes alerts at once, unless it already has', async () => {
+  const {app, change} = await alertScene({now: Date.parse('2026-03-29T04:40:00Z')});
+  for (const [time, state, count] of [
+    ['04:50', 'cancelled', 0],
+    ['04:56', 'scheduled', 1],
+    ['04:57', 'cancelled', 1],
+    ['04:58', 'scheduled', 1],
+  ]) {
+    passTo(`2026-03-29T${time}:00Z`);
+    change(RACE, {state});
+    await app.visit();
+    expect(phone.shown).toHaveLength(count);
+  }
+});
+
+test('alerts turned on 3 minutes before a start say nothing of that one', async () => {
+  const {app} = await alertScene({now: Date.parse('2026-03-29T04:57:00Z')});
+  await app.visit();
+  expect(phone.shown).toEqual([]);
+});
+
+test('alerts can be tapped on Android, and are time-sensitive on iOS', async () => {
   await alertScene({os: 'android'});
   expect(armedFor(RACE)[0].android).toMatchObject({
     channelId: 'sessions',
@@ -130,7 +165,7 @@ test('alerts follow the chosen session types, the language and the toggle', asyn
   expect(phone.triggers.size).toBe(0);
 });
 
-test('R9: when a race is called off and later rounds renumber, alerts stay with their event', async () => {
+test('when a race is called off and later rounds renumber, alerts stay with their event', async () => {
   const season = makeFullSeason();
   const {app} = await alertScene({season});
   const later = phone.armed().slice(5);
