@@ -48,7 +48,10 @@ const processOf = (phone, tasks, forTask) => {
   const set = (taskId, config) => {
     const run = running.get(taskId);
     // iOS holds a task that has started the app until the app sets it again.
-    if (phone.os === 'ios' && run && !run.begun) return void Promise.resolve().then(run.begin);
+    if (phone.os === 'ios' && run && !run.begun) {
+      Promise.resolve().then(run.begin);
+      return;
+    }
     if (phone.os === 'android' && run) tasks.cutShort.push(taskId);
     known.add(taskId);
     tasks.saved.set(taskId, config);

@@ -56,7 +56,8 @@ const walksIn = text => {
       [null, close, back, spoilerFree],
     ],
     home: [
-      ['Home', openTab(text.tabs.home), see(role('timer'))],
+      ['First launch', openTab(text.tabs.home), see(id('welcome')), see(role('timer'))],
+      ['Home', tap(button(text.welcome.dismiss)), see(button(text.home.pickFavourites))],
       ['Ballot', tap(id('vote-banner')), see(role('radio'))],
       ['Vote confirmation', tap(role('radio'))],
       ['Vote results', tap(id('vote-confirm')), see(words(text.vote.yours))],
@@ -114,7 +115,12 @@ const walksIn = text => {
         tap(role('switch', text.alerts.sessions)),
         tap(role('switch', text.alerts.results)),
       ],
-      ['Clear my data', tap(button(text.settings.clear))],
+      [
+        'Add to calendar',
+        tap(button(text.subscription.title)),
+        see(button(text.subscription.share)),
+      ],
+      ['Clear my data', close, tap(button(text.settings.clear))],
       [null, tap(button(text.settings.clearAction))],
     ],
   };

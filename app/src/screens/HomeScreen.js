@@ -11,12 +11,14 @@ import {ContinueWatching} from '../components/horizon/ContinueWatching';
 import {Page} from '../components/Page';
 import {PageScroll} from '../components/PageScroll';
 import {QueryView} from '../components/QueryView';
-import {AlertTrouble} from '../components/settings/AlertTrouble';
+import {AlertSilence} from '../components/settings/AlertTrouble';
+import {WelcomeCard} from '../components/settings/WelcomeCard';
 import {StudioCarousel} from '../components/studio/StudioCarousel';
 import {VoteBanner} from '../components/vote/VoteBanner';
 import {useCalendar} from '../hooks/useCalendar';
 import {useNextSession} from '../hooks/useNextSession';
 import {selectConnection} from '../store/backend';
+import {selectWelcomeShown} from '../store/settings';
 import {space} from '../theme';
 import {hasRun} from '../utils/agenda';
 
@@ -24,6 +26,7 @@ const LATEST_RESULTS = 5;
 
 export const HomeScreen = () => {
   const {seasons, sessions, query} = useCalendar();
+  const welcoming = useSelector(selectWelcomeShown);
   const decided = sessions.filter(session => hasRun(session) && !isRunning(session));
   // Until a new season's first points are scored, last year's standings are the ones to show.
   const year =
@@ -33,12 +36,13 @@ export const HomeScreen = () => {
   return (
     <Page>
       <PageScroll contentContainerStyle={styles.body}>
-        <AlertTrouble channel="sessions" onlyIfSilent style={styles.trouble} />
+        {!welcoming && <AlertSilence style={styles.trouble} />}
         <QueryView query={query}>
           {() => (
             <>
               <ContinueWatching />
               <Headline sessions={sessions} lastEvent={decided.at(-1)?.event} />
+              {welcoming && <WelcomeCard />}
               <VoteBanner />
               {decided.length > 0 && (
                 <ResultsStrip sessions={decided.slice(-LATEST_RESULTS).reverse()} />

@@ -40,7 +40,7 @@ test('Acceptance 2: with alerts on, a session at 14:00 is announced at 13:55', a
   ]);
 });
 
-test('A1: the next alert follows the chosen session types, and is shown in summer time', async () => {
+test('the next alert follows the chosen session types, and is shown in summer time', async () => {
   await openSettings();
   await turnOn('Session alerts');
   expect(screen.getByText(/27 Mar, 02:25$/)).toBeVisible();

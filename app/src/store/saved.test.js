@@ -13,7 +13,7 @@ const VERSION_1 = {
   tvDelayS: 35,
   installId: INSTALL_ID,
 };
-const OPENED = {...VERSION_1, spoilerFree: false};
+const OPENED = {...VERSION_1, spoilerFree: false, welcome: null};
 
 const startWith = async text => {
   storage.set('settings', text);

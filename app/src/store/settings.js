@@ -19,6 +19,8 @@ export const settingsSlice = createSavedSlice({
     alertWinner: z.boolean().catch(false),
     tvDelayS: z.int().min(0).max(MAX_TV_DELAY_S).catch(0),
     spoilerFree: z.boolean().catch(false),
+    // Home's first-launch card. Null until the fan touches it.
+    welcome: z.enum(['open', 'dismissed']).nullable().catch(null),
     // Null only until start-up makes one.
     installId: z.uuid().nullable().catch(null),
   }),
@@ -28,3 +30,10 @@ export const settingsSlice = createSavedSlice({
 export const {settingsChanged} = settingsSlice.actions;
 export const selectSettings = state => state.settings;
 export const selectTvDelayMs = state => state.settings.tvDelayS * 1000;
+
+const isSetUp = ({favDriverId, favTeamId, alertSessions, alertResults, spoilerFree}) =>
+  Boolean(favDriverId || favTeamId || alertSessions || alertResults || spoilerFree);
+
+/** Once used, the card stays until it is dismissed. A fan who has found Settings does not need it. */
+export const selectWelcomeShown = ({settings}) =>
+  settings.welcome ? settings.welcome === 'open' : !isSetUp(settings);

@@ -5,7 +5,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useFavouriteChoices} from '../../hooks/useFavouriteChoices';
 import {useSeason} from '../../hooks/useSeason';
 import {useStandings} from '../../hooks/useStandings';
-import {selectSettings} from '../../store/settings';
+import {selectSettings, selectWelcomeShown} from '../../store/settings';
 import {space} from '../../theme';
 import {AppText} from '../AppText';
 import {Card} from '../Card';
@@ -20,6 +20,7 @@ export const ChampionshipSection = ({year}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {favDriverId, favTeamId} = useSelector(selectSettings);
+  const welcoming = useSelector(selectWelcomeShown);
   const {drivers, teams} = useFavouriteChoices();
   const {data: season} = useSeason(year);
   const {data: standings = []} = useStandings(year);
@@ -40,7 +41,7 @@ export const ChampionshipSection = ({year}) => {
       <GhostHeading text={t('home.standings')} />
       <View style={styles.cards}>
         <StandingsLimit year={year} brief style={styles.limit} />
-        {favourites.length === 0 && <PickFavouritesCard />}
+        {favourites.length === 0 && !welcoming && <PickFavouritesCard />}
         {favourites.map(({kind, label, entrant}) => (
           <FavouriteCard
             key={kind}

@@ -1,34 +1,20 @@
-import {useState} from 'react';
-import {StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import {useDispatch, useSelector} from 'react-redux';
-import {SESSION_TYPES} from '../../../../core/sessions';
-import {sessionName} from '../../i18n/names';
-import {PushService} from '../../services/push/PushService';
-import {alertStatusChanged, selectAlertStatus} from '../../store/alerts';
+import {selectDeliverable} from '../../store/alerts';
 import {selectSettings, settingsChanged} from '../../store/settings';
-import {space} from '../../theme';
-import {Chip} from '../Chip';
-import {ConfirmSheet} from '../ConfirmSheet';
 import {AlertTrouble} from './AlertTrouble';
+import {CalendarRow} from './CalendarRow';
 import {NextAlertCard} from './NextAlertCard';
+import {SessionTypeChips} from './SessionTypeChips';
 import {SettingsGroup, SwitchRow} from './SettingsRows';
+import {useAlertSwitch} from './useAlertSwitch';
 
 export const AlertSettings = () => {
   const {t} = useTranslation();
   const dispatch = useDispatch();
   const settings = useSelector(selectSettings);
-  const {sessionsAllowed} = useSelector(selectAlertStatus);
-  const [askingForAlarms, setAskingForAlarms] = useState(false);
-
-  const turn = field => async on => {
-    if (on) {
-      const access = await PushService.askPermission();
-      dispatch(alertStatusChanged(access));
-      setAskingForAlarms(field === 'alertSessions' && access.sessionsAllowed && !access.exact);
-    }
-    dispatch(settingsChanged({[field]: on}));
-  };
+  const sessionAlertsWork = useSelector(state => selectDeliverable(state).alertSessions);
+  const {turn, alarmSheet} = useAlertSwitch();
 
   return (
     <SettingsGroup title={t('settings.alerts')}>
@@ -39,9 +25,13 @@ export const AlertSettings = () => {
         onChange={turn('alertSessions')}
       />
       <AlertTrouble channel="sessions" />
-      {settings.alertSessions && sessionsAllowed && (
+      {sessionAlertsWork && (
         <>
-          <SessionTypeChips />
+          <SessionTypeChips
+            label={t('alerts.types')}
+            types={settings.alertTypes}
+            onChange={alertTypes => dispatch(settingsChanged({alertTypes}))}
+          />
           <NextAlertCard />
         </>
       )}
@@ -62,40 +52,8 @@ export const AlertSettings = () => {
         />
       )}
 
-      <ConfirmSheet
-        visible={askingForAlarms}
-        title={t('alerts.onTime')}
-        message={t('alerts.mayBeLate')}
-        action={t('alerts.allowAlarms')}
-        onConfirm={PushService.openAlarmSettings}
-        onClose={() => setAskingForAlarms(false)}
-      />
+      <CalendarRow />
+      {alarmSheet}
     </SettingsGroup>
   );
 };
-
-const SessionTypeChips = () => {
-  const {t} = useTranslation();
-  const dispatch = useDispatch();
-  const {alertTypes} = useSelector(selectSettings);
-  const flip = type => {
-    const others = alertTypes.filter(each => each !== type);
-    dispatch(settingsChanged({alertTypes: alertTypes.includes(type) ? others : [...others, type]}));
-  };
-  return (
-    <View role="group" aria-label={t('alerts.types')} style={styles.chips}>
-      {SESSION_TYPES.map(type => (
-        <Chip
-          key={type}
-          label={sessionName(type)}
-          selected={alertTypes.includes(type)}
-          onPress={() => flip(type)}
-        />
-      ))}
-    </View>
-  );
-};
-
-const styles = StyleSheet.create({
-  chips: {flexDirection: 'row', flexWrap: 'wrap', columnGap: space.s},
-});
