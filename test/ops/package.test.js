@@ -50,6 +50,7 @@ describe('the package', {concurrency: true}, () => {
       test('has all that its modules import, and no tests or phone libraries', async () => {
         const modules = filesIn('server').filter(file => /(?<!Worker|f1c)\.js$/.test(file));
         assert.ok(modules.includes('backend.js'));
+        assert.equal(filesIn('systemd').length, 3);
         assert.ok(!modules.some(file => file.endsWith('.test.js')));
         assert.ok(!readdirSync(join(project, 'node_modules')).includes('react-native'));
         const imports = modules.map(file => `import './server/${file}';`).join('');
