@@ -4,6 +4,7 @@ import {store} from '../store';
 import {backendDescribed, connectionChanged, selectDemo, selectOnline} from '../store/backend';
 import {requestJson} from './api';
 import {refreshCalendar} from './calendar';
+import {crowdSpreadMs, noteSpread} from './crowd';
 import {whileInForeground} from './foreground';
 import {clearOfflineCache, saveOfflineCache} from './offlineCache';
 import {queryClient} from './queryClient';
@@ -30,6 +31,7 @@ export const checkBackend = async () => {
   if (status) {
     // Simulated answers must not outlive the badge that says what they are.
     if (selectDemo(store.getState()) && !status.demo) await clearOfflineCache();
+    noteSpread(status);
     const clockOffsetMs = clockOffsetFrom(status.serverTime, askedAt);
     store.dispatch(backendDescribed({demo: status.demo, clockOffsetMs}));
   }
@@ -46,7 +48,7 @@ export const checkBackend = async () => {
 const refreshAnswers = () => {
   queryClient.invalidateQueries();
   // That refetches what screens show, and alerts need the calendar whatever is shown.
-  refreshCalendar();
+  refreshCalendar({staleTime: Infinity});
 };
 
 const retryFailedAnswers = () =>
@@ -62,8 +64,7 @@ export const watchBackend = () => {
     let refreshTimer = null;
     let stopped = false;
 
-    // A crowd hears of a change together, so the backend says over how long it should come.
-    const refreshWithin = (spreadMs = 0) => {
+    const refreshWithin = spreadMs => {
       const refresh = () => {
         clearTimeout(refreshTimer);
         refreshTimer = null;
@@ -79,7 +80,7 @@ export const watchBackend = () => {
       const status = await checkBackend();
       if (status) {
         isRefreshOwed ||= !wasOnline || (revision !== null && revision !== status.revision);
-        if (isRefreshOwed) refreshWithin(status.spreadMs);
+        if (isRefreshOwed) refreshWithin(crowdSpreadMs());
         if (isRefreshOwed && !wasOnline) retryFailedAnswers();
         revision = status.revision;
       }

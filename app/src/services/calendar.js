@@ -12,9 +12,9 @@ export const cachedSessions = () =>
     .filter(Boolean)
     .flatMap(sessionsOf);
 
-/** Fetches the calendar again. What cannot be fetched stays as it was. */
-export const refreshCalendar = async () => {
-  const refresh = query => queryClient.prefetchQuery({...query, staleTime: 0, retry: false});
+/** Fetches what is older than `staleTime` or invalidated. What cannot be fetched stays as it was. */
+export const refreshCalendar = async ({staleTime = 0} = {}) => {
+  const refresh = query => queryClient.prefetchQuery({...query, staleTime, retry: false});
   await refresh(seasonsQuery);
   await Promise.all(years().map(year => refresh(seasonQuery(year))));
 };

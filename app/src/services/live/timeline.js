@@ -2,13 +2,19 @@ import {Timeline, Track} from '../../../../core/schemas/live';
 import {withNews} from '../../../../core/timelineNews';
 import {steadyNow} from '../../utils/steadyNow';
 import {requestJson} from '../api';
+import {crowdSpreadMs} from '../crowd';
 
 const RETRY_MS = 1000;
 // Every phone learns of a change from the same packet. They must not all ask for it at once.
-const SPREAD_MS = 3000;
+const LEAST_SPREAD_MS = 3000;
+// Two answers, where the crowd's spread allows for about eight.
+const SHARE_OF_SPREAD = 0.25;
 // Enough for what comes while the timeline is loading.
 const NEWS_KEPT = 20;
 const KnownTrack = Track.nullable();
+
+const randomWaitMs = () =>
+  Math.random() * Math.max(LEAST_SPREAD_MS, crowdSpreadMs() * SHARE_OF_SPREAD);
 
 /** `{timeline, track}`. The track of an earlier answer is kept unless its revision has changed. */
 export const loadTimeline = async (id, earlier) => {
@@ -55,7 +61,7 @@ export const createTimelineKeeper = (id, onLoaded) => {
     /** What has been loaded, or null. If that is older than `revision`, a newer one is sent for. */
     atRevision: revision => {
       if (loaded?.timeline.revision >= revision) askAt = null;
-      else if (steadyNow() >= (askAt ??= steadyNow() + Math.random() * SPREAD_MS)) load();
+      else if (steadyNow() >= (askAt ??= steadyNow() + randomWaitMs())) load();
       return loaded;
     },
   };
