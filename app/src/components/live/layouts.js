@@ -2,6 +2,7 @@
  * Where the parts of Live and Watch go, for each shape of screen. `tower`, `tools`, `stage`
  * and `dock` are the props of parts that a layout fits to its room; the rest are elements.
  */
+import {useDeferredValue} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {clamp} from 'react-native-reanimated';
 import {useSize} from '../../hooks/useSize';
@@ -19,6 +20,11 @@ const STRIP_HEIGHT = TOUCH_SIZE;
 // Three and a half tiles, so that it is plain that the list scrolls.
 const LIST_HEIGHT = 188;
 const LEAST_MAP_WIDTH = 150;
+
+/** A view whose children are drawn straight after the screen opens, so that the tower comes first. */
+const Later = ({style, children}) => (
+  <View style={style}>{useDeferredValue(true, false) && children}</View>
+);
 
 const DockBox = ({strip, hidden, race, ...rest}) => {
   const List = race ? Battles : FastLaps;
@@ -40,13 +46,13 @@ const Upright = ({shape: {width, short}, parts}) => {
   return (
     <>
       {header}
-      {notice || news}
+      <Later style={styles.news}>{notice || news}</Later>
       <View style={styles.row}>
         <View>
           <Tower {...tower} width={timing ? width : towerWidth} onMap={timing ? showMap : null} />
         </View>
         {!timing && (
-          <View style={styles.fill}>
+          <Later style={styles.fill}>
             <Tools {...tools} onTiming={showTiming} />
             {!(card && short) && weather}
             <Stage {...stage} foot={Math.max(0, covered)} />
@@ -56,7 +62,7 @@ const Upright = ({shape: {width, short}, parts}) => {
                 {card}
               </View>
             )}
-          </View>
+          </Later>
         )}
       </View>
       {timing && card && <View style={styles.underTiming}>{card}</View>}
@@ -83,7 +89,7 @@ const OnSide = ({shape: {width, short}, parts}) => {
           <View style={styles.fill}>{header}</View>
           {!timing && <Tools {...tools} onTiming={showTiming} />}
         </View>
-        <View style={styles.row}>
+        <Later style={styles.row}>
           {!timing && (
             <View style={styles.fill}>
               <Stage {...stage} />
@@ -97,7 +103,7 @@ const OnSide = ({shape: {width, short}, parts}) => {
             {!(card && short) && moments}
             {controls}
           </View>
-        </View>
+        </Later>
       </View>
     </View>
   );
@@ -113,7 +119,7 @@ const Tall = ({shape: {width}, parts}) => {
         <View>
           <Tower {...tower} width={width * 0.55} />
         </View>
-        <View style={styles.fill}>
+        <Later style={styles.fill}>
           <View style={styles.beside}>
             <View style={styles.fill}>{weather}</View>
             <Tools {...tools} />
@@ -124,7 +130,7 @@ const Tall = ({shape: {width}, parts}) => {
             {card ? <View style={styles.overMoments}>{card}</View> : <DockBox {...dock} />}
             {moments}
           </View>
-        </View>
+        </Later>
       </View>
       {controls}
     </>
@@ -139,6 +145,7 @@ export const layoutFor = ({onSide, tablet}) => {
 const styles = StyleSheet.create({
   fill: {flex: 1},
   row: {flex: 1, flexDirection: 'row'},
+  news: {minHeight: TOUCH_SIZE},
   beside: {flexDirection: 'row', alignItems: 'center', paddingRight: space.xs},
   floating: {position: 'absolute', left: 0, right: 0, bottom: 0, maxHeight: '64%'},
   underTiming: {maxHeight: '34%', paddingTop: space.xs},

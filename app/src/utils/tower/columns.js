@@ -43,7 +43,7 @@ const gained = column(
   {colour: row => (row.gained > 0 ? 'good' : row.gained < 0 ? 'bad' : 'muted'), saidAnyway: true},
 );
 const stops = column('stopsHead', 36, row => row.stops, {saidAnyway: true});
-const laps = column('lapsHead', 42, row => row.laps, {saidAnyway: true});
+const laps = column('lapsHead', 46, row => row.laps, {saidAnyway: true});
 const soFar = column('soFar', 46, row => (row.soFarMs == null ? '' : raceGapText(row.soFarMs)), {
   colour: soFarColour,
 });

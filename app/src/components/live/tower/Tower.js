@@ -1,7 +1,6 @@
 import {useCallback, useMemo, useReducer} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Animated, {useAnimatedScrollHandler, useSharedValue} from 'react-native-reanimated';
-import {useFirstRows} from '../../../hooks/useFirstRows';
 import {useSize} from '../../../hooks/useSize';
 import {useWords} from '../../../hooks/useWords';
 import {radii, usePalette} from '../../../theme';
@@ -79,7 +78,7 @@ export const Tower = props => {
         focusable={!onChoose}
         {...{offset, onLayout}}
       >
-        {useFirstRows(rows).map(row => {
+        {rows.map(row => {
           const pin = pinned.indexOf(row.number);
           return (
             <TowerRow
