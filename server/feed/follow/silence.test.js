@@ -37,7 +37,7 @@ for (const [name, type] of [
   ['undercut-2024-emilia-romagna-qualifying', 'Q'],
   ['undercut-2024-great-britain-practice-1', 'FP1'],
 ]) {
-  test(`L9: no silence in ${name} is taken for a stall`, needs('data'), async () => {
+  test(`no silence in ${name} is taken for a stall`, needs('data'), async () => {
     const frames = framesOf((await readRecording(recorderPath(name))).messages, type);
     const isLate = (frame, index) => frame.madeAt - frames[index - 1]?.madeAt > PHONE_PATIENCE_MS;
     assert.ok(frames.length > 1000);
