@@ -56,16 +56,20 @@ describe(
         for (const span of spans) await touch('touchMove', fingers(span));
         await touch('touchEnd', []);
       };
-      await pinch([30, 45, 60, 90, 120, 150]);
+      await pinch([20, 30, 45, 60, 80, 100]);
       await eventually(async () => (await spreadOfDots()) > 2 * whole);
-      await pinch([200, 180, 160, 100, 50, 20]);
+      await pinch([130, 115, 100, 60, 30, 12]);
       await eventually(async () => Math.abs((await spreadOfDots()) - whole) < 0.5);
 
       const [dot] = Object.values(await dotsOf(page));
       await page.touchscreen.tap(x + dot.x, y + dot.y);
       const row = page.getByRole('button', {name: /^P\d/, expanded: true});
       const code = (await row.getAttribute('data-testid')).slice('row-'.length);
-      await eventually(async () => Math.hypot(...Object.values((await dotsOf(page))[code])) < 2);
+      // It is kept amid the part of the map that its card leaves.
+      await eventually(async () => {
+        const followed = (await dotsOf(page))[code];
+        return Math.abs(followed.x) < 2 && followed.y < 2;
+      });
       await assertAccessible(page);
       await button(page, 'Stop following').tap();
       await button(page, 'Back to live').tap();

@@ -1,7 +1,7 @@
 /* Which cars the map singles out, and so how large each one's dot and label are. */
 
 import {colours} from '../../theme';
-import {SAFETY_CAR} from './movement';
+import {GHOST, SAFETY_CAR} from './movement';
 
 export const LABEL_HEIGHT = 14;
 
@@ -14,6 +14,7 @@ const WIDE_LETTER = 10;
 /** By importance, the most first. A label gives way to those of the roles before its own. */
 const ROLES = [
   'chosen',
+  'ghost',
   'stopped',
   'ourDriver',
   'leader',
@@ -25,6 +26,7 @@ const ROLES = [
 ];
 const DOT_SIZES = {
   chosen: 18,
+  ghost: 18,
   stopped: 15,
   ourDriver: 16,
   leader: 15,
@@ -67,12 +69,20 @@ const markerOf = (role, {number, code, colour, heading = ''}, growth) => ({
 });
 
 /**
- * What is drawn for each car of the roster that is in the frame, and for the safety car, whose code is
- * `safetyCar`. `chosen` are numbers, and `favourites` is `{driver, team}`. A car that `isKey` is always
- * named and has its position in its dot; the others are named where there is room. A higher `layer` is
- * drawn on top.
+ * What is drawn for each car of the roster that is in the frame, for the safety car, whose code is
+ * `safetyCar`, and for any `ghost` of a car. `chosen` are numbers, and `favourites` is `{driver, team}`.
+ * A car that `isKey` is always named and has its position in its dot; the others are named where there
+ * is room. A higher `layer` is drawn on top.
  */
-export const markersOf = ({roster, frame, chosen, favourites, safetyCar, closeUp = false}) => {
+export const markersOf = ({
+  roster,
+  frame,
+  chosen,
+  favourites,
+  safetyCar,
+  ghost,
+  closeUp = false,
+}) => {
   const growth = closeUp ? CLOSE_UP_GROWTH : 1;
   const hasFastLaps = frame.cars.some(car => car.onFastLap);
   const roleOf = ({number, state, onFastLap}, index) => {
@@ -99,9 +109,15 @@ export const markersOf = ({roster, frame, chosen, favourites, safetyCar, closeUp
       outlook: outlookOf(car, frame),
     };
   });
-  if (frame.flag !== 'sc') return cars;
-  const entry = {number: SAFETY_CAR, code: safetyCar, colour: colours.flags.sc};
-  return [...cars, markerOf('safetyCar', entry, growth)];
+  const own = ghost && roster.find(({number}) => number === ghost.number);
+  const others = [
+    own && ['ghost', {...own, number: GHOST, code: `≈${own.code}`}],
+    frame.flag === 'sc' && [
+      'safetyCar',
+      {number: SAFETY_CAR, code: safetyCar, colour: colours.flags.sc},
+    ],
+  ];
+  return [...cars, ...others.filter(Boolean).map(([role, entry]) => markerOf(role, entry, growth))];
 };
 
 /** What the scene needs of the markers to place their labels, by car number. */

@@ -2,7 +2,7 @@
 import {lapShare, pointAt} from '../../../../core/track';
 import {closeUpOf, easeCamera, fitOf, packViewOf, zoomedView} from './camera';
 import {chooseSlot, offsetOf, SLOTS} from './labels';
-import {advanceClock, dotsAt, SAFETY_CAR} from './movement';
+import {advanceClock, dotsAt, GHOST, SAFETY_CAR} from './movement';
 import {fitToDraw} from './paths';
 
 // After this many still pictures the labels have come to rest, and the map costs nothing more.
@@ -162,7 +162,7 @@ export const carNear = ({spots, labels}, tap) => {
   let nearest = {number: null, distance: TAP_REACH};
   for (const {number, x, y} of Object.values(spots)) {
     const label = labels[number];
-    if (!label || number === SAFETY_CAR) continue;
+    if (!label || number === SAFETY_CAR || number === GHOST) continue;
     const toLabel =
       label.opacity > 0 ? Math.hypot(x + label.x - tap.x, y + label.y - tap.y) : Infinity;
     const distance = Math.min(Math.hypot(x - tap.x, y - tap.y), toLabel);

@@ -22,7 +22,7 @@ const picturesOf = (frames, seconds, {chosen = [], size = SIZE, foot = 0, ghost,
     ...motionForMap({at: steadyNow(), t: frames[0].t, rate: 0, frames}, ghost),
     rate: 1,
   };
-  const needs = needsOf(markersOf({roster, frame: frames[0], chosen, favourites}));
+  const needs = needsOf(markersOf({roster, frame: frames[0], chosen, favourites, ghost}));
   const stage = stageOf(track, {size, foot, degrees: 0});
   const view = {stage, needs, followed: [], zoom: 1, centre: null, clear: 3, stirs: 0, ...more};
   let scene = EMPTY_SCENE;
@@ -133,6 +133,7 @@ test('a ghost moves between the cars that it would come out between, and takes n
     );
   expect(from(1)).toBeCloseTo(from(2));
   expect(from(1)).toBeLessThan(from(0) / 2);
+  expect(namedIn(scene)).toContain(GHOST);
   expect(carNear(scene, scene.spots[GHOST])).not.toBe(GHOST);
 });
 

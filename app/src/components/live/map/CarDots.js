@@ -2,89 +2,66 @@ import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 import {colours, fonts, inkOn, radii, tint, usePalette} from '../../../theme';
-import {GHOST} from '../../../utils/map/movement';
 import {centred, HIDDEN, Layer, MapText, MOVING, placedAt} from './parts';
 
 const HALO = 9;
-const GHOST_SIZE = 16;
-// Over every car but the chosen one.
-const GHOST_LAYER = 8;
+const TEST_IDS = {safetyCar: 'safety-car', ghost: 'ghost'};
 
-/** A dot for each of the `markers`, and the `ghost` of a car, where the scene has them. */
-export const CarDots = ({markers, ghost, scene, ground}) => (
+/** A dot for each of the `markers`, where the scene has it. */
+export const CarDots = ({markers, scene, ground}) => (
   <Layer>
     {markers.map(({number, code, colour, role, layer, size, position, isStopped, onFastLap}) => (
-      <Car
+      <Dot
         key={number}
-        {...{
-          number,
-          code,
-          colour,
-          role,
-          layer,
-          size,
-          position,
-          isStopped,
-          onFastLap,
-          scene,
-          ground,
-        }}
+        {...{number, code, colour, role, layer, size, position, isStopped, onFastLap}}
+        {...{scene, ground}}
       />
     ))}
-    {ghost && (
-      <Ghost colour={markers.find(({number}) => number === ghost.number)?.colour} scene={scene} />
-    )}
   </Layer>
 );
 
-const Spot = ({number, layer, scene, testID, children}) => {
+const disc = size => ({...centred(size, size), borderRadius: radii.pill});
+
+/** A thin rim of the ground parts one dot from the next. */
+const lookOf = ({role, colour, ground}, palette) => {
+  const plain = {backgroundColor: colour, borderColor: ground, borderWidth: 1};
+  const ringed = {...plain, borderColor: palette.text, borderWidth: 1.5};
+  const looks = {
+    chosen: ringed,
+    ourDriver: ringed,
+    ghost: {borderColor: palette.link, borderWidth: 2},
+    safetyCar: {...plain, borderRadius: 2},
+    idle: {...plain, backgroundColor: tint(colour, 0.6)},
+  };
+  return looks[role] ?? plain;
+};
+
+const Dot = memo(({number, code, layer, size, position, isStopped, onFastLap, scene, ...look}) => {
+  const palette = usePalette();
   const place = useAnimatedStyle(() => {
     const spot = scene.get().spots[number];
     return spot ? placedAt(spot.x, spot.y) : HIDDEN;
   });
+  const halo = isStopped ? colours.flags.yellow : onFastLap && look.colour;
   return (
-    <Animated.View testID={testID} style={[MOVING, {zIndex: layer}, place]}>
-      {children}
-    </Animated.View>
-  );
-};
-
-const disc = size => [centred(size, size), styles.round];
-
-const Car = memo(({code, colour, role, size, position, isStopped, onFastLap, ground, ...spot}) => {
-  const palette = usePalette();
-  const rim = {chosen: palette.text, ourDriver: palette.text}[role] ?? ground;
-  const halo = isStopped ? colours.flags.yellow : onFastLap && colour;
-  const look = {
-    backgroundColor: role === 'idle' ? tint(colour, 0.6) : colour,
-    borderColor: rim,
-    borderWidth: rim === ground ? 1 : 1.5,
-  };
-  return (
-    <Spot testID={role === 'safetyCar' ? 'safety-car' : `dot-${code}`} {...spot}>
+    <Animated.View
+      testID={TEST_IDS[look.role] ?? `dot-${code}`}
+      style={[MOVING, {zIndex: layer}, place]}
+    >
       {halo && <View style={[disc(size + HALO), {backgroundColor: tint(halo, 0.35)}]} />}
-      <View style={[disc(size), role === 'safetyCar' && styles.square, look]} />
+      <View style={[disc(size), lookOf(look, palette)]} />
       {position !== null && (
         <View style={centred(2 * size, size)}>
-          <MapText colour={inkOn(colour)} style={size < 20 ? styles.small : styles.figure}>
+          <MapText colour={inkOn(look.colour)} style={size < 20 ? styles.small : styles.figure}>
             {isStopped ? '!' : position}
           </MapText>
         </View>
       )}
-    </Spot>
+    </Animated.View>
   );
 });
 
-const Ghost = memo(({colour = colours.white, scene}) => (
-  <Spot testID="ghost" number={GHOST} layer={GHOST_LAYER} scene={scene}>
-    <View style={[disc(GHOST_SIZE), styles.hollow, {borderColor: colour}]} />
-  </Spot>
-));
-
 const styles = StyleSheet.create({
-  round: {borderRadius: radii.pill},
-  hollow: {borderWidth: 2},
   figure: {...fonts.heavy, fontSize: 11},
   small: {...fonts.heavy, fontSize: 9, letterSpacing: -0.4},
-  square: {borderRadius: 2},
 });

@@ -11,6 +11,7 @@ const TETHER = 20;
 const lookOf = (role, palette) =>
   ({
     chosen: [palette.text, palette.page],
+    ghost: [palette.page, palette.link],
     stopped: [colours.flags.yellow, colours.ink],
     safetyCar: [colours.flags.sc, colours.ink],
     ourDriver: [colours.accent, colours.white],

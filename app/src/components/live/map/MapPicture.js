@@ -4,11 +4,11 @@ import {Signs} from './Signs';
 import {TrackLines} from './TrackLines';
 
 /** A map's layers, on a `ground` of that colour. Dots are on top, so that no text can hide a car. */
-export const MapPicture = ({stage, map, markers, warning, ghost, trackWidth, ground}) => (
+export const MapPicture = ({stage, map, markers, warning, trackWidth, ground}) => (
   <>
     <TrackLines {...{stage, map, warning}} width={trackWidth} />
     <Signs signs={stage.signs} glance={map.glance} />
     <CarLabels markers={markers} labels={map.labels} />
-    <CarDots {...{markers, ghost, ground}} scene={map.scene} />
+    <CarDots {...{markers, ground}} scene={map.scene} />
   </>
 );

@@ -34,7 +34,7 @@ export const TrackMap = ({
 }) => (
   <SteadyMap
     {...{track, foot, warning, onTap}}
-    markers={useMarkers({roster, frame, chosen: [chosen]})}
+    markers={useMarkers({roster, frame, ghost, chosen: [chosen]})}
     followed={useSteady(following ? [chosen] : [])}
     ghost={useSteady(ghost)}
     showsStart={isRaceFrame(frame) && frame.lap <= 1}
@@ -48,8 +48,8 @@ const SteadyMap = memo(({track, foot, ...rest}) => (
 ));
 
 const Field = ({stage, markers, ghost, followed, showsStart, warning, onTap}) => {
-  const shared = {stage, markers, ghost, trackWidth: TRACK_WIDTH};
-  const map = useMapScene({...shared, followed, showsStart});
+  const shared = {stage, markers, trackWidth: TRACK_WIDTH};
+  const map = useMapScene({...shared, ghost, followed, showsStart});
   // A followed car is seen from as close, however small the foot makes the overview.
   const zoom = followed.length > 0 ? (FOLLOW_ZOOM * stage.fullScale) / stage.overview.scale : 1;
 
