@@ -11,8 +11,8 @@ import {startWatchdog} from './health/watchdog.js';
 import {createApp} from './http/app.js';
 import {answerFailure} from './http/failures.js';
 import {createGate} from './http/gate.js';
-import {withPolledRoutes} from './http/polled.js';
 import {LIMITS} from './limits.js';
+import {SMALL_CROWD} from './live/crowd.js';
 import {attachSockets} from './live/sockets.js';
 
 // Room for a crowd of phones that reconnect together.
@@ -75,7 +75,11 @@ export const startBackend = async ({
 
   try {
     store = await openStore(directory, {url: databaseUrl, demo, simulated});
-    const gate = createGate(proxies, () => context.health.noteSharedAddress());
+    const gate = createGate({
+      proxies,
+      onSharedAddress: () => context.health.noteSharedAddress(),
+      isCrowded: () => Math.max(sockets.count(), context.crowd.size()) > SMALL_CROWD,
+    });
     const traffic = () => ({sockets: sockets.count(), waiting: gate.turns.waiting()});
     const context = await createContext(store, traffic);
     const operate = (name, input) => runOperation(context, name, input);
@@ -85,7 +89,7 @@ export const startBackend = async ({
     stops.push(await startUpkeep(store.db), await startWatchdog(context));
     const currentToken = await watchToken(store.db, token => writeAddress(directory, {url, token}));
     sockets = attachSockets(server, context.onAir, {admit: gate.rates.socket});
-    handle = withPolledRoutes(createApp(context, {currentToken, gate}), context, gate.rates);
+    handle = createApp(context, {currentToken, gate});
     return {...backend, token: await currentToken()};
   } catch (error) {
     await close();

@@ -8,6 +8,7 @@ import {answerFailure} from './failures.js';
 import {mountRoutes} from './mountRoutes.js';
 import {createOperatorRouter, requireToken, serveMetrics} from './operatorRouter.js';
 import {PREVIEW, previewRoutes} from './preview.js';
+import {createShortcuts} from './shortcuts.js';
 
 const HEADERS = {
   // The episode player is a page of its own inside the phone app, and loads our media from there.
@@ -30,8 +31,10 @@ const limitRates = rates => (request, _response, next) => {
   next();
 };
 
+/** The request listener. */
 export const createApp = (context, {currentToken, gate}) => {
   const {rates} = gate;
+  const shortcuts = createShortcuts(context, gate);
   const app = express();
   app.set('etag', false);
   app.use(helmet(HEADERS));
@@ -40,7 +43,7 @@ export const createApp = (context, {currentToken, gate}) => {
   app.use(limitRates(rates), limitBody(express.json, {limit: LIMITS.publicBodyBytes}));
 
   app.get('/', (_request, response) => response.redirect('preview/'));
-  mountRoutes(app, [...routes, ...previewRoutes], context, gate);
+  mountRoutes(app, [...routes, ...previewRoutes], context, {gate, onKept: shortcuts.note});
   app.use('/preview', express.static(PREVIEW));
   app.use(() => {
     throw notFound('such route');
@@ -48,5 +51,5 @@ export const createApp = (context, {currentToken, gate}) => {
   app.use((error, request, response, _next) =>
     answerFailure(error, response, response.locals.operation ?? request.route?.path ?? ''),
   );
-  return app;
+  return shortcuts.before(app);
 };

@@ -4,12 +4,12 @@ import {createTurns} from './turns.js';
 import {createUnsentWatch} from './unsent.js';
 
 /** All that keeps one client from hurting the others. */
-export const createGate = (proxies, onSharedAddress) => {
+export const createGate = ({proxies = 0, onSharedAddress, isCrowded} = {}) => {
   const addresses = createAddresses(proxies, onSharedAddress);
   return {
     addresses,
     rates: createRates(addresses),
-    turns: createTurns(),
+    turns: createTurns(isCrowded),
     watchUnsent: createUnsentWatch(),
   };
 };

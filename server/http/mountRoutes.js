@@ -40,6 +40,11 @@ const inputOf = (route, request) => ({
   body: route.body && parseOrRefuse(route.body, request.body),
 });
 
+const cacheKeyOf = (route, input, context) => {
+  const subject = `${route.path} ${JSON.stringify(input)}`;
+  return () => `${subject} ${route.versionOf?.(context) ?? ''}`;
+};
+
 const callerOf = (request, response, route, {addresses, rates, turns, watchUnsent}) => ({
   network: () => addresses.networkOf(request),
   noteLimitMet: () => addresses.suspect(request),
@@ -63,11 +68,12 @@ const callerOf = (request, response, route, {addresses, rates, turns, watchUnsen
  *
  * A GET's answer is kept for `cacheMs` (a minute by default; 0 for not at all), or until the data
  * or `versionOf(context)` changes. Making an answer waits for its turn (turns.js), unless the route
- * is `atOnce` because it bounds its own work.
+ * is `atOnce` because it bounds its own work. `onKept` is told of each answer that the cache holds.
  */
-export const mountRoutes = (app, routes, context, gate) => {
+export const mountRoutes = (app, routes, context, {gate, onKept}) => {
   for (const route of routes) {
     const {method = 'get', cacheMs} = route;
+    const isKept = method === 'get' && cacheMs !== 0;
     app[method](route.path, async (request, response) => {
       const input = inputOf(route, request);
       const caller = callerOf(request, response, route, gate);
@@ -76,15 +82,15 @@ export const mountRoutes = (app, routes, context, gate) => {
         const value = await route.handler({...context, ...input, request, response, caller});
         return value === undefined ? undefined : prepare(route, value);
       };
-      const cached = () => {
-        const key = `${route.path} ${JSON.stringify(input)} ${route.versionOf?.(context) ?? ''}`;
-        return context.recall(key) ?? inTurn(() => context.remember(key, answer, cacheMs), key);
-      };
       const unlessGone = () => (request.socket.destroyed ? undefined : answer());
+      const keyOf = isKept && cacheKeyOf(route, input, context);
+      const cached = key =>
+        context.recall(key) ?? inTurn(() => context.remember(key, answer, cacheMs), key);
 
-      const prepared = await (method === 'get' && cacheMs !== 0 ? cached() : inTurn(unlessGone));
-      if (prepared) caller.noteSent(send(request, response, route, prepared));
-      else if (!response.headersSent) response.status(204).end();
+      const prepared = await (isKept ? cached(keyOf()) : inTurn(unlessGone));
+      if (!prepared) return void (response.headersSent || response.status(204).end());
+      caller.noteSent(send(request, response, route, prepared));
+      if (isKept) onKept?.(request, response, keyOf);
     });
   }
 };

@@ -18,12 +18,9 @@ const serveLaps = async (t, handler) => {
   const notices = new EventEmitter();
   const cache = createCache({listen: (topic, listener) => notices.on(topic, listener)});
   const app = express();
-  mountRoutes(
-    app,
-    [{path: '/laps/:id', params: z.object({id: z.string()}), handler}],
-    cache,
-    createGate(0),
-  );
+  mountRoutes(app, [{path: '/laps/:id', params: z.object({id: z.string()}), handler}], cache, {
+    gate: createGate(),
+  });
   app.use((error, _request, response, _next) => answerFailure(error, response));
   const server = app.listen(0, '127.0.0.1');
   await once(server, 'listening');

@@ -3,18 +3,22 @@
  * so a frame or a follower's write finds little ahead of it, on the thread or in the database.
  *
  * Each client has a line for each route, and lines share the time equally (deficit round robin).
- * So costly requests delay only others of their kind from the same address.
+ * So costly requests delay only others of their kind from the same address. While a crowd is
+ * being served, they also leave most of the time idle, since its requests do not wait here.
  */
 import {Refusal} from '../errors.js';
 import {LIMITS} from '../limits.js';
 
 const AT_ONCE = 4;
-// What a line is given in each round. A job that takes longer makes its line sit rounds out.
+// What a line is given in each round: several cheap jobs, or a part of a costly one.
 const SHARE_MS = 5;
 // After so long, the event loop gets a turn before another job starts.
 const SLICE_MS = 15;
 // A job that took longer was waiting for something else, such as an import.
 const DEAREST_MS = 300;
+const COSTLY_MS = 20;
+// In a crowd, a client with more waiting rests this many times as long as its costly jobs took.
+const REST_TIMES = 4;
 const NEWEST_WEIGHT = 0.1;
 
 const tooMuchAsked = () =>
@@ -23,11 +27,12 @@ const tooMuchAsked = () =>
     status: 429,
   });
 
-export const createTurns = () => {
+export const createTurns = (isCrowded = () => false) => {
   const lines = new Map();
   // The lines that have a job waiting and none running, next first.
   const ready = new Set();
   const usualMs = new Map();
+  const restsUntil = new Map();
   let waiting = 0;
   let running = 0;
   let sliceEndsAt = null;
@@ -42,11 +47,24 @@ export const createTurns = () => {
     const costMs = Math.min(DEAREST_MS, performance.now() - began);
     const usual = usualMs.get(line.route) ?? 0;
     usualMs.set(line.route, usual + (costMs - usual) * NEWEST_WEIGHT);
-    line.owedMs = costMs;
+    line.creditMs -= costMs;
     running--;
-    if (line.jobs.size > 0) ready.add(line);
-    else lines.delete(line.name);
+    if (line.jobs.size === 0) lines.delete(line.name);
+    else if (costMs > COSTLY_MS && isCrowded()) rest(line, costMs * REST_TIMES);
+    else if (line.creditMs > 0 && hasTime()) run(line);
+    else ready.add(line);
     advance();
+  };
+
+  const rest = (line, ms) => {
+    const until = Math.max(restsUntil.get(line.client) ?? 0, performance.now()) + ms;
+    restsUntil.set(line.client, until);
+    setTimeout(() => {
+      if (restsUntil.get(line.client) === until) restsUntil.delete(line.client);
+      line.creditMs = 0;
+      ready.add(line);
+      advance();
+    }, until - performance.now());
   };
 
   const hasTime = () => {
@@ -64,14 +82,14 @@ export const createTurns = () => {
     while (ready.size > 0 && running < AT_ONCE && hasTime()) {
       const [line] = ready;
       ready.delete(line);
-      line.owedMs -= SHARE_MS;
-      if (line.owedMs > 0) ready.add(line);
-      else run(line);
+      line.creditMs = Math.min(0, line.creditMs) + SHARE_MS;
+      if (line.creditMs > 0) run(line);
+      else ready.add(line);
     }
   };
 
-  const openLine = (name, route) => {
-    const line = {name, route, jobs: new Map(), owedMs: 0};
+  const openLine = (name, client, route) => {
+    const line = {name, client, route, jobs: new Map(), creditMs: 0};
     lines.set(name, line);
     ready.add(line);
     return line;
@@ -88,7 +106,7 @@ export const createTurns = () => {
     /** Gives the result of `work()`, in its turn. In one line, jobs with one `key` run as one. */
     take: async ({client, route, key = Symbol()}, work) => {
       const name = `${client} ${route}`;
-      const line = lines.get(name) ?? openLine(name, route);
+      const line = lines.get(name) ?? openLine(name, client, route);
       if (line.jobs.has(key)) return line.jobs.get(key).result;
       if (isFull(line)) throw tooMuchAsked();
       const job = {};

@@ -5,10 +5,10 @@ import {LIMITS} from '../limits.js';
 import {createTurns} from './turns.js';
 
 /** Turns on a clock that only jobs move. `ask` gives a job's outcome, and `done` their order. */
-const openTurns = t => {
+const openTurns = (t, isCrowded) => {
   let now = 0;
   t.mock.method(performance, 'now', () => now);
-  const turns = createTurns();
+  const turns = createTurns(isCrowded);
   const done = [];
   const ask = (client, route, costMs, key) =>
     turns
@@ -39,6 +39,17 @@ test('the event loop turns between costly jobs', async t => {
   await nextTurn();
   assert.ok(done.length <= 2, `${done.length} ran`);
   await flood;
+});
+
+test('in a crowd, a client rests between costly jobs, but not between cheap ones', async t => {
+  t.mock.timers.enable({apis: ['setTimeout']});
+  const {ask, done} = openTurns(t, () => true);
+  const flood = times(2, () => ask('flooder', 'frames', 100));
+  await nextTurn();
+  await times(50, () => ask('flooder', 'results', 1));
+  assert.equal(done.length, 51);
+  t.mock.timers.tick(400);
+  assert.deepEqual(await flood, ['done', 'done']);
 });
 
 test('a line is full by what its jobs cost, and one request at a time is never refused', async t => {

@@ -4,7 +4,7 @@
 const WINDOW_MS = 5000;
 // What a handful of answers for each phone may take of the backend's time.
 const SPREAD_MS_PER_PHONE = 2.5;
-const SMALL_CROWD = 400;
+export const SMALL_CROWD = 400;
 const LONGEST_SPREAD_MS = 60_000;
 
 export const createCrowd = () => {

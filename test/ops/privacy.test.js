@@ -55,7 +55,7 @@ describe('what a phone leaves behind', needs('postgres'), () => {
       encoding: 'utf8',
       maxBuffer: Infinity,
     });
-    assert.match(dump, /\ta-push-token\n/);
+    assert.match(dump, /\ta-push-token\t/);
     assertAnonymous(dump);
   });
 

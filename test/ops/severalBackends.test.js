@@ -86,16 +86,16 @@ describe('two backends on one PostgreSQL', needs('postgres'), () => {
     const phone = await connectPhone(second.url);
     const db = await openDatabase({url: databaseUrl});
     t.after(() => Promise.all([phone.close(), db.close()]));
-    const reads = [];
+    const writes = [];
     await db.transaction(async tx => {
-      await tx.query('lock table timelines');
-      for (let i = 0; i < 30; i++) reads.push(first.request(`/timelines/none-${i}`));
+      await tx.query('lock table sessions');
+      for (let i = 0; i < 12; i++) writes.push(first.operate('poll.open', newVote()));
       const waiting = () => tx.query('select 1 from pg_locks where not granted');
       await eventually(async () => (await waiting()).length >= 10);
       await airFrame(first);
       await eventually(() => phone.packets.length === 1);
     });
-    await Promise.all(reads);
+    await Promise.all(writes);
   });
 
   test('one takes the feed, and phones on both get the same frames', async t => {
