@@ -19,10 +19,15 @@ const LOOKS = {
   Race: [85, 90, 95, 100, 105, 110, 116, 125, 140, 160, 190, 240],
 };
 
-const resultLooks = (session, {alertResults}) =>
-  alertResults && !session.resultsAt && session.state !== 'cancelled'
-    ? (LOOKS[session.type] ?? LOOKS_AFTER_AN_HOUR).map(n => startOf(session) + n * MINUTE_MS)
-    : [];
+// An inexact alarm can be late by three quarters of its wait, so the first look is neared in steps.
+const STEPS_BEFORE = [40, 15];
+
+const resultLooks = (session, {alertResults}, exact) => {
+  if (!alertResults || session.resultsAt || session.state === 'cancelled') return [];
+  const looks = LOOKS[session.type] ?? LOOKS_AFTER_AN_HOUR;
+  const steps = exact ? [] : STEPS_BEFORE.map(n => looks[0] - n);
+  return [...steps, ...looks].map(n => startOf(session) + n * MINUTE_MS);
+};
 
 // A phone that rations alarms allows one in 9 minutes, and the alert's own must not have to wait.
 const startLooks = (session, settings, rationed) =>
@@ -32,13 +37,21 @@ const startLooks = (session, settings, rationed) =>
 
 /**
  * The first wake-up `after` an instant (epoch ms), as `{sessionId, at}`, or null. `spent` has a
- * session's id once for each wake-up that it has had.
+ * session's id once for each wake-up that it has had. `exact` and `rationed` describe the phone's
+ * alarms.
  */
-export const nextWakeUp = ({sessions, after, settings, spent = [], rationed = false}) =>
+export const nextWakeUp = ({
+  sessions,
+  after,
+  settings,
+  spent = [],
+  exact = true,
+  rationed = !exact,
+}) =>
   sessions
     .filter(session => spent.filter(id => id === session.id).length < MOST_WAKE_UPS)
     .flatMap(session =>
-      [...startLooks(session, settings, rationed), ...resultLooks(session, settings)]
+      [...startLooks(session, settings, rationed), ...resultLooks(session, settings, exact)]
         .filter(at => at > after)
         .map(at => ({sessionId: session.id, at})),
     )

@@ -35,6 +35,7 @@ test('a race is looked at just before its alert, and from its expected end until
   const race = count => sessionAt(START, count > 3 && result);
   assert.deepEqual(wakeUpsOf(race), [-6, 85, 90, 95]);
   assert.deepEqual(wakeUpsOf(race, {rationed: true}), [-15, 85, 90, 95]);
+  assert.deepEqual(wakeUpsOf(race, {exact: false}), [-15, 45, 70, 85]);
   assert.deepEqual(wakeUpsOf(race, {settings: {alertSessions: true}}), [-6]);
   assert.deepEqual(wakeUpsOf(race, {settings: {alertResults: true}}), [85, 90, 95, 100]);
 });

@@ -25,6 +25,7 @@ export const planWakeUp = () => {
     after,
     settings: selectDeliverable(state),
     spent: state.alerts.wokenFor,
+    exact: state.alertStatus.exact,
     rationed: areAlarmsRationed(state),
   });
   if (!shallowEqual(wakeUp, state.alerts.wakeUp)) store.dispatch(alertsNoted({wakeUp}));
