@@ -9,6 +9,7 @@ import {
 } from '../../test/support/firstRelease.js';
 import {needs} from '../../test/support/needs.js';
 import {recordingNamed} from '../../test/support/recordings.js';
+import {importPaths} from '../feed/import/importer.js';
 
 const RECORDINGS = ['2025-miami-sprint', '2024-china-sprint-qualifying'].map(recordingNamed);
 const PAGE_MS = 600_000;
@@ -75,5 +76,11 @@ describe('a store that the first release wrote', needs('data', 'history'), () =>
     assert.equal(ofKind('pitStop').length, stops.length);
     assert.deepEqual(ofKind('flag').find(({flag}) => flag === 'sc').numbers, [14]);
     assert.deepEqual((await backend.get('/timelines/2025-miami-sprint')).moments, moments);
+  });
+
+  test('has its finished recordings closed to a follower, and open to the same import', async () => {
+    const {sessionId: id, path} = RECORDINGS[1];
+    assert.notEqual((await backend.operate('recording.progress', {id})).importedAt, null);
+    assert.equal((await importPaths([path], backend)).recordings[0].stored, true);
   });
 });

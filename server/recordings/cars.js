@@ -12,9 +12,10 @@ export const carsOf = records => {
 
 export const countLaps = cars => cars.reduce((sum, car) => sum + car.laps.length, 0);
 
-const timesIn = ({timeMs, s1Ms, s2Ms, s3Ms}) => [timeMs, s1Ms, s2Ms, s3Ms].filter(Boolean).length;
+const timesIn = ({timeMs, timeEstimated, s1Ms, s2Ms, s3Ms}) =>
+  [!timeEstimated && timeMs, s1Ms, s2Ms, s3Ms].filter(Boolean).length;
 
-/** The lap and sector times that are known. A hole in a feed keeps its laps, but loses these. */
+/** The lap and sector times that the feed gave. A hole in a feed keeps its laps, but loses these. */
 export const countTimes = cars =>
   cars.flatMap(car => car.laps).reduce((sum, lap) => sum + timesIn(lap), 0);
 

@@ -32,8 +32,13 @@ const fullnessOf = ({cars, final, telemetry, frames, middleFrame}) => ({
   frames,
 });
 
+// Two recorders of one session start a little apart, and neither is the poorer for it.
+const SLACK = {frames: 60};
+
 const isFuller = (one, other) => {
-  const measure = Object.keys(one).find(name => one[name] !== other[name]);
+  const measure = Object.keys(one).find(
+    name => Math.abs(one[name] - other[name]) > (SLACK[name] ?? 0),
+  );
   return measure !== undefined && one[measure] > other[measure];
 };
 

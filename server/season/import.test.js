@@ -34,6 +34,29 @@ test('a changed classification reaches results, standings and caches, but is not
   assertHas(await backend.session('2090-north-race'), {resultsAt});
 });
 
+test('an older checkout is refused, unless forced, and a fresh result opens its poll', async () => {
+  const {f1c, refusalOf, get, results} = backend;
+  const id = '2088-south-race';
+  const older = writeCheckout(2088, [NORTH, SOUTH]);
+  await f1c(
+    'import',
+    writeCheckout(2088, [NORTH, {...SOUTH, results: raceRows()}]),
+    writeCheckout(2018, [NORTH]),
+  );
+  const polled = (await get('/polls')).map(poll => poll.eventId);
+  assert.deepEqual(
+    ['2088-south', '2018-north'].map(each => polled.includes(each)),
+    [true, false],
+  );
+
+  assert.match(
+    await refusalOf('import', older),
+    /seems older .* lacks the result of 2088-south-race.* --force/,
+  );
+  assert.match(await f1c('import', older, '--force'), /results removed: 2088-south-race/);
+  assert.deepEqual(await results(id), []);
+});
+
 test('an old result is dated by its session, so that importing it alerts nobody', async () => {
   await backend.list(2019, [NORTH]);
   assertHas(await backend.session('2019-north-race'), {resultsAt: '2019-03-10T16:00:00.000Z'});
