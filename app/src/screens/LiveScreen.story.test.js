@@ -55,7 +55,7 @@ test('moments are worded, filtered by driver and replayed, with race control a t
   expect(shownSecond()).toBeGreaterThan(130);
 });
 
-test('after time away, a card gives the few moments that mattered', async () => {
+test('after time away, a card gives the few moments that mattered, for a minute', async () => {
   const {feed} = await openLive({
     moments: [
       at(75, 'rain', [], {raining: true}),
@@ -70,7 +70,7 @@ test('after time away, a card gives the few moments that mattered', async () => 
   const card = screen.getByTestId('away');
   expect(card).toHaveTextContent(/It has started to rain.*Hamilton has stopped/);
   expect(card).not.toHaveTextContent(/Fastest lap/);
-  await press('Close');
+  await wait(60_000);
   expect(screen.queryByTestId('away')).toBeNull();
 });
 
