@@ -7,7 +7,7 @@ const MB = 1024 * 1024;
 const RESERVE_BYTES = 8 * MB;
 // What is stored goes to the write-ahead log, the table and its indexes.
 const DISK_BYTES_PER_BYTE = 3;
-const WRITES = /\b(insert into|delete from|update \w+ set|vacuum)\b/;
+const WRITES = /\b(insert into|delete from|update \w+\s+set|vacuum)\b/;
 
 export const freeBytesAt = path => {
   const {bavail, bsize} = statfsSync(path);

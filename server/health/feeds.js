@@ -4,6 +4,7 @@ import {stateOf} from '../season/sessionState.js';
 
 // A follower reports every 2 s.
 const FOLLOWER_GONE_MS = 10_000;
+const IN_SESSION = ['catching up', 'on air'];
 
 export const inSeconds = ms => `${Math.round(ms / 1000)} s`;
 
@@ -14,14 +15,16 @@ export const inSeconds = ms => `${Math.round(ms / 1000)} s`;
 export const judgeFollower = ({ageMs, ...report}) => {
   const silentMs = report.silentMs === null ? null : report.silentMs + ageMs;
   const isGone = report.state === 'stopped' || ageMs > FOLLOWER_GONE_MS;
+  const inSession = IN_SESSION.includes(report.lastState);
   const isRecent = (silentMs ?? ageMs) < LIMITS.sessionGapMs;
   const judged = condition => ({...report, silentMs, condition});
-  if (isGone) return judged(report.inSession && isRecent ? 'lost' : 'stopped');
-  if (!report.inSession || silentMs <= LIMITS.feedSilenceMs) return judged(report.state);
+  if (isGone) return judged(inSession && isRecent ? 'lost' : 'stopped');
+  if (!inSession || silentMs <= LIMITS.feedSilenceMs) return judged(report.state);
   return judged(isRecent ? 'stalled' : 'waiting');
 };
 
-const isFeeding = ({condition}) => ['catching up', 'on air', 'ended'].includes(condition);
+const isFeeding = ({condition, lastState}) =>
+  IN_SESSION.includes(condition) || lastState === 'ended';
 
 const TROUBLES = {
   stalled: ({sessionId, source, silentMs}) =>

@@ -9,7 +9,7 @@ const ROW = {id: RACE, listedStart: START, lastFrameAt: null};
 
 const follower = changes =>
   judgeFollower({
-    ...{source: '/feed.txt', sessionId: RACE, state: 'on air', inSession: true},
+    ...{source: '/feed.txt', sessionId: RACE, state: 'on air', lastState: 'on air'},
     ...{silentMs: 100, lagMs: 0, skipped: 0, ageMs: 0, ...changes},
   });
 
@@ -24,11 +24,12 @@ const assertProblem = (problems, pattern) => {
 };
 
 test('a session is a problem from its start until it has a feed or is called off', () => {
-  const waiting = follower({state: 'waiting', inSession: false, silentMs: HOUR_MS});
+  const waiting = follower({state: 'waiting', lastState: 'waiting', silentMs: HOUR_MS});
   assert.deepEqual(problemsOf([waiting], {sinceStartMs: -1000}), []);
   assertProblem(problemsOf([waiting]), /is due, and there is no feed/);
   assertProblem(problemsOf([]), /is due, and there is no feed/);
   assert.deepEqual(problemsOf([follower()]), []);
+  assert.deepEqual(problemsOf([follower({state: 'stopped', lastState: 'ended'})]), []);
   assert.deepEqual(problemsOf([], {sessions: [{...ROW, operatorCancelled: true}]}), []);
 });
 
@@ -36,7 +37,7 @@ test('silence is a problem in a session, but not between heartbeats or after the
   assert.deepEqual(problemsOf([follower({silentMs: 16_000})]), []);
   assertProblem(problemsOf([follower({silentMs: 25_000})]), /stalled.*25 s/);
   assert.deepEqual(
-    problemsOf([follower({silentMs: HOUR_MS, state: 'ended', inSession: false})]),
+    problemsOf([follower({silentMs: HOUR_MS, state: 'ended', lastState: 'ended'})]),
     [],
   );
   assert.deepEqual(problemsOf([follower({silentMs: 3 * HOUR_MS})], {sessions: []}), []);
@@ -54,7 +55,7 @@ test("the log tells a session's story, each change once", () => {
   const lines = [];
   const write = (_fields, message) => lines.push(message.split(':')[0]);
   const note = createHealthLog({info: write, warn: write, error: write});
-  const ended = {state: 'ended', inSession: false};
+  const ended = {state: 'ended', lastState: 'ended'};
   for (const changes of [null, null, {}, {}, {silentMs: 21_000}, {silentMs: 22_000}, {}, ended]) {
     const followers = changes ? [follower(changes)] : [];
     note({followers, problems: problemsOf(followers), warnings: []});

@@ -17,18 +17,16 @@ export const FollowerReport = z.object({
 });
 
 /**
- * `list()` gives the reports, newest first, each with its `ageMs`, and `inSession` if it was in the
- * middle of one when it last ran. `events` emits each `report`.
+ * `list()` gives the reports, newest first, each with its `ageMs`, and its `lastState` before it
+ * stopped. `events` emits each `report`.
  */
 export const watchFollowers = db => {
   const events = new EventEmitter();
   const latest = new LRUCache({max: MOST_FOLLOWERS});
   db.listen(REPORT, report => {
-    const inSession =
-      report.state === 'stopped'
-        ? (latest.peek(report.source)?.report.inSession ?? false)
-        : report.state === 'on air' || report.state === 'catching up';
-    latest.set(report.source, {report: {...report, inSession}, heardAt: performance.now()});
+    const isStopped = report.state === 'stopped';
+    const lastState = isStopped ? latest.peek(report.source)?.report.lastState : report.state;
+    latest.set(report.source, {report: {...report, lastState}, heardAt: performance.now()});
     events.emit('report', report);
   });
   const withAge = ({report, heardAt}) => ({
