@@ -185,7 +185,7 @@ test('the duel’s chart follows the segment and the drivers', async () => {
 test('a battle’s trend follows the gap, and the pair that is compared', async () => {
   const frameAt = second => makeFrame(second, {intervals: [second < 203 ? 600 : 300, 900, 4000]});
   const {feed} = await openLive({from: 200, frameAt});
-  await press('Battle for P1');
+  await press(/^Battle for P1/);
   await wait(100);
   const [chart] = screen.root.findAll(
     node => node.type === 'View' && node.props.onLayout && node.props.style?.height === 68,
