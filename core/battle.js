@@ -30,8 +30,8 @@ const numbersOf = cars => cars.map(car => car.number);
 const isFighting = (car, ahead) =>
   isRacing(car) && isRacing(ahead) && (car.gapToAheadMs ?? Infinity) <= BATTLE_WITHIN_MS;
 
-export const isRacingAllowed = ({phase, flag}) =>
-  (phase === 'running' || phase === 'finished') && RACING_FLAGS.includes(flag);
+export const isRacingAllowed = ({phase, flag, ledOut}) =>
+  (phase === 'running' || phase === 'finished') && RACING_FLAGS.includes(flag) && !ledOut;
 
 /** The trains of cars that are fighting for position, each as car numbers in running order. */
 export const findBattles = frame => {
@@ -130,9 +130,11 @@ export const advanceBattle = (battle, frame) => {
   return {...battle, end};
 };
 
-/** Only racing counts: not the laps to the grid, nor those under a red flag. */
+/** Only racing counts: not the laps to the grid, nor those under a red flag or on to a restart. */
 const crossingsOf = (frames, number) => {
-  const idleAt = frames.findLast(({phase}) => phase === 'notStarted' || phase === 'suspended')?.t;
+  const idleAt = frames.findLast(
+    ({phase, ledOut}) => ledOut || phase === 'notStarted' || phase === 'suspended',
+  )?.t;
   return frames
     .flatMap(frame => frame.cars.find(car => car.number === number)?.crossings ?? [])
     .filter(({at}) => idleAt === undefined || at > idleAt + FRAME_MS);

@@ -101,6 +101,7 @@ const frame = message({
   cars: [10, cars],
   weather: [11, weather],
   safetyCarPlace: [12, place],
+  ledOut: [13, yesNo],
 });
 
 const packetHead = message({

@@ -76,6 +76,7 @@ const frame = plain({
     }),
   ),
   safetyCarPlace: place,
+  ledOut: fc.boolean(),
 });
 
 test('any frame is decoded as it was, with every field of the schema', () => {
@@ -153,6 +154,7 @@ test('a frame stored in format 2 opens whole', () => {
     estimated: true,
     weather: {airC: 21.5, trackC: 34, windKph: 12, windFromDeg: 270, rain: true},
     safetyCarPlace: 6.5,
+    ledOut: false,
     cars: [
       {
         number: 44,

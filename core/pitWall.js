@@ -61,10 +61,11 @@ const isTrackChanging = (frame, moments) => {
   return frame.t - rain?.t < TRACK_SETTLES_MS || (onWets > 1 && onWets < shod.length - 1);
 };
 
-/** False on the first lap and the last, under a red flag, and in changing rain. */
+/** False on the first lap and the last, from a red flag to the restart, and in changing rain. */
 export const canForecast = (frame, {moments}) =>
   frame.phase === 'running' &&
   frame.flag !== 'red' &&
+  !frame.ledOut &&
   frame.lap > 1 &&
   !(frame.lap >= frame.totalLaps && frame.totalLaps > 0) &&
   !isTrackChanging(frame, moments);

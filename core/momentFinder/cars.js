@@ -24,7 +24,8 @@ const noteState = (log, {t}, {number, state, path, lap}, position) => {
   if (log.state !== null && state !== log.state) {
     const moved = log.moved ?? {t, position};
     const facts = {t, fromT: moved.t, lap, numbers: [number], position: moved.position};
-    log.out = OUT.includes(state) ? {kind: state, ...facts} : null;
+    const wasOutBefore = state === 'retired' && lap === 0 && !log.moved;
+    log.out = OUT.includes(state) && !wasOutBefore ? {kind: state, ...facts} : null;
     const isNews = log.state === 'running' && !(t - log.halts.at(-1)?.t < STOPS_AGAIN_MS);
     if (state === 'stopped' && isNews) {
       log.halts.push({kind: 'stopped', ...facts, cause: path === 'track' ? null : 'garage'});

@@ -13,6 +13,11 @@ const MOST_FORMATION_LAPS = 8;
 const numbersOf = cars => cars.map(car => car.number);
 const isInPart = car => car.state !== 'knockedOut';
 
+/** In a race joined with no snapshot, a car with no best lap may have set a quicker one. */
+const isRaceBest = (holder, {cars}) =>
+  holder.lap > RACE_LAPS_BEFORE_BESTS + 1 &&
+  cars.filter(car => car.state === 'running' && car.bestLapMs === null).length <= 1;
+
 const watchBestLap = (race, tell) => {
   let bestMs = null;
   let part = null;
@@ -24,7 +29,7 @@ const watchBestLap = (race, tell) => {
     }
     const timeMs = holder?.bestLapMs ?? Infinity;
     const isNews = bestMs !== null && frame.part === part && timeMs < bestMs;
-    if (isNews && !(race && holder.lap <= RACE_LAPS_BEFORE_BESTS + 1)) {
+    if (isNews && (!race || isRaceBest(holder, frame))) {
       tell(frame, {
         kind: 'fastestLap',
         numbers: [holder.number],
@@ -71,14 +76,15 @@ export const watchCourse = ({race}) => {
 
   const noteStart = frame => {
     const {part, phase} = frame;
-    if (before?.phase === 'suspended' && phase === 'running' && frame.flag === 'green') {
+    const wasHeld = before?.phase === 'suspended' || before?.ledOut;
+    if (wasHeld && phase === 'running' && frame.flag === 'green' && !frame.ledOut) {
       tell(frame, {kind: 'flag', flag: 'green', cause: null});
     }
     if (phase !== 'running' || startedParts.has(part)) return;
     startedParts.add(part);
     // A recording that begins in mid-session, or under a red flag, has missed the start.
     if (before?.phase !== 'notStarted' && before?.phase !== 'break') return;
-    if (race && frame.lap > 1) return;
+    if (race && frame.lap !== 1) return;
     tell(frame, part ? {kind: 'partStart', part} : {kind: 'start'});
     if (race) openingLaps.push(frame);
   };
@@ -108,7 +114,8 @@ export const watchCourse = ({race}) => {
     const frame = openingLaps[lap];
     if (!frame) return [];
     const gains = frame.cars.map(({number}, rank) => numbersOf(grid.cars).indexOf(number) - rank);
-    const gained = Math.max(...gains);
+    // A recording with no snapshot does not know the grid.
+    const gained = grid.cars[0].lap > 0 ? Math.max(...gains) : 0;
     const numbers = [frame.cars[0].number];
     if (gained >= LEAST_GAINED) numbers.push(frame.cars[gains.indexOf(gained)].number);
     const fromT = openingLaps[lap - 1].t;

@@ -2,6 +2,7 @@
  * Passes and changes of leader, from a race's frames. A swap of two cars is judged some seconds
  * after it, when it is clear that it held and that neither car was making a stop.
  */
+import {isRacingAllowed} from '../battle.js';
 
 // In frames, which are a second apart.
 const HELD = 10;
@@ -9,11 +10,10 @@ const BEFORE = 20;
 // Timing reports a pass at its next loop, so the move itself was made a little earlier.
 const MOVE_MS = 5000;
 const CLOSE_MS = 3000;
-// A car that loses more places than this at once has spun or broken.
+// A car that loses more places than this at once, or drops this far back, has spun or broken.
 const MOST_PLACES_LOST = 2;
+const LEFT_BEHIND_MS = 4000;
 
-const isRacing = ({phase, flag}) =>
-  (phase === 'running' || phase === 'finished') && (flag === 'green' || flag === 'yellow');
 const rankIn = (frame, number) => frame.cars.findIndex(car => car.number === number);
 const carIn = (frame, number) => frame.cars[rankIn(frame, number)];
 const isAhead = (frame, first, second) => rankIn(frame, first) < rankIn(frame, second);
@@ -38,15 +38,23 @@ const swapsBetween = (before, {cars}) => {
 /** `earlier` are the frames before the swap, and `later` those from it on. */
 const isPass = (earlier, later, [passer, passed]) => {
   const [justBefore, [frame]] = [earlier.slice(-HELD), later];
-  const gapMs = carIn(frame, passed).gapToLeaderMs - carIn(frame, passer).gapToLeaderMs;
+  const gapIn = at => carIn(at, passed).gapToLeaderMs - carIn(at, passer).gapToLeaderMs;
   return (
-    isRacing(frame) &&
+    isRacingAllowed(frame) &&
     carIn(frame, passed).state === 'running' &&
-    gapMs <= CLOSE_MS &&
+    gapIn(frame) <= CLOSE_MS &&
     isOnTrack([...earlier, ...later], passed) &&
     isOnTrack([...justBefore, ...later], passer) &&
+    gapIn(later.at(-1)) <= LEFT_BEHIND_MS &&
     rankIn(later.at(-1), passed) - rankIn(justBefore[0], passed) <= MOST_PLACES_LOST
   );
+};
+
+/** A car that passes several at once takes their places one by one. */
+const placeWon = (before, frame, [passer, passed]) => {
+  const between = frame.cars.slice(rankIn(frame, passer) + 1, rankIn(frame, passed));
+  const alsoPassed = between.filter(({number}) => isAhead(before, number, passer));
+  return rankIn(frame, passer) + 1 + alsoPassed.length;
 };
 
 export const watchOrder = () => {
@@ -83,21 +91,34 @@ export const watchOrder = () => {
     if (front !== leader && later.every(({cars}) => cars[0].number === front)) {
       const index = passes.findIndex(([passer, passed]) => passer === front && passed === leader);
       const hasPitted = [...earlier, ...later].some(each => carIn(each, leader)?.path === 'pit');
-      const cause = index >= 0 ? 'pass' : hasPitted && frame.flag !== 'red' ? 'pit' : 'other';
+      const cause =
+        index >= 0
+          ? 'pass'
+          : hasPitted && frame.phase !== 'suspended' && !frame.ledOut
+            ? 'pit'
+            : 'other';
       if (index >= 0) passes.splice(index, 1);
       moments.push({kind: 'leadChange', ...at([front, leader]), cause});
       leader = front;
     }
     for (const numbers of passes) {
-      const position = rankIn(earlier.at(-1), numbers[1]) + 1;
-      moments.push({kind: 'pass', ...at(numbers), position});
+      moments.push({
+        kind: 'pass',
+        ...at(numbers),
+        position: placeWon(earlier.at(-1), frame, numbers),
+      });
     }
   };
 
   return {
     moments: () => moments,
     add: frame => {
-      if (frame.phase === 'notStarted') return;
+      // In a race joined with no snapshot, the order is a guess until the leader's lap is known.
+      if (frame.phase === 'notStarted' || frame.cars[0].lap === 0) {
+        leader = null;
+        frames.length = 0;
+        return;
+      }
       // Across a hole in the feed, nobody saw how the order changed.
       if (frame.t - frames.at(-1)?.t > HELD * 1000) {
         frames.length = 0;

@@ -94,6 +94,12 @@ export const Frame = z.object({
   cars: z.array(FrameCar).describe('In running order'),
   weather: Weather.nullable().default(null).describe('Null when the feed has none'),
   safetyCarPlace: z.number().nullable().default(null).describe('While positions have it on track'),
+  ledOut: z
+    .boolean()
+    .default(false)
+    .describe(
+      'The safety car is leading the field from the pit lane to a start, whatever the flag',
+    ),
 });
 
 export const RosterEntry = z.object({

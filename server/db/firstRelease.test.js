@@ -55,6 +55,7 @@ describe('a store that the first release wrote', needs('data', 'history'), () =>
           ...frame,
           weather: null,
           safetyCarPlace: null,
+          ledOut: false,
           cars: frame.cars.map(car => ({...car, sectorsMs: [], heading: null})),
         })),
       );

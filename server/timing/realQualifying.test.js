@@ -89,6 +89,17 @@ qualifying('2025-mexico-qualifying', ['2025-mexico', 'qualifying-results'], run 
       assert.ok(run.frames.slice(end - 60, end - 5).every(frame => carIn(frame, number).onFastLap));
     }
   });
+
+  test('each part ends with those knocked out, and the last with pole', () => {
+    assert.deepEqual(
+      [...run.ofKind('partEnd'), ...run.ofKind('finish')].map(({numbers}) => numbers),
+      [
+        [5, 23, 10, 18, 43],
+        [22, 31, 27, 14, 30],
+        [4, 16, 44],
+      ],
+    );
+  });
 });
 
 qualifying('2023-azerbaijan-qualifying', ['2023-azerbaijan', 'qualifying-results'], run => {

@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {advanceBattle, listBattles, miniSectorDeltas} from '../../core/battle.js';
+import {stewardsAt} from '../../core/moments.js';
+import {chaseOf, rejoinOf} from '../../core/pitWall.js';
 import {isRace} from '../../core/sessions.js';
 import {parseDuration} from '../../core/times.js';
 import {
@@ -13,6 +15,7 @@ import {
 } from '../../test/support/frames.js';
 import {changesOf, otherRecordings, recording} from '../../test/support/recordedFrames.js';
 import {columns, officialRows, trueLaps} from '../../test/support/records.js';
+import {pitWallAt} from '../../test/support/rejoins.js';
 import {median, shareBetween} from './maths.js';
 
 const numbersOf = rows => rows.map(row => Number(row.driverNumber));
@@ -149,6 +152,37 @@ recording('2026-australia-race', run => {
     assert.ok(racing.length > 80_000);
     assert.equal(racing.filter(car => car.place === null).length, 0);
   });
+
+  const onLap = (lap, seconds) => run.frames.find(frame => frame.lap === lap).t + seconds * 1000;
+
+  test('each VSC for a stopped car names it, and the race is won in the pits', () => {
+    const vscs = run.ofKind('flag').filter(({flag}) => flag === 'vsc');
+    assert.deepEqual(
+      vscs.map(({numbers}) => numbers),
+      [[6], [77], []],
+    );
+    const outcome = run.ofKind('stopOutcome').find(({numbers}) => numbers.join() === '63,16');
+    assert.deepEqual([outcome.cause, outcome.swapped], ['earlier', true]);
+  });
+
+  test('on lap 12 a stop under the VSC is cheap, and would have kept Leclerc fourth', () => {
+    const [underVsc, underGreen] = [onLap(12, 20), onLap(10, 20)].map(t => {
+      const {frame, field} = pitWallAt(run, t);
+      return rejoinOf(frame, field, 16);
+    });
+    assert.equal(underVsc.position, 4);
+    assert.ok(underVsc.lossMs < 0.8 * underGreen.lossMs);
+  });
+
+  test('Hamilton is gaining on Leclerc on lap 54, and faster by lap 57', () => {
+    const [early, late] = [54, 57].map(lap => {
+      const {frame, field} = pitWallAt(run, onLap(lap, 60));
+      return chaseOf(frame, field, carIn(frame, 16), carIn(frame, 44));
+    });
+    assert.deepEqual(early.numbers, [44, 16]);
+    assert.ok(early.gainMs > 150);
+    assert.ok(late.gainMs > early.gainMs);
+  });
 });
 
 recording('2025-miami-sprint', run => {
@@ -166,6 +200,20 @@ recording('2025-miami-sprint', run => {
     const still = frame.cars.filter(car => !(carIn(next, car.number).place > car.place));
     assert.deepEqual([frame.cars.length, frame.estimated], [20, true]);
     assert.deepEqual(columns(still, 'number', 'state'), [[16, 'notStarted']]);
+  });
+
+  test('the race starts on lap 3, and Verstappen finishes with 10 s to come', () => {
+    assert.equal(run.ofKind('firstLap')[0].lap, 3);
+    assert.equal(stewardsAt(run.timeline.moments).get(1).penaltyMs, 10_000);
+  });
+
+  test('the safety car leads until the standing start, though timing calls the track clear', () => {
+    const frames = ['16:29:00', '16:31:00', '16:34:00', '16:34:40'].map(run.at);
+    assert.deepEqual(columns(frames, 'ledOut').flat(), [true, true, true, false]);
+    assert.deepEqual(
+      frames.map(frame => listBattles(frame).length > 0),
+      [false, false, false, true],
+    );
   });
 });
 
@@ -185,6 +233,12 @@ recording('fastf1-2025-sao-paulo-sprint-joined-late.txt', run => {
       [81, 43].map(number => carIn(run.last, number).state),
       ['retired', 'retired'],
     );
+  });
+
+  test('the restart is no start, and a car that unlapped itself neither leads nor has stopped', () => {
+    assert.deepEqual(orderIn(run.at('14:37:00')).slice(0, 4), [4, 12, 63, 1]);
+    assert.deepEqual(['start', 'leadChange', 'notStarted'].flatMap(run.ofKind), []);
+    assert.deepEqual(statesOf(run, 27), ['running', 'finished']);
   });
 });
 
@@ -217,6 +271,10 @@ recording('2026-austria-race.ndjson', run => {
 
   test('the race time is right, though the flag is signalled late', () =>
     assertTimeIsNear(run, '2026-austria'));
+
+  test('a car that passes one in the pit lane keeps its own gap', () => {
+    assert.ok(carIn(run.at('13:50:42'), 31).gapToLeaderMs > 100_000);
+  });
 });
 
 recording('2026-miami-race', run => {
@@ -230,10 +288,37 @@ recording('2026-miami-race', run => {
   });
 });
 
+recording('2025-mexico-race', run => {
+  test('all three penalties are served', () => {
+    assert.deepEqual(
+      run.ofKind('served').map(({numbers, penalty, lap}) => [...numbers, penalty, lap]),
+      [
+        [44, 'time', 23],
+        [55, 'time', 46],
+        [55, 'driveThrough', 56],
+      ],
+    );
+  });
+
+  test('Sainz is not passed as he spins out, and is classified', () => {
+    assert.deepEqual(
+      run.ofKind('pass').filter(({lap, numbers}) => lap > 66 && numbers[1] === 55),
+      [],
+    );
+    assert.equal(run.records.classification().find(({number}) => number === 55).status, 'Finished');
+  });
+});
+
 recording('2024-great-britain-race', run => {
   test('the rain comes and goes', () => {
     const spells = changesOf(run.frames, ({weather}) => (weather?.rain ? 'wet' : 'dry'));
     assert.ok(spells.length > 2 && spells.at(-1) === 'dry');
+  });
+
+  test('the rain is told, and nothing is forecast while it changes the track', () => {
+    const [{t, raining}] = run.ofKind('rain');
+    assert.equal(raining, true);
+    assert.equal(pitWallAt(run, t + 60_000).field, null);
   });
 });
 

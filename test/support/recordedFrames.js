@@ -7,6 +7,7 @@ import {Frame} from '../../core/schemas/live.js';
 import {isRace} from '../../core/sessions.js';
 import {timingAt} from './feed.js';
 import {assertDotsRise, carIn, frameAt, orderIn, play} from './frames.js';
+import {testMoments, withMoments} from './recordedMoments.js';
 import {needs} from './needs.js';
 import {playImported} from './places.js';
 import {recordingNamed, RECORDINGS} from './recordings.js';
@@ -96,7 +97,7 @@ const tested = new Set();
 
 /** Tests what holds for any session, then `more`. `run.at` takes a UTC time of day. */
 export const recording = (name, more) => {
-  const {path, type} = recordingNamed(name);
+  const {path, type, isWhole} = recordingNamed(name);
   // Outside races each car also has its mini-sectors, sector times and heading.
   const mostBytes = isRace(type) ? 800 : 1000;
   tested.add(name);
@@ -106,11 +107,11 @@ export const recording = (name, more) => {
       const played = WITH_POSITIONS.includes(name)
         ? await playImported({path, type})
         : play({type, messages: await timingAt(path)});
-      Object.assign(run, played, {last: played.frames.at(-1)});
+      Object.assign(run, withMoments(played, type), {last: played.frames.at(-1)});
       const day = new Date(run.last.t).toISOString().slice(0, 11);
       run.at = time => frameAt(run.frames, Date.parse(`${day}${time}Z`));
     });
-    after(() => Object.assign(run, {frames: null, messages: null, records: null}));
+    after(() => Object.assign(run, {frames: null, messages: null, records: null, cars: null}));
 
     test(`each second has a frame, which fits its schema and ${mostBytes} bytes`, () => {
       assert.ok(run.frames.length > 60);
@@ -135,6 +136,7 @@ export const recording = (name, more) => {
         run.frames.forEach(assertGapsAgree);
       });
     }
+    if (isWhole) testMoments(run, type);
     more?.(run);
   });
 };

@@ -2,7 +2,8 @@ import {isRace} from '../../../core/sessions';
 import {colours} from '../theme';
 
 /** What the status pill says: `{name, colour}`, the flag while cars run and otherwise the phase. */
-export const statusOf = ({phase, flag, remainingMs, lap}) => {
+export const statusOf = ({phase, flag, remainingMs, lap, ledOut}) => {
+  if (ledOut && flag !== 'red') return {name: 'sc', colour: colours.flags.sc};
   // Outside races, laps that were begun in time are finished under the chequered flag.
   const isTimeUp = phase === 'running' && flag === 'green' && lap === null && remainingMs === 0;
   if (isTimeUp) return {name: 'finished', colour: colours.white};

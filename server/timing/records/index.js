@@ -51,11 +51,9 @@ export const createRecords = state => {
     header: () => ({
       startT: course.startT(),
       roster: rosterOf(state),
-      messages: control.messages().map(({scope, sector, number, ...message}) => message),
+      messages: control.messages(),
       flags: course.flagPeriods(now),
     }),
-    /** As the header's messages, with their `scope`, `sector` and car `number`. */
-    controlMessages: control.messages,
     laps: () => {
       const byCar = lapsByCar();
       settlePositions(

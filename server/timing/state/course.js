@@ -1,7 +1,7 @@
 import {createHistory} from './history.js';
 import {countOf, itemsOf, parseUtc, textOf} from '../values.js';
 
-const TOPICS = ['SessionStatus', 'TrackStatus', 'LapCount', 'SessionData'];
+const TOPICS = ['SessionStatus', 'TrackStatus', 'LapCount', 'SessionData', 'RaceControlMessages'];
 const TRACK_STATUSES = [
   {code: 1, name: 'AllClear', flag: 'green'},
   {code: 2, name: 'Yellow', flag: 'yellow'},
@@ -55,6 +55,11 @@ export const createCourse = () => {
 
   const push = ({topic, data, time, snapshot}) => {
     if (!TOPICS.includes(topic)) return;
+    // Without a snapshot, only race control's lap tells a restart from the start.
+    if (topic === 'RaceControlMessages' && !snapshot && !startT && lapAt(time) === null) {
+      const lap = countOf(itemsOf(data.Messages).at(-1)?.Lap);
+      if (lap > 1) noteLap(time, lap);
+    }
     if (topic === 'SessionStatus') noteStatus(time, data.Status, {isChange: !snapshot});
     if (topic === 'TrackStatus') flags.note(time, flagBy('code', countOf(data.Status)));
     if (topic === 'LapCount') noteLap(time, data.CurrentLap);

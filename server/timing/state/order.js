@@ -6,6 +6,15 @@ const latestBest = car => car.sheet.read().bests.findLast(best => best.timeMs);
 const byProgress = (a, b) =>
   b.laps - a.laps || a.lineAt - b.lineAt || a.gap.ms - b.gap.ms || b.tookStart - a.tookStart;
 
+const SLOW_LAP_MS = 200_000;
+/** The leader is sent no gap until it crosses the line, and a car that is out is sent nothing. */
+const behindMs = ({gap, line}) => gap.ms ?? (line.Sectors ? gap.laps * SLOW_LAP_MS : Infinity);
+const byGap = (a, b) => behindMs(a) - behindMs(b);
+
+/** Until every car that has a gap has crossed the line, laps would put the first to do so on top. */
+const raceMeritOf = cars =>
+  cars.some(car => car.laps === null && car.gap.ms !== null && !car.position) ? byGap : byProgress;
+
 const byLatestBest = (a, b) => {
   const [first, second] = [a, b].map(latestBest);
   if (!first || !second) return Number(!first) - Number(!second);
@@ -34,7 +43,7 @@ const applyReinstated = (order, from) => {
  * positions on merit.
  */
 export const inTimingOrder = (cars, {isRace}) => {
-  const byMerit = isRace ? byProgress : byLatestBest;
+  const byMerit = isRace ? raceMeritOf(cars) : byLatestBest;
   const placed = [];
   const unplaced = [];
   for (const car of cars) (car.position ? placed : unplaced).push(car);

@@ -40,9 +40,6 @@ export const createRaceControl = () => {
       lap: countOf(item.Lap),
       category: textOf(item.Category) ?? 'Other',
       flag: textOf(item.Flag),
-      scope: textOf(item.Scope),
-      sector: countOf(item.Sector),
-      number: countOf(item.RacingNumber),
       text,
     });
     inOrder = null;
@@ -56,7 +53,7 @@ export const createRaceControl = () => {
     push: ({topic, data, time}) => {
       if (topic === 'RaceControlMessages') itemsOf(data.Messages).forEach(item => add(item, time));
     },
-    /** `{t, lap, category, flag, scope, sector, number, text}`; a new list whenever one is added. */
+    /** `{t, lap, category, flag, text}`; a new list whenever one is added. */
     messages: () => (inOrder ??= [...messages.values()].sort((a, b) => a.t - b.t)),
     rulingsFor: number => rulings.filter(ruling => ruling.number === number),
     /** Rises with each message that rules on a lap or on the safety car's route. */

@@ -2,7 +2,7 @@ import {isQualifying, isRace} from '../../../core/sessions.js';
 import {countOf, itemsOf} from '../values.js';
 import {createParts, LAST_PART} from './parts.js';
 import {createSessionClock} from './sessionClock.js';
-import {hasTakenFlag} from './timingLine.js';
+import {hasTakenFlag, showsGap} from './timingLine.js';
 
 const countsALap = ({Lines}) => itemsOf(Lines).some(line => countOf(line?.NumberOfLaps));
 
@@ -52,12 +52,17 @@ export const createSession = ({type, topics, course}) => {
     clock.enterPart(parts.current);
   };
 
+  const showsRunning = data =>
+    status
+      ? session.isRace && countsALap(data)
+      : countsALap(data) || (session.isRace && itemsOf(data.Lines).some(showsGap));
+
   /** A feed with no status, or joined with no snapshot, shows by its timing what is going on. */
   const followTiming = message => {
     const {data, snapshot} = message;
     hasSnapshot ||= Boolean(snapshot);
     if (isQualifying(type)) followPart(message);
-    if (session.phase === 'notStarted' && (!status || session.isRace) && countsALap(data)) {
+    if (session.phase === 'notStarted' && showsRunning(data)) {
       enter(status ? 'suspended' : 'running', message, {sawIt: false});
     }
     if (!status && session.isRace && itemsOf(data.Lines).some(hasTakenFlag)) {
@@ -70,6 +75,8 @@ export const createSession = ({type, topics, course}) => {
     session.flag = course.flagAt(Infinity) ?? 'green';
     if (course.statusAt(Infinity) === status) return;
     status = course.statusAt(Infinity);
+    // A feed joined under a red flag is running by its timing before it hears of the restart.
+    if (status === 'Started' && session.phase === 'running') session.resumedAt = message.time;
     enter(phaseOfStatus(), message);
   };
 

@@ -20,10 +20,12 @@ const gapOf = (value, at) => {
   return {ms: durationOf(text.startsWith('+') ? text.slice(1) : text), laps: laps ?? 0, at};
 };
 
+export const showsGap = line => gapOf(line?.GapToLeader).ms !== null;
+
 /** Whether a line, or an update to it, shows anything that only a car in the race sets. */
 export const showsRacing = line =>
   countOf(line.NumberOfLaps) > 0 ||
-  gapOf(line.GapToLeader).ms !== null ||
+  showsGap(line) ||
   itemsOf(line.Speeds).some(speed => speed?.Value) ||
   itemsOf(line.Sectors).some(sector =>
     itemsOf(sector?.Segments).some(segment => RACED_SEGMENTS.includes(segment?.Status)),

@@ -13,6 +13,7 @@ export const createCar = facts => ({
   number: facts.number,
   facts,
   state: 'running',
+  listedAt: null,
   /** The leader's lap when it went into its garage; null while it is not there. */
   garagedOnLap: null,
   /** For how many seconds the field has gone on since this car was last seen to move. */

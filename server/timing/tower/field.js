@@ -1,5 +1,6 @@
 import {createCar, moveCar, startRace} from './car.js';
 import {createPace} from './pace.js';
+import {createRestart} from './restart.js';
 import {createLayout} from './segments.js';
 
 /**
@@ -18,6 +19,7 @@ export const createField = ({state, onMark}) => {
     pace: createPace(0),
     /** When any car last completed a mini-sector on the track. */
     movedAt: -Infinity,
+    restart: createRestart(),
   };
   let hasStarted = false;
 

@@ -11,17 +11,20 @@ const phaseAt = (t, field) => {
 const raceLapOf = (leader, {session, topics}) => {
   if (!session.isRace || session.phase === 'notStarted') return null;
   // The feed's counter can stay at 0 into the second lap.
-  return Math.max(countOf(topics.LapCount?.CurrentLap) ?? 0, leader?.lap ?? 1);
+  const counted = Math.max(countOf(topics.LapCount?.CurrentLap) ?? 0, leader?.lap ?? 0);
+  return counted || (session.wasJoinedBlind() ? null : 1);
 };
 
 /** The frame of this second, still without places. Call it once for each second, in order. */
 export const frameAt = (t, field) => {
   const {state, session} = field;
   const cars = rowsAt(t, field);
+  const phase = phaseAt(t, field);
   return {
     t,
-    phase: phaseAt(t, field),
+    phase,
     flag: session.flag,
+    ledOut: phase === 'running' && field.restart.isLedOut,
     lap: raceLapOf(cars[0], state),
     totalLaps: session.totalLaps,
     part: session.parts.current,

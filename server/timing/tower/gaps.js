@@ -3,6 +3,7 @@
  * to the leader is the sum of those. An interval is the difference of two gaps, so the two agree.
  */
 import {sum} from '../maths.js';
+import {LONGEST_LAP_MS} from '../state/carLaps.js';
 import {isTimed} from './car.js';
 import {keepInOrder} from './inOrder.js';
 
@@ -90,7 +91,10 @@ const measure = (car, fronts, {t, count}) => {
   const timedMs = passed === null ? interval.ms : intervalAt(passed, car, ahead);
   // It was in front there and has been passed since, so it is as far behind as it is overdue.
   if (timedMs < 0 && lastOf(ahead) > lastOf(car)) {
-    const intervalMs = overdueMs(car, ahead, t);
+    // Out of the pit lane it loses no more, though the mini-sectors that it passed there come late.
+    const hasRejoined = !car.facts.inPit && car.facts.pitAt > car.way.passedAt;
+    const heldMs = hasRejoined ? Math.max(JUST_PASSED_MS, car.gapMs - aheadMs || 0) : Infinity;
+    const intervalMs = Math.min(heldMs, overdueMs(car, ahead, t));
     return {intervalMs, gapMs: plus(aheadMs, intervalMs), isSound: false};
   }
   const intervalMs = timedMs < 0 ? Math.min(-timedMs, JUST_PASSED_MS) : timedMs;
@@ -139,6 +143,8 @@ export const addRaceGaps = (cars, rows, now) => {
       : {intervalMs: null, gapMs: 0, isSound: true};
     row.gapToAheadMs = intervalMs;
     row.gapToLeaderMs = (above && hasFinished(car) ? officialGapOf(car, above) : null) ?? gapMs;
+    // A car that unlapped itself under a red flag made its crossings the whole wait later.
+    if (row.lapsDown === 0 && gapMs > LONGEST_LAP_MS) row.gapToLeaderMs = row.gapToAheadMs = null;
     car.gapMs = gapMs ?? NaN;
     fronts.push({car, gapMs, isSound});
     running.push(row);

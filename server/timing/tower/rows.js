@@ -3,12 +3,15 @@ import {addBestLapGaps, addRaceGaps} from './gaps.js';
 import {addHeadings} from './heading.js';
 import {withOvertakes} from './order.js';
 import {lastStartOf} from './lastLaps.js';
+import {followRestart} from './restart.js';
 import {bestOf, lastLapMsOf, sectorsOf} from './shownLaps.js';
 import {followState, startRankOf} from './states.js';
 
 const lapOf = ({state, facts}, session) => {
   const laps = facts.laps ?? 0;
-  if (state === 'notStarted') return 0;
+  // With no snapshot, a car's lap and place are unknown until timing gives one.
+  const isUnknown = facts.laps === null && (facts.position === null || session.wasJoinedBlind());
+  if (state === 'notStarted' || isUnknown) return 0;
   const isRacing = session.isRace && state !== 'finished' && session.phase !== 'notStarted';
   // In races the feed counts laps done, and otherwise laps begun.
   return isRacing && laps !== session.totalLaps ? laps + 1 : laps;
@@ -102,6 +105,7 @@ export const rowsAt = (t, field) => {
   const {state, session, cars} = field;
   const order = state.cars.inOrder().map(({number}) => cars.get(number));
   const now = {t, leaderLaps: order[0]?.facts.laps ?? 0};
+  if (session.isRace) followRestart(order, t, field);
   for (const car of order) followState(car, now, field);
   return (session.isRace ? raceRows : bestLapRows)(order, t, field);
 };

@@ -35,7 +35,9 @@ const missedTheStart = (car, t, {session, layout}) => {
   const isStranded = Number.isFinite(way.passedAt) && t - way.passedAt > STRANDED_MS;
   if (isStranded && isOffGrid(car, layout)) return true;
   const isOnGrid = session.lightsOutAt !== null && facts.position !== null && !facts.inPit;
-  return t - session.runningFrom > (isOnGrid ? LEAVES_GRID_WITHIN_MS : LEAVES_PITS_WITHIN_MS);
+  // With no snapshot, a car is not listed until it moves.
+  const waitedMs = t - Math.max(session.runningFrom, car.listedAt);
+  return waitedMs > (isOnGrid ? LEAVES_GRID_WITHIN_MS : LEAVES_PITS_WITHIN_MS);
 };
 
 const silenceOf = ({way, facts}, t) =>
@@ -47,13 +49,13 @@ const isCalledAndSilent = (car, t) => car.facts.isCalledOut && silenceOf(car, t)
  * Under a red flag, and until the restart has emptied the lane, cars wait in it for any time, and
  * timing may call them stopped.
  */
-const hasGoneToGarage = (car, t, {session, layout, movedAt}) => {
+const hasGoneToGarage = (car, t, {session, layout, movedAt, restart}) => {
   if (car.facts.line.Retired === true && silenceOf(car, t) > SILENT_MS) return true;
   const isRaceOn = !session.isSuspended() && (layout.count === 0 || t - movedAt < SILENT_MS);
   return (
     (isRaceOn || session.phase === 'final') &&
     t - car.facts.pitAt > INTO_GARAGE_MS &&
-    t - session.resumedAt > LEAVES_PITS_WITHIN_MS
+    t - Math.max(session.resumedAt, restart.waitedAt) > LEAVES_PITS_WITHIN_MS
   );
 };
 
@@ -95,6 +97,7 @@ const stateOf = (car, now, field) => {
 
 /** Sets a car's state at `now`, which is `{t, leaderLaps}`. Call it once for each second. */
 export const followState = (car, now, field) => {
+  car.listedAt ??= now.t;
   if (!car.facts.inPit) car.garagedOnLap = null;
   car.state = stateOf(car, now, field);
 };
