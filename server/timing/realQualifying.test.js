@@ -113,7 +113,11 @@ qualifying('2023-azerbaijan-qualifying', ['2023-azerbaijan', 'qualifying-results
   });
 });
 
-qualifying('2024-china-sprint-qualifying', ['2024-china', 'sprint-qualifying-results']);
+qualifying('2024-china-sprint-qualifying', ['2024-china', 'sprint-qualifying-results'], run => {
+  test('cars that are held at the pit entry after the flag have not stopped', () => {
+    assert.deepEqual(run.ofKind('stopped'), []);
+  });
+});
 qualifying('undercut-2024-emilia-romagna-qualifying', [
   '2024-emilia-romagna',
   'qualifying-results',

@@ -72,7 +72,7 @@ const rowOf = (car, {state, session, layout}) => {
 const raceRows = (order, t, field) => {
   const {session, layout} = field;
   if (session.phase === 'notStarted') return order.map(car => rowOf(car, field));
-  const cars = session.isSuspended() ? order : withOvertakes(order);
+  const cars = session.isSuspended() || field.restart.isLedOut ? order : withOvertakes(order);
   const rankOf = car => startRankOf(car, t, session);
   if (cars.some(rankOf)) cars.sort((a, b) => rankOf(a) - rankOf(b));
   const rows = cars.map(car => rowOf(car, field));

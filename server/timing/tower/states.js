@@ -1,3 +1,4 @@
+import {lastStartOf} from './lastLaps.js';
 import {GRID_MINI_SECTORS} from './segments.js';
 
 // Timing calls cars stopped or retired that go on, so that counts only while a car is silent.
@@ -81,13 +82,17 @@ const stateOnTrack = (car, {t}, {session, layout, movedAt}) => {
 const hasRejoined = ({facts}, t) =>
   !facts.inPit && t - Math.max(facts.lineAt, facts.pitAt) < SILENT_MS;
 
+/** Timing also calls a car stopped that is held at the pit entry after the flag, to be weighed. */
+const hasStoppedOnRun = (car, t, {state}) =>
+  !car.facts.inPit && car.facts.lineAt < lastStartOf(state) && isCalledAndSilent(car, t);
+
 const stateOf = (car, now, field) => {
   const {session} = field;
   const {facts} = car;
   if (facts.knockedOut) return 'knockedOut';
   if (facts.finishedAt !== null) return 'finished';
   if (session.phase === 'notStarted') return 'running';
-  if (!session.isRace) return isCalledAndSilent(car, now.t) && !facts.inPit ? 'stopped' : 'running';
+  if (!session.isRace) return hasStoppedOnRun(car, now.t, field) ? 'stopped' : 'running';
   // The lorry that recovers a car may take it over the timing loops.
   if (car.state === 'retired' && !hasRejoined(car, now.t)) return 'retired';
   if (hasSetOff(car, session)) return (facts.inPit ? stateInPit : stateOnTrack)(car, now, field);
