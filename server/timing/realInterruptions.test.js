@@ -11,9 +11,13 @@ import {columns, officialRows} from '../../test/support/records.js';
 import {pitWallAt} from '../../test/support/rejoins.js';
 import {withStoppage} from '../../test/support/stoppage.js';
 
+let recorded;
+const readSprint = async () => {
+  recorded ??= await timingAt(recordingNamed('2026-china-sprint').path);
+};
+
 describe('the China 2026 sprint, with a red flag at the end of lap 15', needs('data'), () => {
-  let recorded;
-  before(async () => (recorded = await timingAt(recordingNamed('2026-china-sprint').path)));
+  before(readSprint);
 
   const stopped = (options, isKept = () => true) => {
     const {messages, ...times} = withStoppage(recorded, {lap: 15, ...options});
@@ -73,5 +77,40 @@ describe('the China 2026 sprint, with a red flag at the end of lap 15', needs('d
       [63, 'Finished', 15, null],
       [41, 'DNF', 11, null],
     ]);
+  });
+});
+
+describe('five minutes of the China 2026 sprint, with no snapshot', needs('data'), () => {
+  before(readSprint);
+
+  const joinedAt = (time, lacking = []) => {
+    const fromT = Date.parse(`2026-03-14T${time}Z`);
+    const isKept = ({topic, time: t}) =>
+      t > fromT && t < fromT + 300_000 && !lacking.includes(topic);
+    return withMoments(play({type: 'Sprint', messages: recorded.filter(isKept)}), 'Sprint');
+  };
+
+  test('from the grid, no gain is told from a grid that is not known', () => {
+    assert.deepEqual(columns(joinedAt('03:02:00').ofKind('firstLap'), 'numbers', 'gained'), [
+      [[63], null],
+    ]);
+  });
+
+  test('from the grid and with no status, no car is out for waiting there', () => {
+    const {frames} = joinedAt('03:00:00', ['SessionStatus', 'SessionData']);
+    assert.deepEqual(
+      frames.flatMap(({cars}) => cars.filter(car => car.state === 'retired')),
+      [],
+    );
+  });
+
+  test('in mid-race, it is running and in order before any car has crossed the line', () => {
+    const run = joinedAt('03:12:20');
+    const frame = run.frames[15];
+    assert.deepEqual(
+      [frame.phase, frame.lap, orderIn(frame).slice(0, 4)],
+      ['running', null, [63, 44, 16, 1]],
+    );
+    assert.deepEqual(['start', 'fastestLap', 'leadChange'].flatMap(run.ofKind), []);
   });
 });
