@@ -12,7 +12,6 @@ import {createApp} from './http/app.js';
 import {answerFailure} from './http/failures.js';
 import {createGate} from './http/gate.js';
 import {LIMITS} from './limits.js';
-import {SMALL_CROWD} from './live/crowd.js';
 import {attachSockets} from './live/sockets.js';
 
 // Room for a crowd of phones that reconnect together.
@@ -78,7 +77,7 @@ export const startBackend = async ({
     const gate = createGate({
       proxies,
       onSharedAddress: () => context.health.noteSharedAddress(),
-      isCrowded: () => Math.max(sockets.count(), context.crowd.size()) > SMALL_CROWD,
+      isCrowded: () => context.crowd.isLarge(),
     });
     const traffic = () => ({sockets: sockets.count(), waiting: gate.turns.waiting()});
     const context = await createContext(store, traffic);

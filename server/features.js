@@ -41,14 +41,14 @@ export const operations = {
 };
 
 /** What routes and operations are handed. `traffic()` gives the counts that only a server has. */
-export const createContext = async ({db, demo}, traffic = () => ({})) => {
+export const createContext = async ({db, demo}, traffic = () => ({sockets: 0})) => {
   const shared = {
     db,
     demo,
     ...createCache(db),
     onAir: createOnAir(db),
     followers: watchFollowers(db),
-    crowd: createCrowd(),
+    crowd: createCrowd(() => traffic().sockets),
     revision: await watchRevision(db),
   };
   return {

@@ -167,6 +167,7 @@ export const Status = z.object({
   serverTime: Instant,
   demo: z.boolean(),
   revision: z.int().describe('Rises when the calendar, results or content change'),
+  pollMs: z.int().optional().describe('When to ask again: 5 s, or longer in a crowd'),
   spreadMs: z.int().optional().describe('Wait a random part of this before fetching what changed'),
   live: Airing.pick({sessionId: true, kind: true}).nullable(),
 });

@@ -29,7 +29,7 @@ const GAUGES = {
   ],
   last_frame_age_seconds: ['Since a frame went out', ({lastFrameAgeMs}) => seconds(lastFrameAgeMs)],
   sockets: ['Open sockets', ({traffic}) => traffic.sockets],
-  phones: ['Open apps, by their polls', ({traffic}) => traffic.phones],
+  phones: ['Open apps, by their polls or sockets', ({traffic}) => traffic.phones],
   waiting_jobs: ['Answers waiting for their turn', ({traffic}) => traffic.waiting],
   database_up: ['1 if the database answers', ({database}) => Number(database.ok)],
   database_answer_seconds: ['How long it last took', ({database}) => seconds(database.answerMs)],

@@ -9,14 +9,14 @@
 import {Refusal} from '../errors.js';
 import {LIMITS} from '../limits.js';
 
-const AT_ONCE = 4;
+const AT_ONCE = 16;
 // What a line is given in each round: several cheap jobs, or a part of a costly one.
 const SHARE_MS = 5;
 // After so long, the event loop gets a turn before another job starts.
 const SLICE_MS = 15;
 // A job that took longer was waiting for something else, such as an import.
 const DEAREST_MS = 300;
-const COSTLY_MS = 20;
+const COSTLY_MS = 3;
 // In a crowd, a client with more waiting rests this many times as long as its costly jobs took.
 const REST_TIMES = 4;
 const NEWEST_WEIGHT = 0.1;
@@ -48,9 +48,12 @@ export const createTurns = (isCrowded = () => false) => {
     const usual = usualMs.get(line.route) ?? 0;
     usualMs.set(line.route, usual + (costMs - usual) * NEWEST_WEIGHT);
     line.creditMs -= costMs;
+    // One slow job may only have met a broadcast.
+    const isCostly = Math.min(costMs, line.lastMs ?? Infinity) > COSTLY_MS;
+    line.lastMs = costMs;
     running--;
     if (line.jobs.size === 0) lines.delete(line.name);
-    else if (costMs > COSTLY_MS && isCrowded()) rest(line, costMs * REST_TIMES);
+    else if (isCostly && isCrowded()) rest(line, costMs * REST_TIMES);
     else if (line.creditMs > 0 && hasTime()) run(line);
     else ready.add(line);
     advance();

@@ -98,13 +98,14 @@ export const liveRoutes = [
     cacheMs: 0,
     atOnce: true,
     handler: ({demo, onAir, revision, crowd}) => {
-      crowd.count();
+      crowd.countPoll();
       const head = onAir.latest()?.head;
       return {
         serverTime: new Date().toISOString(),
         demo,
         revision: revision(),
         spreadMs: crowd.spreadMs(),
+        pollMs: crowd.pollMs(),
         live: head && !head.ended ? {sessionId: head.sessionId, kind: head.kind} : null,
       };
     },

@@ -51,8 +51,11 @@ export const saveTimeline = async (
   return after.revision;
 };
 
-/** What the keys of a timeline's cached frames begin with. */
-export const framesKeyOf = timelineId => `frames of ${timelineId}`;
+export const MINUTE_MS = 60_000;
+export const minuteOf = t => Math.floor(t / MINUTE_MS) * MINUTE_MS;
+
+/** The cache's key for a minute of a timeline's frames, or for their `start`; with neither, for all. */
+export const framesKeyOf = (timelineId, part = '') => `frames of ${timelineId} ${part}`;
 
 /** Stores frames, each `{t, bytes}` from `encodeFrame`. One that phones may have seen stays. */
 export const saveFrames = async (tx, timelineId, frames) => {
@@ -63,7 +66,10 @@ export const saveFrames = async (tx, timelineId, frames) => {
      on conflict do nothing`,
     [timelineId, ...sliceParams(frames)],
   );
-  await markStale(tx, framesKeyOf(timelineId));
+  // A follower adds to one minute each second, and the others stay cached.
+  const minutes = [...new Set(frames.map(({t}) => minuteOf(t)))];
+  const parts = minutes.length === 1 ? [minutes[0], 'start'] : [''];
+  for (const part of parts) await markStale(tx, framesKeyOf(timelineId, part));
 };
 
 export const deleteFrames = async (tx, timelineId) => {

@@ -84,7 +84,8 @@ export const watchBackend = () => {
         if (isRefreshOwed && !wasOnline) retryFailedAnswers();
         revision = status.revision;
       }
-      if (!stopped) timer = setTimeout(poll, status ? ONLINE_EVERY_MS : OFFLINE_EVERY_MS);
+      const waitMs = status ? (status.pollMs ?? ONLINE_EVERY_MS) : OFFLINE_EVERY_MS;
+      if (!stopped) timer = setTimeout(poll, waitMs);
     };
 
     focusManager.setFocused(true);

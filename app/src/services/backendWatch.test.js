@@ -26,3 +26,12 @@ test('in a crowd, a phone fetches what has changed once, at its own time in the 
   expect(fetched).toContain('/seasons/2026');
   expect(fetched).toEqual([...new Set(fetched)]);
 });
+
+test('a phone asks for the status only as often as the backend says', async () => {
+  const backend = await renderApp();
+  backend.status.pollMs = 15_000;
+  await wait(6000);
+  backend.requests.length = 0;
+  await wait(30_000);
+  expect(backend.requests.filter(({path}) => path === '/status')).toHaveLength(2);
+});

@@ -25,7 +25,7 @@ const describeStatus = status => {
     ...(freeBytes === null ? [] : [['Disk', `${Math.round(freeBytes / 2 ** 20)} MB free`]]),
     ['On air', onAir ? `${onAir.sessionId} (${onAir.kind})` : 'nothing'],
     ['Last frame', lastFrameAgeMs === null ? 'none yet' : `${seconds(lastFrameAgeMs)} ago`],
-    ['Phones', `${traffic.phones} polling, ${traffic.sockets} on sockets`],
+    ['Phones', `about ${traffic.phones}, ${traffic.sockets} on sockets`],
     ...(followers.length > 0 ? followers.map(describeFollower) : ['none']).map(text => [
       'Follower',
       text,
