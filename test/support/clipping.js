@@ -16,7 +16,9 @@ const findClipped = () => {
     if (element.clientWidth && element.scrollWidth > element.clientWidth + 1) return 'too wide';
     if (hidesOverflow && element.scrollHeight > element.clientHeight + 4) return 'too tall';
     const isBroken = ({0: word, index}) => boxesOf(node, index, index + word.length).length > 1;
-    if ([...node.data.matchAll(/[\p{Script=Latin}\d]+/gu)].some(isBroken)) return 'broken word';
+    // A web address has no spaces, so it has to wrap wherever its line ends.
+    const words = /^https?:/.test(node.data) ? [] : node.data.matchAll(/[\p{Script=Latin}\d]+/gu);
+    if ([...words].some(isBroken)) return 'broken word';
     const isOff = ({left, right}) => left < -1 || right > window.innerWidth + 1;
     return boxesOf(node).some(isOff) && !scrollsSideways(element) && 'off the screen';
   };
